@@ -3,18 +3,28 @@ import type { Area } from './types';
 
 /** Districts that the directory misspells or abbreviates. */
 const DISTRICT_CORRECTIONS: Record<string, string> = {
-  '24 PARAGANAS NORTH': 'North 24 Parganas',
-  '24 PARAGANAS SOUTH': 'South 24 Parganas',
-  'CHARKI DADRI': 'Charkhi Dadri',
-  'DINAJPUR DAKSHIN': 'Dakshin Dinajpur',
-  'DINAJPUR UTTAR': 'Uttar Dinajpur',
-  'EAST SINGHBUM': 'East Singhbhum',
-  'LAKSHADWEEP DISTRICT': 'Lakshadweep',
-  'LEH LADAKH': 'Leh',
-  'MEDINIPUR EAST': 'Purba Medinipur',
-  'MEDINIPUR WEST': 'Paschim Medinipur',
+  '24 Paraganas North': 'North 24 Parganas',
+  '24 Paraganas South': 'South 24 Parganas',
+  Ahmadabad: 'Ahmedabad',
+  Arvalli: 'Aravalli',
+  'Charki Dadri': 'Charkhi Dadri',
+  Coochbehar: 'Cooch Behar',
+  'Dinajpur Dakshin': 'Dakshin Dinajpur',
+  'Dinajpur Uttar': 'Uttar Dinajpur',
+  Dohad: 'Dahod',
+  'East Singhbum': 'East Singhbhum',
+  Jangoan: 'Jangaon',
+  'Kushi Nagar': 'Kushinagar',
+  'Lakshadweep District': 'Lakshadweep',
+  'Leh Ladakh': 'Leh',
+  'Medinipur East': 'Purba Medinipur',
+  'Medinipur West': 'Paschim Medinipur',
+  'Rudra Prayag': 'Rudraprayag',
   'S.A.S Nagar': 'S.A.S. Nagar',
-  'UDAM SINGH NAGAR': 'Udham Singh Nagar',
+  'Udam Singh Nagar': 'Udham Singh Nagar',
+  'Uttar Kashi': 'Uttarkashi',
+  Vijaynagar: 'Vijayanagara',
+  Visakhapatanam: 'Visakhapatnam',
   'Y.S.R.': 'YSR Kadapa',
 };
 
@@ -38,9 +48,8 @@ export function getAreaKey({ district, state }: Area): string {
 /** Formats the postal directory's district and state for display. */
 export function formatArea(sourceArea: Area): Area {
   const state = toTitleCase(sourceArea.state.replace(/^THE /, ''));
-  const district =
-    DISTRICT_CORRECTIONS[sourceArea.district] ??
-    toTitleCase(sourceArea.district).replace(DIRECTION_PATTERN, `$1 ${state}`);
+  const name = toTitleCase(sourceArea.district);
+  const district = DISTRICT_CORRECTIONS[name] ?? name.replace(DIRECTION_PATTERN, `$1 ${state}`);
   return { district, state };
 }
 

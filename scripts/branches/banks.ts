@@ -22,6 +22,9 @@ const BANK_NAMES: Record<string, string> = {
 
 const BANK_CODE_LENGTH = 4;
 
+/** These banks number their own branches 000nnnn; their other codes belong to sponsored banks. */
+const SPONSORED_CODE_PATTERN = /^(HDFC|IBKL|ICIC|UTIB)(?!000\d{4})/;
+
 function appendEachDigit(prefix: string): string[] {
   return [...'0123456789'].map((digit) => prefix + digit);
 }
@@ -49,6 +52,8 @@ export function findCurrentIfsc(ifsc: string, registry: IfscRegistry): string | 
   return candidateCodes.find((code) => registry.currentCodes.has(code));
 }
 
+/** Whether `ifsc` is lent to a co-operative bank. */
 export function isSublet(ifsc: string, registry: IfscRegistry): boolean {
+  if (SPONSORED_CODE_PATTERN.test(ifsc)) return true;
   return [...ifsc].some((_, index) => registry.subletPrefixes.has(ifsc.slice(0, index + 1)));
 }

@@ -1,4 +1,4 @@
-import { normalizePunctuation, removeNoise } from './punctuation';
+import { normalizePunctuation, sanitizeText } from './punctuation';
 import type { BankRow } from './readSources';
 import { toTitleCase } from './titleCase';
 
@@ -8,7 +8,7 @@ const STATE_NAME_SOURCE = [
   'ASSAM|BIHAR|CH+AT+ISH?GARH|GOA|GUJA?RAT|HARYANA|JHARKHAND|KARNATAKA|KERALA|MAHARASH?TRA',
   'MANIPUR|MEGHALAYA|MIZORAM|NAGALAND|ODISHA|ORISSA|PUNJAB|RAJASTHAN|SIKKIM|TAMIL ?NADU',
   'TELANGANA|TRIPURA|UTTA?RA?KHAND|UTTARANCHAL|WEST BENGAL|JAMMU (AND|&) KASHMIR|J ?& ?K',
-  '[AHMU]\\.? ?P|W\\.? ?B|T\\.?N|C\\.?G|MH|PB|GUJ|RAJ|MAH',
+  '[AHMU]\\.? ?P|W\\.? ?B|T\\.?N|C\\.?G|MH|PB|GJ|RJ|HR|TG|GUJ|RAJ|MAH',
 ].join('|');
 
 /** Text that the result row shows elsewhere, or that names no place. */
@@ -19,34 +19,53 @@ const REDUNDANT_PATTERNS = [
   /(?<=\w.*)[,(-] *DISTRICT\b(?! (COURT|COLLECT|HOSP|BOARD|CENT|PANCH)).*$/,
   new RegExp(`(?<!\\b(OF|OLD|NORTH|SOUTH))[ ,.-]+(${STATE_NAME_SOURCE})( STATE)?[ ,.]*$`),
   /(?<!MAIN )\b(BRANCH|BR)\b\.?/g,
-  /^(VILL(AGE)?|VPO|B\.?O|AT)\b[ .-]+/,
+  /^(VILL(AGE)?|VPO|B\.?O|AT|FIC?)\b[ .-]+|[ -]+FIC?$/g,
+  /^(AXIS|CANARA|HDFC|ICICI|IDBI|UCO) BANK( LTD| LIMITED)?\b(?! (COLONY|LAYOUT))/,
 ];
 
 const EXPANSIONS: readonly [RegExp, string][] = [
   [/\bMAIN BR\b\.?/g, 'MAIN BRANCH'],
   [/(?<=[A-Z.] )RD\b\.?/g, 'ROAD'],
+  [/\bRLY\b\.?/g, 'RAILWAY '],
   [/\bSEC\b[ .-]*(?=\d)/g, 'SECTOR '],
-  [/\bEXTN\b\.?/g, 'EXTENSION'],
+  [/\b(EXTN?|EXTENSION)[ .]+(COUNTER|CTR)\b\.?|(?<=[ ,(-])EC\b/g, 'EXTENSION COUNTER'],
+  [/\bEXTN\b\.?/g, 'EXTENSION '],
+  [/\bS?PBB\b/g, 'PERSONAL BANKING'],
+  [/\bN\.? ?DELHI\b/g, 'NEW DELHI'],
   [/\bSBIINTOUCH\b/g, 'SBI INTOUCH'],
+  [/[ ,]*[,-] *(?=(EAST|WEST|NORTH|SOUTH)($|,))/g, ' '],
 ];
 
-/** A comma, or a hyphen that is not part of a number such as "17-C" or "PHASE-II". */
-const SEGMENT_SEPARATOR_PATTERN =
-  /\s*,\s*|(?<=[A-Z.)]{3})\s*-+\s*(?=[A-Z.]{4})|\s+-\s+(?=[A-Z.]{4})/;
+/** A comma, or a hyphen between words; not the hyphen in "17-C", "PHASE-II" or "HI-TECH". */
+const SEGMENT_SEPARATOR_PATTERN = /, |(?:(?<=[A-Z.]{4}|\)) ?-+ ?| - )(?=[A-Z.]{4}|NEW )/;
 
-/** "BANGALORE-AKSHAY NAGAR" becomes "AKSHAY NAGAR, BANGALORE". */
-function moveCityToEnd(name: string, city: string): string {
-  const [, firstSegment, remainder] = /^([A-Z ]+?) *- *([A-Z][A-Z. ]{3}.*)$/.exec(name) ?? [];
-  return firstSegment === city ? `${remainder}, ${city}` : name;
+type NameFields = Pick<BankRow, 'name' | 'city' | 'district'>;
+
+/** Whether `name` puts its city first, as in "BANGALORE-AKSHAY NAGAR". */
+function startsWithCity(name: string, { city, district }: NameFields): boolean {
+  const [, firstSegment, separator] = /^(.+?) ?([,-])/.exec(name) ?? [];
+  if (firstSegment === district || firstSegment === 'NEW DELHI') return true;
+  // A village is its own `city` and precedes its district, so a comma after `city` is no evidence.
+  return firstSegment === city && separator === '-';
 }
 
-/** Formats a branch name from the bank lists; the city stands in when nothing else remains. */
-export function formatBankBranchName(row: Pick<BankRow, 'name' | 'city'>): string {
-  const city = removeNoise(row.city).toUpperCase();
-  let name = removeNoise(row.name).toUpperCase();
+/** Removes a segment that the first one contains, as in "NOIDA SECTOR 18, NOIDA". */
+function removeRepeatedSegments(segments: readonly string[]): string[] {
+  return segments.filter(
+    (segment, index) => index === 0 || !` ${segments[0]} `.includes(` ${segment} `),
+  );
+}
+
+/** Formats a branch name as "Locality, City"; the city alone is used when nothing else remains. */
+export function formatBankBranchName(row: NameFields): string {
+  let name = sanitizeText(row.name).toUpperCase();
   for (const pattern of REDUNDANT_PATTERNS) name = name.replace(pattern, ' ').trim();
   for (const [pattern, expansion] of EXPANSIONS) name = name.replace(pattern, expansion);
+  name = normalizePunctuation(name) || sanitizeText(row.city);
 
-  const segments = moveCityToEnd(normalizePunctuation(name), city).split(SEGMENT_SEPARATOR_PATTERN);
-  return toTitleCase(normalizePunctuation([...new Set(segments)].join(', ')) || city);
+  const segments = name.split(SEGMENT_SEPARATOR_PATTERN);
+  const orderedSegments = startsWithCity(name, row)
+    ? [...segments.slice(1), ...segments.slice(0, 1)]
+    : segments;
+  return toTitleCase(normalizePunctuation(removeRepeatedSegments(orderedSegments).join(', ')));
 }

@@ -1,16 +1,22 @@
 import type { OfficeKind } from '@/features/branches/types';
 
-import { normalizePunctuation, removeNoise } from './punctuation';
+import { normalizePunctuation, sanitizeText } from './punctuation';
 import { toTitleCase } from './titleCase';
 
 const GENERAL_OFFICE_PATTERN = /\s*\bG\.? ?P\.? ?O\b\.?/i;
 
-/** The office's suffix, and whatever follows it: a district or parent office that disambiguates. */
+/**
+ * Office grades (branch, sub, head, non-delivery, town sub, ...) and internal codes. Text after a
+ * grade names the district or parent office, and is removed with it.
+ */
 const SUFFIX_PATTERNS = [
   /[\s.)(-]\b[BSH](\.\s?)?O\b.*$/i,
   /\s[BSH] O\.?$/i,
   /(?<=[a-z]{2})[BS]\.?O\.?$/,
-  /[\s)](ND ?)?([TD]?SO|NDT|P\.?O|HPO|MD[GO]|(Sub |Head )?Post Office)\.?$/i,
+  /[\s)](ND ?)?([TD]SO|Sub Post Office)\b.*$/i,
+  /[\s)](NDSO|NDT?|P\.?O|HPO|MD[GO]|(Head )?Post Office)\.?$/i,
+  /\s(E\.?D?|N?D)\.?[BS]\.? ?O\.?$/,
+  /\sEUP ?\d+$/i,
 ];
 
 function removeSuffix(name: string): string {
@@ -22,7 +28,7 @@ function removeSuffix(name: string): string {
  * known locally; other offices have no suffix.
  */
 export function formatOfficeName(sourceName: string, officeKind: OfficeKind): string {
-  const name = removeNoise(sourceName);
+  const name = sanitizeText(sourceName);
   const baseName = removeSuffix(name.replace(GENERAL_OFFICE_PATTERN, ''));
   const displayName = toTitleCase(normalizePunctuation(baseName));
   if (GENERAL_OFFICE_PATTERN.test(name)) return `${displayName} G.P.O.`;
