@@ -13,13 +13,20 @@ const STATE_NAME_SOURCE = [
 
 /** Text that the result row shows elsewhere, or that names no place. */
 const REDUNDANT_PATTERNS = [
+  // A state in parentheses
   new RegExp(`\\(\\s*(${STATE_NAME_SOURCE})\\.?\\s*(\\)|$)`, 'g'),
+  // A PIN
   /\b(PIN ?(CODE)?[ -]*)?[1-9]\d{2} ?\d{3}\b/g,
+  // "DIST. BAREILLY" to the end, but not an institution such as "DISTRICT COURT"
   /(?<=\w.*)\b(DISTT?|DT)\b(?![. ]*(COURT|COLLECT|HOSP|BOARD|CENT|PANCH)).*$/,
   /(?<=\w.*)[,(-] *DISTRICT\b(?! (COURT|COLLECT|HOSP|BOARD|CENT|PANCH)).*$/,
+  // A trailing state
   new RegExp(`(?<!\\b(OF|OLD|NORTH|SOUTH))[ ,.-]+(${STATE_NAME_SOURCE})( STATE)?[ ,.]*$`),
+  // The word "BRANCH", except in "MAIN BRANCH"
   /(?<!MAIN )\b(BRANCH|BR)\b\.?/g,
+  // Address prefixes, and the financial-inclusion marker "FI"
   /^(VILL(AGE)?|VPO|B\.?O|AT|FIC?)\b[ .-]+|[ -]+FIC?$/g,
+  // The bank's own name
   /^(AXIS|CANARA|HDFC|ICICI|IDBI|UCO) BANK( LTD| LIMITED)?\b(?! (COLONY|LAYOUT))/,
 ];
 
