@@ -1,0 +1,63 @@
+import type { Account } from './account';
+import type { AccountRow } from './accountLedger';
+import type { IsoDate } from './dates';
+import { getFyEndDate, type Fy } from './financialYear';
+import type { Rupees } from './money';
+import type { Deposit } from './records';
+import { DEPOSIT_YEAR_COUNT, getAccountEndDate, getFyMinimum, MINIMUM_DEPOSIT } from './scheme';
+
+/**
+ * An FY against its minimum deposit.
+ * - `due`: the current FY, not yet paid.
+ * - `revived`: defaulted, and a later deposit paid its arrears.
+ * - `notRecorded`: without deposits, at or before a balance brought forward.
+ * - `exempt`: after the first 15 FYs, or cut short by the account's closure.
+ */
+export type FyStatus = 'paid' | 'due' | 'defaulted' | 'revived' | 'notRecorded' | 'exempt';
+
+export interface FyStanding {
+  fy: Fy;
+  status: FyStatus;
+  minimum: Rupees;
+  /** The FY's deposits less the arrears of earlier FYs that they paid. */
+  paidTowardMinimum: Rupees;
+}
+
+export function sumArrears(fys: readonly Fy[]): Rupees {
+  return fys.reduce((total, fy) => total + getFyMinimum(fy), 0);
+}
+
+function getArrearsPaid(deposit: Deposit): Rupees {
+  return Math.min(deposit.amount, sumArrears(deposit.revivedFys ?? []));
+}
+
+/** Returns one standing for each of the ledger's `rows`, in the same order. */
+export function listFyStandings(
+  { profile, deposits }: Account,
+  rows: readonly AccountRow[],
+  today: IsoDate,
+): FyStanding[] {
+  const arrearsDeposits = deposits.filter((deposit) => deposit.revivedFys !== undefined);
+  const revivedFys = new Set(arrearsDeposits.flatMap((deposit) => deposit.revivedFys ?? []));
+  const broughtForwardIndex = rows.findLastIndex((row) => row.adjustment >= MINIMUM_DEPOSIT);
+  const endDate = getAccountEndDate(profile);
+
+  function getUnpaidStatus(row: AccountRow, index: number): FyStatus {
+    const fyEndDate = getFyEndDate(row.fy);
+    const isCutShort = endDate <= fyEndDate;
+    if (index >= DEPOSIT_YEAR_COUNT || isCutShort) return 'exempt';
+    if (today <= fyEndDate) return 'due';
+    if (revivedFys.has(row.fy)) return 'revived';
+    const isUnknown = row.deposit === 0 && index <= broughtForwardIndex;
+    return isUnknown && !profile.missedFys?.includes(row.fy) ? 'notRecorded' : 'defaulted';
+  }
+
+  return rows.map((row, index) => {
+    const minimum = getFyMinimum(row.fy);
+    const paidTowardMinimum = arrearsDeposits
+      .filter((deposit) => deposit.fy === row.fy && deposit.date <= today)
+      .reduce((total, deposit) => total - getArrearsPaid(deposit), row.deposit);
+    const status = paidTowardMinimum >= minimum ? 'paid' : getUnpaidStatus(row, index);
+    return { fy: row.fy, status, minimum, paidTowardMinimum };
+  });
+}

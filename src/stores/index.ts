@@ -1,0 +1,6 @@
+export * from './backup';
+export { DataError, type DataProblem } from './DataError';
+export type { DataUpdate } from './dataStore';
+export * from './hooks';
+export { StoresProvider, useStores } from './StoresProvider';
+export * from './updates';

@@ -1,0 +1,48 @@
+import type { AppData, ListName, Settings } from '@/domain';
+
+import type { DataUpdate } from './dataStore';
+
+type RecordOf<Name extends ListName> = AppData[Name][number];
+
+/** Replaces the records that have the same `id` in place, and appends the others. */
+export function putRecords<Name extends ListName>(
+  listName: Name,
+  records: readonly RecordOf<Name>[],
+): DataUpdate {
+  return (data) => {
+    const allRecords: readonly { id: string }[] = [...data[listName], ...records];
+    const recordsById = new Map(allRecords.map((record) => [record.id, record]));
+    return { ...data, [listName]: [...recordsById.values()] };
+  };
+}
+
+export function removeRecords(listName: ListName, ids: readonly string[]): DataUpdate {
+  return (data) => {
+    const removedIds = new Set(ids);
+    return { ...data, [listName]: data[listName].filter(({ id }) => !removedIds.has(id)) };
+  };
+}
+
+export function changeSettings(changes: Partial<Settings>): DataUpdate {
+  return (data) => ({ ...data, settings: { ...data.settings, ...changes } });
+}
+
+/** Removes a profile with every record that refers to it. */
+export function removeProfile(profileId: string): DataUpdate {
+  const isOfOtherProfile = (record: { profileId?: string }) => record.profileId !== profileId;
+  return (data) => ({
+    profiles: data.profiles.filter(({ id }) => id !== profileId),
+    deposits: data.deposits.filter(isOfOtherProfile),
+    withdrawals: data.withdrawals.filter(isOfOtherProfile),
+    confirmedBalances: data.confirmedBalances.filter(isOfOtherProfile),
+    plans: data.plans.filter(isOfOtherProfile),
+    reminders: data.reminders.filter(isOfOtherProfile),
+    rateEntries: data.rateEntries,
+    settings: data.settings,
+  });
+}
+
+/** Joins updates into one, which is stored wholly or not at all. */
+export function combineUpdates(...updates: readonly DataUpdate[]): DataUpdate {
+  return (data) => updates.reduce((result, update) => update(result), data);
+}

@@ -1,0 +1,47 @@
+import { OFFICIAL_RATES } from '@/data/rates';
+import {
+  appDataSchema,
+  findIntegrityProblem,
+  LIST_NAMES,
+  listOverdrafts,
+  mergeRates,
+  type AppData,
+} from '@/domain';
+
+import { DataError } from './DataError';
+
+function listNewRecords(current: readonly object[], next: readonly object[]): object[] {
+  if (current === next) return [];
+  const currentRecords = new Set(current);
+  return next.filter((record) => !currentRecords.has(record));
+}
+
+function listDataOverdrafts(data: AppData) {
+  return listOverdrafts(data, mergeRates(OFFICIAL_RATES, data.rateEntries));
+}
+
+/** Throws a `DataError` unless `nextData` would load again and overdraws no further account. */
+export function validateChange(currentData: AppData, nextData: AppData): void {
+  const newRecords = LIST_NAMES.map((name) => [
+    name,
+    listNewRecords(currentData[name], nextData[name]),
+  ]);
+  const result = appDataSchema.safeParse({
+    ...Object.fromEntries(newRecords),
+    settings: nextData.settings,
+  });
+  if (!result.success) throw new DataError({ kind: 'invalidRecord' }, { cause: result.error });
+  if (LIST_NAMES.every((name) => nextData[name] === currentData[name])) return;
+
+  const problem = findIntegrityProblem(nextData);
+  if (problem) throw new DataError(problem);
+
+  // A release's corrected rates can overdraw stored data, which must then stay editable.
+  const newOverdraft = listDataOverdrafts(nextData).find(
+    ({ profile, fy }) =>
+      !listDataOverdrafts(currentData).some(
+        (known) => known.profile.id === profile.id && known.fy === fy,
+      ),
+  );
+  if (newOverdraft) throw new DataError(newOverdraft);
+}
