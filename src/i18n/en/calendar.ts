@@ -1,0 +1,4 @@
+export const calendar = {
+months: ['January','February','March','April','May','June','July','August','September','October','November','December'],
+shortMonths: ['Jan','Feb','Mar','Apr','May','Jun','Jul','Aug','Sep','Oct','Nov','Dec'],
+} as const;
