@@ -40,3 +40,14 @@ export function formatRupees(amount: Rupees): string {
 export function sumAmounts(entries: readonly { amount: Rupees }[]): Rupees {
   return entries.reduce((total, entry) => total + entry.amount, 0);
 }
+
+/**
+ * Regroups an amount field's text after an edit. Text that is not an amount, or that has a
+ * decimal point, stays as typed, so that no digit changes its meaning.
+ */
+export function formatAmountInput(text: string): string {
+  const normalizedText = normalizeDigits(text).replace(/^₹/, '');
+  if (/^[\d,]*$/.test(normalizedText)) return groupDigits(normalizedText.replace(/,/g, ''));
+  const amount = /\d\.\d*$/.test(normalizedText) ? null : parseRupees(normalizedText);
+  return amount === null ? normalizedText : formatNumber(amount);
+}

@@ -27,6 +27,11 @@ export interface AppLifecycle {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+export interface BackButton {
+  /** While subscribed, Android's back button calls the newest listener and does not navigate. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
 export interface PickedFile {
   name: string;
   sizeBytes: number;
@@ -110,6 +115,7 @@ export interface Services {
   clock: Clock;
   idGenerator: IdGenerator;
   lifecycle: AppLifecycle;
+  backButton: BackButton;
   notifications: NotificationScheduler;
   fileSystem: FileSystem;
   pdfPrinter: PdfPrinter;

@@ -1,6 +1,6 @@
 export const common = {
 appName: 'Tanaya', back: 'Back', close: 'Close', cancel: 'Cancel', done: 'Done', save: 'Save', edit: 'Edit', delete: 'Delete', undo: 'Undo', tryAgain: 'Try again', loading: 'Loading', moreOptions: 'More options',
-todayWithDate: 'Today, {{date}}', chooseDate: 'Choose a date',
+note: 'Note (optional)', todayWithDate: 'Today, {{date}}', chooseDate: 'Choose a date',
 notAffiliated: 'Tanaya is an independent estimation tool. It is not linked to any government body or bank, and it carries out no transactions.',
 discard: { title: 'Discard your changes?', message: 'What you entered here has not been saved.', confirm: 'Discard', cancel: 'Keep editing' },
 mode: { label: 'How often', monthly: 'Monthly', yearly: 'Yearly' },

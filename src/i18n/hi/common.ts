@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const common: Translation<typeof english> = {
 appName: 'तनया', back: 'वापस', close: 'बंद करें', cancel: 'रद्द करें', done: 'हो गया', save: 'सेव करें', edit: 'बदलें', delete: 'हटाएँ', undo: 'वापस लें', tryAgain: 'फिर कोशिश करें', loading: 'लोड हो रहा है', moreOptions: 'और विकल्प',
-todayWithDate: 'आज, {{date}}', chooseDate: 'तारीख चुनें',
+note: 'नोट (ज़रूरी नहीं)', todayWithDate: 'आज, {{date}}', chooseDate: 'तारीख चुनें',
 notAffiliated: 'तनया अनुमान लगाने वाला एक स्वतंत्र ऐप है। यह किसी सरकारी संस्था या बैंक से जुड़ा नहीं है और कोई लेन-देन नहीं करता।',
 discard: { title: 'बदलाव छोड़ दें?', message: 'आपने यहाँ जो भरा है, वह सेव नहीं हुआ है।', confirm: 'छोड़ दें', cancel: 'भरते रहें' },
 mode: { label: 'कितनी बार', monthly: 'हर महीने', yearly: 'हर साल' },

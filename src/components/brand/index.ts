@@ -1,0 +1,3 @@
+export * from './brandGeometry';
+export { BrandMark } from './BrandMark';
+export { PassbookIllustration } from './PassbookIllustration';

@@ -1,0 +1,10 @@
+export { AmountField, LargeAmountField } from './AmountField';
+export { DateField } from './DateField';
+export { FieldMessage } from './FieldMessage';
+export { NoteField } from './NoteField';
+export { PressableField } from './PressableField';
+export { DepositModeControl, PaymentMethodControl } from './schemeControls';
+export { ChoiceSheet, SelectField } from './SelectField';
+export { SwitchRow } from './SwitchRow';
+export { TextField } from './TextField';
+export { useDiscardGuard } from './useDiscardGuard';

@@ -1,0 +1,97 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from '@/theme';
+
+import { ScreenHeader, type ScreenKind } from './ScreenHeader';
+
+const FLOATING_BUTTON_CLEARANCE = 96;
+/** Keeps a focused field's message visible above the keyboard. */
+const FIELD_MESSAGE_CLEARANCE = 56;
+
+/** The `contentContainerStyle` of a list that fills a `Screen` with `holdsList`. */
+export const LIST_CONTENT_STYLE: ViewStyle = {
+  paddingHorizontal: SPACING.lg,
+  paddingBottom: SPACING.lg,
+};
+
+interface ScreenProps {
+  /** Without a title the screen has no header. */
+  title?: string;
+  kind?: ScreenKind;
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+  /** The child scrolls by itself, such as a virtualised list, and gets no padding. */
+  holdsList?: boolean;
+}
+
+export function Screen(props: PropsWithChildren<ScreenProps>) {
+  const { title, kind = 'stack', actions, footer, floatingButton, holdsList, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
+  const footerView = footer && (
+    <View
+      style={[styles.footer, { paddingBottom }]}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={[styles.column, styles.footerContent]}>{footer}</View>
+    </View>
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }, !footer && { paddingBottom }]}>
+      {title !== undefined && <ScreenHeader title={title} kind={kind} actions={actions} />}
+      {holdsList ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footer ? -paddingBottom : 0}
+          style={styles.fill}
+        >
+          <View style={[styles.fill, styles.column]}>{children}</View>
+          {footerView}
+        </KeyboardAvoidingView>
+      ) : (
+        <>
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight : 0) + FIELD_MESSAGE_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={styles.scrollContent}
+          >
+            <View style={[styles.column, styles.content, !!floatingButton && styles.clearance]}>
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: paddingBottom }}>{footerView}</KeyboardStickyView>
+        </>
+      )}
+      {floatingButton && (
+        <View style={[styles.floatingButton, { marginBottom: paddingBottom }]}>
+          {floatingButton}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  scrollContent: { flexGrow: 1 },
+  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.md },
+  clearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.outlineVariant },
+  footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
+  floatingButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg, maxWidth: '90%' },
+}));
