@@ -1,4 +1,10 @@
-import { compareByDate, getDayOfMonth, getMonthIndex, type IsoDate, type MonthIndex } from './dates';
+import {
+  compareByDate,
+  getDayOfMonth,
+  getMonthIndex,
+  type IsoDate,
+  type MonthIndex,
+} from './dates';
 import type { Rupees } from './money';
 import { getCutoffDay } from './scheme';
 

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { IsoDate } from '@/domain';
+import type { IsoDate, ThemeSetting } from '@/domain';
 
 import type { NotificationScheduler } from './notificationScheduler';
 
@@ -86,6 +86,8 @@ export interface AppHost {
   /** ISO 639 codes in the user's order of preference. */
   getLanguageCodes(): readonly string[];
   hideSplashScreen(): void;
+  /** Makes system dialogs and bars follow the app's theme. */
+  setNativeTheme(theme: ThemeSetting): void;
 }
 
 export interface MapViewProps {

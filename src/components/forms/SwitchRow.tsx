@@ -50,5 +50,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.outline,
     transform: [{ translateX: 2 }, { scale: 0.67 }],
   },
-  checkedThumb: { backgroundColor: colors.onPrimary, transform: [{ translateX: 22 }, { scale: 1 }] },
+  checkedThumb: {
+    backgroundColor: colors.onPrimary,
+    transform: [{ translateX: 22 }, { scale: 1 }],
+  },
 }));

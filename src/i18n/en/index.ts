@@ -21,4 +21,27 @@ import { statements } from './statements';
 import { transcription } from './transcription';
 import { withdrawals } from './withdrawals';
 
-export const en = { about, backup, branches, calculator, calendar, common, dataErrors, documents, guide, ledger, more, passbook, planner, plans, reconciliation, reminders, revival, settings, shell, statements, transcription, withdrawals };
+export const en = {
+  about,
+  backup,
+  branches,
+  calculator,
+  calendar,
+  common,
+  dataErrors,
+  documents,
+  guide,
+  ledger,
+  more,
+  passbook,
+  planner,
+  plans,
+  reconciliation,
+  reminders,
+  revival,
+  settings,
+  shell,
+  statements,
+  transcription,
+  withdrawals,
+};

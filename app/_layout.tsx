@@ -1,0 +1,1 @@
+export { RootCrashScreen as ErrorBoundary, RootLayout as default } from '@/features/shell';

@@ -1,0 +1,39 @@
+// `*.test.tsx` files run here under each platform's preset; `*.test.ts` files run in Vitest.
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'sonner-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    testMatch: ['**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupJest.js'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+      '/src/data/branches/.*\\.js$',
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  // The first test of a file also transforms and loads every route.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1.5GB',
+};

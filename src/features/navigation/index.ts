@@ -1,0 +1,2 @@
+export { AccountRoute, type AccountScreenProps } from './AccountRoute';
+export * from './hrefs';

@@ -1,0 +1,1 @@
+export { PassbookScreen } from './PassbookScreen';

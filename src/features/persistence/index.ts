@@ -1,0 +1,2 @@
+export { describeDataProblem } from './describeDataProblem';
+export { useCommit, useWriteReporter } from './useCommit';
