@@ -20,7 +20,7 @@ async function captureVariant(page: Page, name: string, viewport, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   const fileName = `${name}.${viewport.width}x${viewport.height}.${colorScheme}.png`;
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}` });
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}`, animations: 'disabled' });
 }
 
 for (const language of LANGUAGES) {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, RADIUS, SPACING, TOUCH_TARGET } from '@/theme';
+import { createStylesHook, RADIUS, SPACING, TOUCH_TARGET, type Script } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -10,6 +10,8 @@ import { Touchable, type PressHandler } from './Touchable';
 export interface Choice<Value> {
   value: Value;
   label: string;
+  /** The label's script, when it differs from that of the app's language. */
+  script?: Script;
 }
 
 export interface ChoiceProps<Value> {

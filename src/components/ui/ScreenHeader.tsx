@@ -7,6 +7,11 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { goBack } from './goBack';
 import { IconButton } from './IconButton';
+import { useIsLargeText } from './useIsLargeText';
+
+const TITLE_VARIANTS = { large: 'tabTitle', regular: 'title' } as const;
+/** The header does not scroll, so at large text sizes it starts from smaller type. */
+const COMPACT_TITLE_VARIANTS = { large: 'title', regular: 'label' } as const;
 
 /** `tab` has a large title, `stack` a back arrow, `form` a close button, `plain` neither. */
 export type ScreenKind = 'tab' | 'stack' | 'form' | 'plain';
@@ -20,17 +25,18 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, kind, actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const hasLargeTitle = kind === 'tab' || kind === 'plain';
+  const variants = useIsLargeText() ? COMPACT_TITLE_VARIANTS : TITLE_VARIANTS;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, hasLargeTitle && styles.largeTitleHeader]}>
       {kind === 'stack' && (
         <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />
       )}
       {kind === 'form' && <IconButton icon="close" label={t('common.close')} onPress={goBack} />}
       <AppText
         role="heading"
-        variant={hasLargeTitle ? 'tabTitle' : 'title'}
+        variant={hasLargeTitle ? variants.large : variants.regular}
         numberOfLines={2}
-        style={[styles.title, hasLargeTitle && styles.largeTitle]}
+        style={styles.title}
       >
         {title}
       </AppText>
@@ -47,8 +53,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.xs,
   },
-  title: { flex: 1, marginHorizontal: SPACING.xs },
-  largeTitle: { marginLeft: SPACING.md },
+  largeTitleHeader: { paddingLeft: SPACING.lg },
+  title: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStylesHook, SPACING, TOUCH_TARGET } from '@/theme';
+import { createStylesHook, createTypography, SPACING, TOUCH_TARGET } from '@/theme';
 
 import { AppText } from './AppText';
 import type { ChoiceProps } from './ChoiceChips';
@@ -34,7 +34,7 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
               variant="label"
               color={isSelected ? 'onPrimaryContainer' : 'text'}
               align="center"
-              style={styles.label}
+              style={[styles.label, choice.script && createTypography(choice.script).label]}
             >
               {choice.label}
             </AppText>

@@ -18,6 +18,10 @@ export function useFittedAmountStyle(text: string, variant: TextVariant) {
     if (nativeEvent.layout.width > 0) setAvailableWidth(nativeEvent.layout.width);
   }
 
-  const textStyle = { ...variantStyle, fontSize: variantStyle.fontSize * scale };
+  const textStyle = {
+    ...variantStyle,
+    fontSize: variantStyle.fontSize * scale,
+    lineHeight: variantStyle.lineHeight * scale,
+  };
   return { textStyle, onLayout };
 }

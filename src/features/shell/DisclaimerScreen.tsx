@@ -14,7 +14,8 @@ const POINTS = [
   { key: 'private', icon: 'cellphone-lock', tone: 'success' },
 ] as const;
 
-const LANGUAGE_CHOICES = LANGUAGES.map(({ code, nativeName }) => ({
+const LANGUAGE_CHOICES = LANGUAGES.map(({ code, nativeName, script }) => ({
+  script,
   value: code,
   label: nativeName,
 }));
