@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePrivateAmountFormatter } from '@/stores';
+
+import { PlanGroup } from './PlanGroup';
+
+/** The headed group for a profile's screen, which masks amounts along with the Passbook. */
+export function SavedPlanList({ profileId }: { profileId?: string }) {
+  const { t } = useTranslation();
+  const formatAmount = usePrivateAmountFormatter();
+  return <PlanGroup title={t('plans.title')} profileId={profileId} formatAmount={formatAmount} />;
+}

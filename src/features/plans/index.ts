@@ -1,0 +1,3 @@
+export { PlansScreen } from './PlansScreen';
+export { SavedPlanList } from './SavedPlanList';
+export { useRequestedPlan } from './planRequest';
