@@ -1,1 +1,2 @@
-export {};
+export * from './reminderDates';
+export * from './reminderRecords';

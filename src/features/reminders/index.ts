@@ -1,1 +1,2 @@
 export { ReminderCoordinator } from './ReminderCoordinator';
+export { useNextReminderSummary } from './useNextReminderSummary';

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { getDayOfMonth, getMonthIndex, listUpcomingReminders } from '@/domain';
+import { useDateFormatter } from '@/i18n';
+import { useCollection } from '@/stores';
+
+import { useNotificationPermission } from './useNotificationPermission';
+import { useNow } from './useNow';
+
+/** Returns one line about the reminder that fires next. */
+export function useNextReminderSummary(): string {
+  const { t } = useTranslation();
+  const { formatMonthName } = useDateFormatter();
+  const reminders = useCollection('reminders');
+  const profiles = useCollection('profiles');
+  const permission = useNotificationPermission();
+  const [next] = listUpcomingReminders({ reminders, profiles }, useNow());
+
+  if (!next) return t('reminders.summary.none');
+  if (permission !== null && permission !== 'granted') return t('reminders.summary.blocked');
+  return t('reminders.summary.next', {
+    day: getDayOfMonth(next.date),
+    month: formatMonthName(getMonthIndex(next.date)),
+    name: next.profile.name,
+  });
+}

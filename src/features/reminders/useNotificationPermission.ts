@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+
+import { useServices, type NotificationPermission } from '@/services';
+import { useCollection } from '@/stores';
+
+/**
+ * Returns the permission, or `null` while it is unknown. It is read again after a reminder changes
+ * and on each return to the foreground, which includes the close of the system's prompt.
+ */
+export function useNotificationPermission(): NotificationPermission | null {
+  const { notifications, lifecycle } = useServices();
+  const reminders = useCollection('reminders');
+  const [permission, setPermission] = useState<NotificationPermission | null>(null);
+
+  useEffect(() => {
+    function readPermission(): void {
+      notifications.getPermission().then(setPermission, () => setPermission(null));
+    }
+
+    readPermission();
+    return lifecycle.subscribe((isForeground) => {
+      if (isForeground) readPermission();
+    });
+  }, [notifications, lifecycle, reminders]);
+
+  return permission;
+}
