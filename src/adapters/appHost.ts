@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 
 import type { AppHost } from '@/services';
 
@@ -11,5 +12,7 @@ export function createAppHost(): AppHost {
     version: Constants.expoConfig?.version ?? '',
     getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     hideSplashScreen: SplashScreen.hide,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   };
 }

@@ -8,8 +8,8 @@ interface PickerDates {
 }
 
 /**
- * Converts the dates to local noon, and clamps `value` to the range: iOS displays a clamped date
- * without reporting it. Omits a `minimumDate` after `maximumDate`, for which the picker throws.
+ * Converts the dates to local noon. Omits a `minimumDate` after `maximumDate`, which occurs when
+ * the device clock is set back and makes the picker throw.
  */
 export function toPickerDates({
   value,
@@ -20,12 +20,8 @@ export function toPickerDates({
     return toPickerDates({ value, maximumDate });
   }
 
-  let clampedValue = value;
-  if (minimumDate && value < minimumDate) clampedValue = minimumDate;
-  if (maximumDate && value > maximumDate) clampedValue = maximumDate;
-
   return {
-    value: toLocalNoon(clampedValue),
+    value: toLocalNoon(value),
     minimumDate: minimumDate ? toLocalNoon(minimumDate) : undefined,
     maximumDate: maximumDate ? toLocalNoon(maximumDate) : undefined,
   };

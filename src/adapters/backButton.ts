@@ -1,0 +1,14 @@
+import { BackHandler } from 'react-native';
+
+import type { BackButton } from '@/services';
+
+export const backButton: BackButton = {
+  subscribe(listener) {
+    // BackHandler calls the newest handler first, and stops at one that returns true.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+};
