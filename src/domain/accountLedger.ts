@@ -1,8 +1,8 @@
-import { addDays, getMonthIndex, type IsoDate, type MonthIndex } from './dates';
+import { getDayOfMonth, getMonthIndex, type IsoDate, type MonthIndex } from './dates';
 import { formatFy, getAprilIndex, getFyStartYearOfMonth, type Fy } from './financialYear';
 import { roundInterest, toBasisPoints } from './interest';
 import type { Rupees } from './money';
-import { groupFlowsByMonth, type DatedAmount } from './monthlyFlows';
+import { groupFlowsByMonth, type DatedAmount, type FlowRange } from './monthlyFlows';
 import { sortRates, type Rate } from './rates';
 import { getAccountEndDate, type AccountDates } from './scheme';
 
@@ -47,23 +47,34 @@ export function getMonthInterestPaise(month: AccountMonth): number {
   return roundInterest(month.lowestBalance * month.rateBasisPoints * 100);
 }
 
-/** Returns a reader of the rate in basis points, to be called with non-decreasing months. */
-function createRateCursor(rates: readonly Rate[]): (month: MonthIndex) => number {
-  const sortedRates = sortRates(rates);
-  let nextIndex = 0;
-  let nextMonth = -Infinity;
-  let basisPoints = 0;
-  return (month) => {
-    while (month >= nextMonth) {
-      const rate = sortedRates[nextIndex];
-      if (!rate) throw new RangeError('rates must hold at least one rate.');
-      basisPoints = toBasisPoints(rate.ratePercent);
-      nextIndex += 1;
-      const nextRate = sortedRates[nextIndex];
-      nextMonth = nextRate ? getMonthIndex(nextRate.effectiveFrom) : Infinity;
-    }
-    return basisPoints;
-  };
+/** A rate that applies until the `next` period's `firstMonth`. */
+interface RatePeriod {
+  firstMonth: MonthIndex;
+  basisPoints: number;
+  next: RatePeriod | null;
+}
+
+/** Returns the oldest period, which also covers every earlier month. */
+function linkRatePeriods(rates: readonly Rate[]): RatePeriod {
+  const oldestPeriod = sortRates(rates).reduceRight<RatePeriod | null>(
+    (next, { effectiveFrom, ratePercent }) => ({
+      firstMonth: getMonthIndex(effectiveFrom),
+      basisPoints: toBasisPoints(ratePercent),
+      next,
+    }),
+    null,
+  );
+  if (!oldestPeriod) throw new RangeError('rates must hold at least one rate.');
+  return oldestPeriod;
+}
+
+/** Returns the range from `firstMonth` to `date`, or to the day before it when `isExclusive`. */
+function getFlowRange(firstMonth: MonthIndex, date: IsoDate, isExclusive: boolean): FlowRange {
+  const lastMonth = getMonthIndex(date);
+  const lastDay = getDayOfMonth(date) - (isExclusive ? 1 : 0);
+  return lastDay > 0
+    ? { firstMonth, lastMonth, lastDay }
+    : { firstMonth, lastMonth: lastMonth - 1, lastDay: Infinity };
 }
 
 /** Computes an account's FY rows by the monthly lowest-balance rule, in one pass over its months. */
@@ -72,14 +83,15 @@ export function computeAccountLedger(input: AccountLedgerInput): AccountLedger {
   const asOfDate = input.asOfDate < accountOpenDate ? accountOpenDate : input.asOfDate;
   const endDate = getAccountEndDate(input);
   const hasEnded = asOfDate >= endDate;
-  const lastDate = hasEnded ? addDays(endDate, -1) : asOfDate;
-  const firstMonth = getMonthIndex(accountOpenDate);
-  const lastMonth = getMonthIndex(lastDate);
-  const firstIncompleteMonth = getMonthIndex(hasEnded ? endDate : asOfDate);
+  const stopDate = hasEnded ? endDate : asOfDate;
+  const range = getFlowRange(getMonthIndex(accountOpenDate), stopDate, hasEnded);
+  const { firstMonth, lastMonth } = range;
+  const firstIncompleteMonth = getMonthIndex(stopDate);
 
-  const flows = groupFlowsByMonth(input.deposits, input.withdrawals, { firstMonth, lastDate });
-  const getRateBasisPoints = createRateCursor(input.rates);
+  const flows = groupFlowsByMonth(input.deposits, input.withdrawals, range);
+  const confirmedAmounts = new Map(input.confirmedBalances.map(({ fy, amount }) => [fy, amount]));
   const rows: AccountRow[] = [];
+  let ratePeriod = linkRatePeriods(input.rates);
   let balance = 0;
   let accruedInterest = 0;
   let monthIndex = firstMonth;
@@ -93,15 +105,21 @@ export function computeAccountLedger(input: AccountLedgerInput): AccountLedger {
     let interestUnits = 0;
 
     for (; monthIndex < nextApril && monthIndex <= lastMonth; monthIndex += 1) {
-      const offset = monthIndex - firstMonth;
+      const flow = flows[monthIndex - firstMonth];
       if (monthIndex < firstIncompleteMonth) {
-        const lowestBalance = opening + deposit - withdrawal + (flows.lowestChanges[offset] ?? 0);
-        const rateBasisPoints = getRateBasisPoints(monthIndex);
+        const lowestBalance = opening + deposit - withdrawal + (flow?.lowestChange ?? 0);
+        while (ratePeriod.next && ratePeriod.next.firstMonth <= monthIndex) {
+          ratePeriod = ratePeriod.next;
+        }
+        const rateBasisPoints = ratePeriod.basisPoints;
         interestUnits += lowestBalance * rateBasisPoints;
-        months.push({ monthIndex, lowestBalance, rateBasisPoints });
+        // Hermes stores by index faster than it calls `push`.
+        months[months.length] = { monthIndex, lowestBalance, rateBasisPoints };
       }
-      deposit += flows.deposits[offset] ?? 0;
-      withdrawal += flows.withdrawals[offset] ?? 0;
+      if (flow) {
+        deposit += flow.deposit;
+        withdrawal += flow.withdrawal;
+      }
     }
 
     const fy = formatFy(year);
@@ -109,10 +127,7 @@ export function computeAccountLedger(input: AccountLedgerInput): AccountLedger {
     const interest = isCredited ? roundInterest(interestUnits) : 0;
     if (!isCredited) accruedInterest = roundInterest(interestUnits);
     const computedClosing = opening + deposit - withdrawal + interest;
-    const confirmed = isCredited
-      ? input.confirmedBalances.find((entry) => entry.fy === fy)
-      : undefined;
-    balance = confirmed?.amount ?? computedClosing;
+    balance = (isCredited ? confirmedAmounts.get(fy) : undefined) ?? computedClosing;
     const adjustment = balance - computedClosing;
     rows.push({ fy, opening, deposit, withdrawal, interest, adjustment, closing: balance, months });
   }

@@ -13,17 +13,20 @@ export interface DatedAmount {
   amount: Rupees;
 }
 
-/** Totals by month. Index 0 of each array is the first month of the range. */
-export interface MonthlyFlows {
-  deposits: Rupees[];
-  withdrawals: Rupees[];
+export interface MonthFlow {
+  deposit: Rupees;
+  withdrawal: Rupees;
   /** The month's lowest balance from the close of its cutoff day, less its starting balance. */
-  lowestChanges: Rupees[];
+  lowestChange: Rupees;
+  /** Signed entries after the cutoff day. Their order matters only if one is a withdrawal. */
+  lateEntries: DatedAmount[] | null;
 }
 
 export interface FlowRange {
   firstMonth: MonthIndex;
-  lastDate: IsoDate;
+  lastMonth: MonthIndex;
+  /** The last day of `lastMonth` that is inside the range. */
+  lastDay: number;
 }
 
 /** Returns the lowest end-of-day running total of signed `entries`, at most 0. */
@@ -39,48 +42,48 @@ export function findLowestRunningTotal(entries: readonly DatedAmount[]): Rupees 
   return lowestTotal;
 }
 
-function addAt(totals: Rupees[], index: number, amount: Rupees): void {
-  totals[index] = (totals[index] ?? 0) + amount;
-}
-
-/** Buckets entries in any order by month. Entries after `lastDate` are left out. */
+/**
+ * Totals entries, given in any order, by month. Index 0 is `firstMonth`, and a month without
+ * entries has no element. Entries after the range are left out.
+ */
 export function groupFlowsByMonth(
   deposits: readonly DatedAmount[],
   withdrawals: readonly DatedAmount[],
-  { firstMonth, lastDate }: FlowRange,
-): MonthlyFlows {
-  const lastMonth = getMonthIndex(lastDate);
-  const lastDay = getDayOfMonth(lastDate);
-  const monthCount = lastMonth - firstMonth + 1;
-  const flows: MonthlyFlows = {
-    deposits: new Array<Rupees>(monthCount).fill(0),
-    withdrawals: new Array<Rupees>(monthCount).fill(0),
-    lowestChanges: new Array<Rupees>(monthCount).fill(0),
-  };
-  // The order of days matters only in a month with a withdrawal after its cutoff day.
-  const lateEntriesByMonth = new Map<MonthIndex, DatedAmount[]>();
+  { firstMonth, lastMonth, lastDay }: FlowRange,
+): (MonthFlow | undefined)[] {
+  const flows = new Array<MonthFlow | undefined>(lastMonth - firstMonth + 1);
+  const lateWithdrawalFlows: MonthFlow[] = [];
 
-  function addEntries(entries: readonly DatedAmount[], totals: Rupees[], sign: 1 | -1): void {
-    for (const { date, amount } of entries) {
-      const month = getMonthIndex(date);
-      const day = getDayOfMonth(date);
-      if (month < firstMonth) throw new RangeError(`Entry date ${date} precedes accountOpenDate.`);
-      if (month > lastMonth || (month === lastMonth && day > lastDay)) continue;
-      addAt(totals, month - firstMonth, amount);
-      if (day <= getCutoffDay(month)) {
-        addAt(flows.lowestChanges, month - firstMonth, sign * amount);
-        continue;
-      }
-      if (sign < 0 && !lateEntriesByMonth.has(month)) lateEntriesByMonth.set(month, []);
-      lateEntriesByMonth.get(month)?.push({ date, amount: sign * amount });
+  function addEntry(date: IsoDate, signedAmount: Rupees): void {
+    const month = getMonthIndex(date);
+    const day = getDayOfMonth(date);
+    if (month < firstMonth) throw new RangeError(`Entry date ${date} precedes accountOpenDate.`);
+    if (month > lastMonth || (month === lastMonth && day > lastDay)) return;
+
+    const flow = (flows[month - firstMonth] ??= {
+      deposit: 0,
+      withdrawal: 0,
+      lowestChange: 0,
+      lateEntries: null,
+    });
+    if (signedAmount < 0) flow.withdrawal -= signedAmount;
+    else flow.deposit += signedAmount;
+
+    if (day <= getCutoffDay(month)) {
+      flow.lowestChange += signedAmount;
+    } else if (flow.lateEntries) {
+      flow.lateEntries.push({ date, amount: signedAmount });
+    } else if (signedAmount < 0) {
+      flow.lateEntries = [{ date, amount: signedAmount }];
+      lateWithdrawalFlows.push(flow);
     }
   }
 
   // Withdrawals go first, because they select the months whose late deposits are collected.
-  addEntries(withdrawals, flows.withdrawals, -1);
-  addEntries(deposits, flows.deposits, 1);
-  lateEntriesByMonth.forEach((entries, month) => {
-    addAt(flows.lowestChanges, month - firstMonth, findLowestRunningTotal(entries));
-  });
+  for (const { date, amount } of withdrawals) addEntry(date, -amount);
+  for (const { date, amount } of deposits) addEntry(date, amount);
+  for (const flow of lateWithdrawalFlows) {
+    flow.lowestChange += findLowestRunningTotal(flow.lateEntries ?? []);
+  }
   return flows;
 }
