@@ -1,1 +1,4 @@
-export {};
+export * from './goalDeposit';
+export * from './planAge';
+export * from './planGrowth';
+export * from './presentValue';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, ListRow } from '@/components/ui';
-import { computePlanLedger, sumPlanLedger, type Plan, type Rupees } from '@/domain';
+import { computePlanMaturity, type Plan, type Rupees } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { putRecords, removeRecords } from '@/stores';
 import { SPACING } from '@/theme';
@@ -17,7 +17,7 @@ export interface PlanRowProps {
 export function PlanRow({ plan, formatAmount }: PlanRowProps) {
   const { t } = useTranslation();
   const commit = useCommit();
-  const { maturity } = sumPlanLedger(computePlanLedger(plan));
+  const maturity = computePlanMaturity(plan);
   const title = t(`common.amountPerPeriod.${plan.mode}`, { amount: formatAmount(plan.amount) });
 
   function deletePlan(): Promise<boolean> {

@@ -1,3 +1,4 @@
 export { PlansScreen } from './PlansScreen';
+export { SavePlanSheet } from './SavePlanSheet';
 export { SavedPlanList } from './SavedPlanList';
 export { useRequestedPlan } from './planRequest';

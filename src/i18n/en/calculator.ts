@@ -1,1 +1,67 @@
-export const calculator = {} as const;
+export const calculator = {
+  result: {
+    maturity: 'Maturity amount',
+    balance: 'Year {{year}} balance',
+    caption: '{{figure}} · {{month}}',
+    captionWithAge: '{{figure}} · {{month}}, at about age {{age}}',
+    invested: 'Total invested',
+    interest: 'Total interest',
+    investedSoFar: 'Invested so far',
+    interestSoFar: 'Interest so far',
+    invalid: 'Correct the field below to see the result.',
+  },
+  chart: {
+    label: 'Chart of the amount invested and the interest, year by year',
+    value: 'Year {{year}}: balance {{balance}}, invested {{invested}}, interest {{interest}}',
+    firstYear: 'Year 1',
+    depositsEnd: 'Deposits end',
+    showMaturity: 'Show maturity',
+  },
+  deposit: {
+    label: 'Deposit amount',
+    slider: 'Adjust the deposit',
+    caption: { monthly: 'Deposit each month, by the 5th', yearly: 'Deposit each year, by 5 April' },
+    range: '{{minimum}} to {{maximum}}, in steps of ₹50',
+  },
+  startYear: {
+    label: 'Start year',
+    explanation: 'A financial year runs from 1 April to 31 March.',
+    upcoming: 'This year and later',
+    past: 'Earlier years',
+  },
+  rate: {
+    label: 'Interest rate',
+    hint: 'Assumes this rate for all 21 years.',
+    outOfRange: 'Enter a rate above 0 and up to {{maximum}}.',
+    tooPrecise: 'Use at most two decimals in the rate.',
+  },
+  age: {
+    label: 'Her age',
+    placeholder: 'Optional',
+    invalid: 'Enter her age in whole years, 0 to {{maximum}}.',
+    tooOld: 'A new account must open before age 10.',
+  },
+  goal: {
+    title: 'Set a goal',
+    explanation: 'Find the smallest deposit that reaches it at {{rate}}%.',
+    target: 'Amount you want at maturity',
+    lakh: '₹{{lakhCount}} lakh',
+    use: 'Use',
+    noTarget: 'Enter your goal above',
+    fallsShort: 'The limit. Reaches only {{amount}}',
+    unreachable: 'At {{rate}}%, the most the scheme can give is {{amount}}.',
+  },
+  inflation: {
+    title: 'In today’s rupees',
+    label: 'Inflation',
+    hint: 'What the maturity amount would buy today, if prices rise this much each year.',
+    invalid: 'Enter inflation from 0 to {{maximum}}.',
+  },
+  viewLedger: 'View Ledger',
+  assumptions: {
+    monthly:
+      'An estimate for an account opened on 1 April, with a deposit by the 5th of each month for 15 years. It matures after 21 years. The government sets the real rate each quarter.',
+    yearly:
+      'An estimate for an account opened on 1 April, with a deposit by 5 April each year for 15 years. It matures after 21 years. The government sets the real rate each quarter.',
+  },
+} as const;

@@ -1,4 +1,70 @@
 import type { calculator as english } from '../en/calculator';
 import type { Translation } from '../translation';
 
-export const calculator: Translation<typeof english> = {};
+export const calculator: Translation<typeof english> = {
+  result: {
+    maturity: 'मैच्योरिटी रकम',
+    balance: 'साल {{year}} का बैलेंस',
+    caption: '{{figure}} · {{month}}',
+    captionWithAge: '{{figure}} · {{month}}, उम्र करीब {{age}} साल',
+    invested: 'कुल जमा',
+    interest: 'कुल ब्याज',
+    investedSoFar: 'तब तक जमा',
+    interestSoFar: 'तब तक ब्याज',
+    invalid: 'नतीजा देखने के लिए नीचे की गलती ठीक करें।',
+  },
+  chart: {
+    label: 'साल दर साल जमा और ब्याज का चार्ट',
+    value: 'साल {{year}}: बैलेंस {{balance}}, जमा {{invested}}, ब्याज {{interest}}',
+    firstYear: 'साल 1',
+    depositsEnd: 'आखिरी जमा',
+    showMaturity: 'मैच्योरिटी देखें',
+  },
+  deposit: {
+    label: 'जमा की रकम',
+    slider: 'जमा घटाएँ या बढ़ाएँ',
+    caption: { monthly: 'हर महीने 5 तारीख तक जमा', yearly: 'हर साल 5 अप्रैल तक जमा' },
+    range: '{{minimum}} से {{maximum}} तक, ₹50 के गुणक में',
+  },
+  startYear: {
+    label: 'पहला साल',
+    explanation: 'वित्त वर्ष 1 अप्रैल से 31 मार्च तक होता है।',
+    upcoming: 'इस साल और आगे',
+    past: 'पिछले साल',
+  },
+  rate: {
+    label: 'ब्याज दर',
+    hint: 'पूरे 21 साल यही दर मानी गई है।',
+    outOfRange: 'दर 0 से ज़्यादा और {{maximum}} तक लिखें।',
+    tooPrecise: 'दर में दशमलव के बाद दो अंक तक लिखें।',
+  },
+  age: {
+    label: 'बेटी की उम्र',
+    placeholder: 'चाहें तो',
+    invalid: 'उम्र पूरे सालों में लिखें, 0 से {{maximum}} तक।',
+    tooOld: 'नया खाता 10 की उम्र से पहले ही खुलता है।',
+  },
+  goal: {
+    title: 'लक्ष्य तय करें',
+    explanation: 'जानें कि {{rate}}% पर कम से कम कितना जमा करना होगा।',
+    target: 'मैच्योरिटी पर कितनी रकम चाहिए',
+    lakh: '₹{{lakhCount}} लाख',
+    use: 'चुनें',
+    noTarget: 'ऊपर अपना लक्ष्य लिखें',
+    fallsShort: 'यही सीमा है। सिर्फ़ {{amount}} बनेंगे',
+    unreachable: '{{rate}}% पर इस योजना से ज़्यादा से ज़्यादा {{amount}} मिल सकते हैं।',
+  },
+  inflation: {
+    title: 'आज के रुपयों में',
+    label: 'महंगाई दर',
+    hint: 'अगर दाम हर साल इतने बढ़ें, तो मैच्योरिटी रकम की आज की कीमत।',
+    invalid: 'महंगाई दर 0 से {{maximum}} तक लिखें।',
+  },
+  viewLedger: 'लेजर देखें',
+  assumptions: {
+    monthly:
+      'यह अनुमान 1 अप्रैल को खुले खाते का है, जिसमें 15 साल तक हर महीने 5 तारीख तक जमा हो। मैच्योरिटी 21 साल बाद होती है। असली दर सरकार हर तिमाही तय करती है।',
+    yearly:
+      'यह अनुमान 1 अप्रैल को खुले खाते का है, जिसमें 15 साल तक हर साल 5 अप्रैल तक जमा हो। मैच्योरिटी 21 साल बाद होती है। असली दर सरकार हर तिमाही तय करती है।',
+  },
+};

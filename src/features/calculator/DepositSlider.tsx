@@ -1,0 +1,54 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  formatRupees,
+  getMaximumPlanAmount,
+  MINIMUM_DEPOSIT,
+  type DepositMode,
+  type Rupees,
+} from '@/domain';
+import { TOUCH_TARGET, useTheme } from '@/theme';
+
+/** Coarser than the scheme's ₹50, so that a thumb lands on round amounts. */
+const SLIDER_STEPS: Record<DepositMode, Rupees> = { monthly: 250, yearly: 2_500 };
+
+interface DepositSliderProps {
+  mode: DepositMode;
+  /** Any typed amount: the thumb shows the nearest step within the range. */
+  amount: Rupees;
+  onChange: (amount: Rupees) => void;
+}
+
+export function DepositSlider({ mode, amount, onChange }: DepositSliderProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const step = SLIDER_STEPS[mode];
+  const maximum = getMaximumPlanAmount(mode);
+  const thumbValue = Math.min(Math.round(amount / step) * step, maximum);
+
+  return (
+    <Slider
+      // Remounts, so that the range and the value never belong to different modes.
+      key={mode}
+      aria-label={t('calculator.deposit.slider')}
+      aria-valuemin={0}
+      aria-valuemax={maximum}
+      aria-valuenow={thumbValue}
+      aria-valuetext={formatRupees(amount)}
+      minimumValue={0}
+      maximumValue={maximum}
+      step={step}
+      value={thumbValue}
+      tapToSeek
+      minimumTrackTintColor={colors.primary}
+      maximumTrackTintColor={colors.outlineVariant}
+      thumbTintColor={colors.primary}
+      style={styles.slider}
+      onValueChange={(value) => onChange(Math.max(value, MINIMUM_DEPOSIT))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: TOUCH_TARGET } });

@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LargeAmountField } from '@/components/forms';
+import { AppText, Card, Chip, ChipRow, ListRow, Notice, Sheet } from '@/components/ui';
+import {
+  computeGoalDeposit,
+  computePlanMaturity,
+  formatNumber,
+  formatRupees,
+  getMaximumPlanAmount,
+  parseRupees,
+  type DepositMode,
+  type Rupees,
+} from '@/domain';
+
+import { formatResult } from './formatResult';
+
+const RUPEES_PER_LAKH = 100_000;
+const SUGGESTED_TARGETS: readonly Rupees[] = [1_000_000, 2_500_000, 5_000_000];
+const INITIAL_TARGET: Rupees = 2_500_000;
+
+interface GoalProps {
+  rate: number;
+  onChoose: (deposit: { amount: Rupees; mode: DepositMode }) => void;
+}
+
+interface GoalOptionProps extends GoalProps {
+  mode: DepositMode;
+  targetAmount: Rupees | null;
+}
+
+/** The smallest deposit that reaches the target, or the mode's maximum when none does. */
+function GoalOption({ mode, targetAmount, rate, onChoose }: GoalOptionProps) {
+  const { t } = useTranslation();
+  if (targetAmount === null) {
+    const title = t(`common.amountPerPeriod.${mode}`, { amount: formatResult(undefined) });
+    return <ListRow title={title} subtitle={t('calculator.goal.noTarget')} />;
+  }
+
+  const goalDeposit = computeGoalDeposit({ targetAmount, mode, rate });
+  const amount = goalDeposit ?? getMaximumPlanAmount(mode);
+  const maturity = formatRupees(computePlanMaturity({ amount, mode, rate }));
+  return (
+    <ListRow
+      title={t(`common.amountPerPeriod.${mode}`, { amount: formatRupees(amount) })}
+      subtitle={t(goalDeposit === null ? 'calculator.goal.fallsShort' : 'plans.growsTo', {
+        amount: maturity,
+      })}
+      trailing={
+        <AppText variant="label" color="primary">
+          {t('calculator.goal.use')}
+        </AppText>
+      }
+      onPress={() => onChoose({ amount, mode })}
+    />
+  );
+}
+
+function GoalForm({ rate, onChoose }: GoalProps) {
+  const { t } = useTranslation();
+  const [targetText, setTargetText] = useState(formatNumber(INITIAL_TARGET));
+  const targetAmount = parseRupees(targetText) || null;
+  const amount = getMaximumPlanAmount('yearly');
+  const highestMaturity = computePlanMaturity({ amount, mode: 'yearly', rate });
+
+  return (
+    <>
+      <View>
+        <LargeAmountField
+          label={t('calculator.goal.target')}
+          value={targetText}
+          error={targetAmount === null ? t('common.amountProblem.notAnAmount') : undefined}
+          hint={t('calculator.goal.target')}
+          isCentered
+          selectTextOnFocus
+          onChangeText={setTargetText}
+        />
+        <ChipRow isCentered>
+          {SUGGESTED_TARGETS.map((target) => (
+            <Chip
+              key={target}
+              label={t('calculator.goal.lakh', { lakhCount: target / RUPEES_PER_LAKH })}
+              isSelected={target === targetAmount}
+              onPress={() => setTargetText(formatNumber(target))}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {targetAmount !== null && targetAmount > highestMaturity && (
+        <Notice
+          message={t('calculator.goal.unreachable', {
+            rate,
+            amount: formatRupees(highestMaturity),
+          })}
+        />
+      )}
+      <Card holdsRows>
+        <GoalOption mode="yearly" targetAmount={targetAmount} rate={rate} onChoose={onChoose} />
+        <GoalOption mode="monthly" targetAmount={targetAmount} rate={rate} onChoose={onChoose} />
+      </Card>
+    </>
+  );
+}
+
+export function GoalSheet({ rate, onChoose, onClose }: GoalProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t('calculator.goal.title')}
+      subtitle={t('calculator.goal.explanation', { rate })}
+      onClose={onClose}
+    >
+      <GoalForm
+        rate={rate}
+        onChoose={(deposit) => {
+          onClose();
+          onChoose(deposit);
+        }}
+      />
+    </Sheet>
+  );
+}
