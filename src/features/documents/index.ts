@@ -1,0 +1,2 @@
+export { ExportSheet } from './ExportSheet';
+export type * from './types';
