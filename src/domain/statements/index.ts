@@ -1,1 +1,3 @@
-export {};
+export * from './assumedRatePeriods';
+export * from './statementEntries';
+export * from './taxSummary';

@@ -1,1 +1,106 @@
-export const statements = {} as const;
+export const statements = {
+  daughter: 'Daughter',
+  accountSuffix: 'Account ending',
+  statementDate: 'Statement date',
+  account: {
+    title: 'Account statement',
+    sheetSubtitle: 'Every entry for {{name}}, and her balance year by year',
+    fileName: 'statement',
+    branch: 'Branch',
+    openedOn: 'Opened on',
+    closedOn: 'Closed on',
+    maturityDate: 'Maturity date',
+    balance: 'Estimated balance',
+    deposited: 'Deposits recorded',
+    interestCredited: 'Interest credited',
+    accruedInterest: 'Earned, not credited',
+    yearByYear: 'Year by year',
+    entries: 'Entries',
+  },
+  columns: {
+    fy: 'Financial year',
+    status: 'Status',
+    opening: 'Opening',
+    deposit: 'Deposit',
+    withdrawal: 'Withdrawal',
+    interest: 'Interest',
+    adjustment: 'Brought forward',
+    closing: 'Closing',
+    date: 'Date',
+    entry: 'Entry',
+    method: 'Paid by',
+    note: 'Note',
+  },
+  status: {
+    paid: 'Minimum paid',
+    due: 'Minimum due',
+    defaulted: 'Defaulted',
+    revived: 'Revived',
+    notRecorded: 'Not recorded',
+  },
+  entryKind: {
+    deposit: 'Deposit',
+    arrears: 'Arrears for {{fys}}',
+    depositWithArrears: 'Deposit, with arrears for {{fys}}',
+    withdrawal: 'Withdrawal',
+  },
+  notes: {
+    accruedInterest:
+      "Interest earned in this year's completed months is not in the balance yet. It is credited at the end of the financial year.",
+    broughtForward:
+      '“Brought forward” is the paper passbook’s balance less the balance from these entries. It is counted as neither a deposit nor interest.',
+    notRecorded: '“Not recorded” means that the deposits of that year were not entered in Tanaya.',
+    assumedRate_one: 'The rate for {{firstMonth}} is not confirmed. It is assumed to be {{rate}}%.',
+    assumedRate_other:
+      'The rate from {{firstMonth}} to {{lastMonth}} is not confirmed. It is assumed to be {{rate}}%.',
+    estimate:
+      'This statement is an estimate from the entries saved in Tanaya. The post office or bank passbook has the final word.',
+  },
+  tax: {
+    title: 'Tax statement',
+    documentTitle: 'Sukanya Samriddhi deposits, {{fy}}',
+    fileName: 'tax statement',
+    share: 'Share statement',
+    sheetSubtitle: 'Every deposit of {{fy}}, with the amount you can deduct',
+    deductibleUnder: {
+      section80C: 'Deductible under Section 80C',
+      section123: 'Deductible under Section 123',
+    },
+    section: 'Section',
+    sectionName: {
+      section80C: '80C, Income-tax Act, 1961',
+      section123: '123, Income-tax Act, 2025',
+    },
+    deposited: 'Total deposited',
+    deductible: 'Deductible',
+    limit: 'Deduction limit',
+    aboveLimit: 'Above the limit',
+    limitLeft: 'Limit left',
+    byDaughter: 'By daughter',
+    deposits: 'Deposits',
+    depositCount_one: '{{count}} deposit',
+    depositCount_other: '{{count}} deposits',
+    noDeposits: 'No deposits',
+    regime: {
+      title: 'Old tax regime only',
+      section80C:
+        'The deduction is under Section 80C of the Income-tax Act, 1961. It applies only in the old tax regime.',
+      section123:
+        'The deduction is under Section 123 of the Income-tax Act, 2025 (earlier Section 80C). It applies only in the old tax regime.',
+    },
+    limitNote: 'The {{limit}} limit is per taxpayer, shared among all daughters and other savings.',
+    notRecordedNote: 'A year that is not recorded may have deposits that this total leaves out.',
+    notReceipt:
+      'This statement lists the entries saved in Tanaya. It is not a post office or bank receipt.',
+    noProfiles: {
+      title: 'No deposits to show yet',
+      message: "Add your daughter's profile and her deposits. Their total for tax appears here.",
+      action: 'Add daughter',
+    },
+    emptyYear: {
+      title: 'No deposits recorded in {{fy}}',
+      message: 'Choose another year, or add that year’s deposits in the Passbook.',
+      action: 'Go to Passbook',
+    },
+  },
+} as const;

@@ -1,4 +1,106 @@
 import type { statements as english } from '../en/statements';
 import type { Translation } from '../translation';
 
-export const statements: Translation<typeof english> = {};
+export const statements: Translation<typeof english> = {
+  daughter: 'बेटी',
+  accountSuffix: 'खाते के आखिरी अंक',
+  statementDate: 'स्टेटमेंट की तारीख',
+  account: {
+    title: 'खाते का स्टेटमेंट',
+    sheetSubtitle: '{{name}} की हर एंट्री और साल-दर-साल बैलेंस',
+    fileName: 'स्टेटमेंट',
+    branch: 'शाखा',
+    openedOn: 'खाता खुला',
+    closedOn: 'खाता बंद हुआ',
+    maturityDate: 'मैच्योरिटी की तारीख',
+    balance: 'अनुमानित बैलेंस',
+    deposited: 'दर्ज जमा',
+    interestCredited: 'खाते में जुड़ा ब्याज',
+    accruedInterest: 'ब्याज, जो जुड़ना बाकी है',
+    yearByYear: 'साल-दर-साल',
+    entries: 'एंट्री',
+  },
+  columns: {
+    fy: 'वित्त वर्ष',
+    status: 'स्थिति',
+    opening: 'शुरू में',
+    deposit: 'जमा',
+    withdrawal: 'निकासी',
+    interest: 'ब्याज',
+    adjustment: 'आगे लाया गया',
+    closing: 'अंत में',
+    date: 'तारीख',
+    entry: 'एंट्री',
+    method: 'भुगतान',
+    note: 'नोट',
+  },
+  status: {
+    paid: 'न्यूनतम जमा पूरी',
+    due: 'न्यूनतम जमा बाकी',
+    defaulted: 'डिफ़ॉल्ट',
+    revived: 'फिर चालू कराया',
+    notRecorded: 'दर्ज नहीं',
+  },
+  entryKind: {
+    deposit: 'जमा',
+    arrears: '{{fys}} का बकाया',
+    depositWithArrears: 'जमा, {{fys}} के बकाया समेत',
+    withdrawal: 'निकासी',
+  },
+  notes: {
+    accruedInterest: 'इस साल के पूरे हो चुके महीनों का ब्याज अभी बैलेंस में नहीं है। यह वित्त वर्ष के अंत में जुड़ता है।',
+    broughtForward:
+      '“आगे लाया गया” कागज़ी पासबुक के बैलेंस और इन एंट्री से बने बैलेंस का अंतर है। इसे जमा या ब्याज में नहीं गिना गया है।',
+    notRecorded: '“दर्ज नहीं” का मतलब है कि उस साल की जमा तनया में नहीं लिखी गई।',
+    assumedRate_one: '{{firstMonth}} की ब्याज दर पक्की नहीं है। इसे {{rate}}% माना गया है।',
+    assumedRate_other:
+      '{{firstMonth}} से {{lastMonth}} तक की ब्याज दर पक्की नहीं है। इसे {{rate}}% माना गया है।',
+    estimate: 'यह स्टेटमेंट तनया में सेव की गई एंट्री से बना अनुमान है। डाकघर या बैंक की पासबुक में लिखा ही मान्य है।',
+  },
+  tax: {
+    title: 'टैक्स स्टेटमेंट',
+    documentTitle: 'सुकन्या समृद्धि जमा, {{fy}}',
+    fileName: 'टैक्स स्टेटमेंट',
+    share: 'स्टेटमेंट शेयर करें',
+    sheetSubtitle: '{{fy}} की हर जमा और छूट की रकम',
+    deductibleUnder: {
+      section80C: 'धारा 80C में छूट की रकम',
+      section123: 'धारा 123 में छूट की रकम',
+    },
+    section: 'धारा',
+    sectionName: {
+      section80C: '80C, आयकर अधिनियम, 1961',
+      section123: '123, आयकर अधिनियम, 2025',
+    },
+    deposited: 'कुल जमा',
+    deductible: 'छूट की रकम',
+    limit: 'छूट की सीमा',
+    aboveLimit: 'सीमा से ऊपर',
+    limitLeft: 'बची हुई सीमा',
+    byDaughter: 'हर बेटी की जमा',
+    deposits: 'जमा',
+    depositCount_one: '{{count}} बार जमा',
+    depositCount_other: '{{count}} बार जमा',
+    noDeposits: 'कोई जमा नहीं',
+    regime: {
+      title: 'सिर्फ़ पुरानी टैक्स व्यवस्था में',
+      section80C:
+        'यह छूट आयकर अधिनियम, 1961 की धारा 80C में मिलती है। यह सिर्फ़ पुरानी टैक्स व्यवस्था में लागू है।',
+      section123:
+        'यह छूट आयकर अधिनियम, 2025 की धारा 123 (पहले धारा 80C) में मिलती है। यह सिर्फ़ पुरानी टैक्स व्यवस्था में लागू है।',
+    },
+    limitNote: '{{limit}} की सीमा एक करदाता के लिए है, सभी बेटियों और दूसरी बचतों को मिलाकर।',
+    notRecordedNote: 'जो साल दर्ज नहीं है, उसकी जमा इस जोड़ में शामिल नहीं है।',
+    notReceipt: 'इस स्टेटमेंट में तनया में सेव की गई एंट्री हैं। यह डाकघर या बैंक की रसीद नहीं है।',
+    noProfiles: {
+      title: 'अभी कोई जमा नहीं है',
+      message: 'अपनी बेटी की प्रोफ़ाइल और जमा जोड़ें। टैक्स के लिए उनका जोड़ यहाँ दिखेगा।',
+      action: 'बेटी जोड़ें',
+    },
+    emptyYear: {
+      title: '{{fy}} में कोई जमा दर्ज नहीं है',
+      message: 'दूसरा साल चुनें, या पासबुक में उस साल की जमा जोड़ें।',
+      action: 'पासबुक पर जाएँ',
+    },
+  },
+};

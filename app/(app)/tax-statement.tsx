@@ -1,0 +1,1 @@
+export { TaxStatementScreen as default } from '@/features/statements';

@@ -1,0 +1,2 @@
+export { AccountStatementSheet } from './AccountStatementSheet';
+export { TaxStatementScreen } from './TaxStatementScreen';
