@@ -1,0 +1,75 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, ErrorState, Footnote, IconButton, Screen, useIsLargeText } from '@/components/ui';
+import { computePlanLedger, sumPlanLedger, type PlanInput } from '@/domain';
+import { ExportSheet } from '@/features/documents';
+import { HREFS } from '@/features/navigation';
+import { SPACING } from '@/theme';
+
+import { buildLedgerDocument } from './buildLedgerDocument';
+import { LedgerSummary } from './LedgerSummary';
+import { LedgerTable } from './LedgerTable';
+import { parseLedgerParams } from './parseLedgerParams';
+
+/** Holds the menu's state, so that opening it does not render the table again. */
+function ExportAction({ plan }: { plan: PlanInput }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const buttonProps = {
+    icon: 'tray-arrow-up',
+    label: t('ledger.export.action'),
+    onPress: () => setIsOpen(true),
+  } as const;
+  return (
+    <>
+      {useIsLargeText() ? (
+        <IconButton {...buttonProps} color="primary" />
+      ) : (
+        <Button {...buttonProps} variant="tonal" style={styles.exportButton} />
+      )}
+      {isOpen && (
+        <ExportSheet
+          title={t('ledger.export.title')}
+          subtitle={t('ledger.export.subtitle')}
+          buildDocument={(locale) => buildLedgerDocument(plan, locale)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function PlanLedger({ plan }: { plan: PlanInput }) {
+  const { t } = useTranslation();
+  const rows = computePlanLedger(plan);
+  return (
+    <Screen title={t('ledger.title')} actions={<ExportAction plan={plan} />} holdsList>
+      <LedgerTable
+        rows={rows}
+        summary={<LedgerSummary plan={plan} totals={sumPlanLedger(rows)} />}
+        footer={<Footnote>{t(`ledger.assumption.${plan.mode}`)}</Footnote>}
+      />
+    </Screen>
+  );
+}
+
+export function LedgerScreen() {
+  const { t } = useTranslation();
+  const plan = parseLedgerParams(useLocalSearchParams());
+  if (plan) return <PlanLedger plan={plan} />;
+  return (
+    <Screen title={t('ledger.title')}>
+      <ErrorState title={t('ledger.invalidPlan.title')} message={t('ledger.invalidPlan.message')}>
+        <Button
+          label={t('ledger.invalidPlan.action')}
+          onPress={() => router.dismissTo(HREFS.calculator)}
+        />
+      </ErrorState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ exportButton: { marginRight: SPACING.md } });
