@@ -1,1 +1,6 @@
-export {};
+export * from './batchCheck';
+export * from './dayFirstDate';
+export * from './depositSchedule';
+export * from './passbookLines';
+export * from './schedulePreview';
+export * from './startingBalance';

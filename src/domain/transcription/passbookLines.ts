@@ -1,0 +1,55 @@
+import type { IsoDate } from '../dates';
+import { normalizeDigits } from '../digits';
+import { parseRupees, type Rupees } from '../money';
+import { parseDayFirstDate, type DateTextProblem } from './dayFirstDate';
+
+/** One line of the paper passbook, as typed or pasted. */
+export interface LineText {
+  dateText: string;
+  amountText: string;
+}
+
+/** One deposit of a batch. A field that could not be read is `null`. */
+export interface BatchLine {
+  date: IsoDate | null;
+  amount: Rupees | null;
+  /** Why `date` is `null`. */
+  dateProblem?: DateTextProblem;
+}
+
+const DATE_TOKEN_PATTERN =
+  /\b(\d{4}-\d\d-\d\d|\d\d?[/.–-]\d\d?[/.–-](?:\d{4}|\d\d)|\d\d?[ /-][a-z]{3,9}[ /-](?:\d{4}|\d\d)|\d{8})\b/i;
+// A dash is a separator only before a space, so that a negative amount stays negative.
+const EDGE_SEPARATOR_PATTERN = /^(?:[\s,;:|"]|[–-]\s)+|[\s,;|"]+$/g;
+
+export function isBlankLine({ dateText, amountText }: LineText): boolean {
+  return dateText.trim() === '' && amountText.trim() === '';
+}
+
+export function parseLine({ dateText, amountText }: LineText): BatchLine {
+  const { date, problem } = parseDayFirstDate(dateText);
+  return { date, amount: parseRupees(amountText), dateProblem: problem ?? undefined };
+}
+
+/** Keeps two columns, such as deposit `100` and balance `350`, from being read as 100,350. */
+function cleanPastedCell(text: string): string {
+  return text.replace(EDGE_SEPARATOR_PATTERN, '').replace(/(\d)\s+(?=\d)/g, '$1 | ');
+}
+
+/**
+ * Splits pasted text into lines, each a date and the text up to the next date. Line breaks are
+ * not relied on, because a single-line input may replace them with spaces. Leading text is dropped
+ * as a heading unless it holds a digit. Returns no line when `text` has no date.
+ */
+export function splitPastedLines(text: string): LineText[] {
+  const [leadingText = '', ...cells] = normalizeDigits(text).split(DATE_TOKEN_PATTERN);
+  const lines: LineText[] = [];
+  for (let index = 0; index < cells.length; index += 2) {
+    lines.push({
+      dateText: cells[index] ?? '',
+      amountText: cleanPastedCell(cells[index + 1] ?? ''),
+    });
+  }
+  const hasUnreadLine = lines.length > 0 && /\d/.test(leadingText);
+  return hasUnreadLine ? [{ dateText: leadingText.trim(), amountText: '' }, ...lines] : lines;
+}
