@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, FittedAmount, HeroCard, Metric, MetricRow } from '@/components/ui';
+import { sumAmounts, type AccountSummary } from '@/domain';
+import { usePrivateAmountFormatter } from '@/stores';
+
+interface RecordedBalanceCardProps {
+  account: AccountSummary;
+  hasRecords: boolean;
+}
+
+export function RecordedBalanceCard({ account, hasRecords }: RecordedBalanceCardProps) {
+  const { t } = useTranslation();
+  const formatAmount = usePrivateAmountFormatter();
+  const { profile, deposits, ledger } = account;
+  const interest = ledger.rows.reduce((total, row) => total + row.interest, 0);
+  const adjustment = ledger.rows.reduce((total, row) => total + row.adjustment, 0);
+
+  return (
+    <HeroCard>
+      <View accessible>
+        <AppText variant="caption" color="onHeroSecondary">
+          {t('transcription.overview.balance', { name: profile.name })}
+        </AppText>
+        <FittedAmount color="onHero">{formatAmount(ledger.balance)}</FittedAmount>
+      </View>
+      {hasRecords ? (
+        <MetricRow>
+          <Metric
+            surface="hero"
+            label={t('transcription.overview.deposits', { count: deposits.length })}
+            value={formatAmount(sumAmounts(deposits))}
+          />
+          {adjustment !== 0 && (
+            <Metric
+              surface="hero"
+              label={t('transcription.overview.broughtForward')}
+              value={formatAmount(adjustment)}
+            />
+          )}
+          {(interest > 0 || adjustment === 0) && (
+            <Metric
+              surface="hero"
+              label={t('transcription.overview.interest')}
+              value={formatAmount(interest)}
+              valueColor="heroInterest"
+            />
+          )}
+        </MetricRow>
+      ) : (
+        <AppText variant="bodySmall" color="onHeroSecondary">
+          {t('transcription.overview.nothingRecorded')}
+        </AppText>
+      )}
+    </HeroCard>
+  );
+}

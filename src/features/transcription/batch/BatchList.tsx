@@ -1,0 +1,51 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+import { CardSegment, LIST_CONTENT_STYLE } from '@/components/ui';
+
+/** A new object scrolls again, even to the same `index`. */
+export interface ScrollRequest {
+  /** `null` is the list's header. */
+  index: number | null;
+}
+
+interface BatchListProps<Row> extends Pick<ScrollViewProps, 'keyboardDismissMode'> {
+  rows: readonly Row[];
+  renderRow: (row: Row, index: number) => ReactElement;
+  header: ReactElement;
+  scrollRequest: ScrollRequest | null;
+}
+
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** The virtualised card of a batch's rows. */
+export function BatchList<Row extends { key: number }>(props: BatchListProps<Row>) {
+  const { rows, renderRow, header, scrollRequest, keyboardDismissMode } = props;
+  const listRef = useRef<FlashListRef<Row>>(null);
+
+  useEffect(() => {
+    if (!scrollRequest) return;
+    const { index } = scrollRequest;
+    if (index === null) listRef.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true });
+    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [scrollRequest]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => String(row.key)}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+          {renderRow(item, index)}
+        </CardSegment>
+      )}
+      ListHeaderComponent={header}
+      keyboardDismissMode={keyboardDismissMode}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+    />
+  );
+}

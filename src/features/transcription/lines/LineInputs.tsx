@@ -1,0 +1,62 @@
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { AmountField, FieldMessage, TextField } from '@/components/forms';
+import type { LineText } from '@/domain';
+import { SPACING } from '@/theme';
+
+import { FieldRow } from '../batch/FieldRow';
+
+interface LineInputsProps {
+  draft: LineText;
+  dateRef: Ref<TextInput>;
+  amountRef: Ref<TextInput>;
+  dateError?: string;
+  amountError?: string;
+  batchError?: string;
+  onChangeDate: (text: string) => void;
+  onChangeAmount: (text: string) => void;
+  onSubmit: () => void;
+}
+
+/**
+ * The only two inputs of the screen. They stay mounted outside the virtualised list, so that focus
+ * moves between them without closing the keyboard.
+ */
+export function LineInputs(props: LineInputsProps) {
+  const { draft, dateRef, amountRef, dateError, amountError, batchError } = props;
+  const { onChangeDate, onChangeAmount, onSubmit } = props;
+  const { t } = useTranslation();
+  // `returnKeyType` is not set: iOS would add a toolbar of its own above the number pad.
+  const submitProps = { submitBehavior: 'submit', onSubmitEditing: onSubmit } as const;
+
+  return (
+    <View style={styles.inputs}>
+      <FieldMessage error={dateError ?? amountError ?? batchError} />
+      <FieldRow>
+        <TextField
+          {...submitProps}
+          ref={dateRef}
+          autoFocus
+          inputMode="numeric"
+          label={t('transcription.batch.date')}
+          placeholder={t('transcription.lines.datePlaceholder')}
+          value={draft.dateText}
+          isInvalid={dateError !== undefined}
+          onChangeText={onChangeDate}
+        />
+        <AmountField
+          {...submitProps}
+          ref={amountRef}
+          label={t('transcription.batch.amount')}
+          value={draft.amountText}
+          isInvalid={amountError !== undefined}
+          onChangeText={onChangeAmount}
+        />
+      </FieldRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ inputs: { gap: SPACING.sm } });

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+
+import { DateField, DepositModeControl, FieldMessage, SelectField } from '@/components/forms';
+import {
+  getLatestCopyDate,
+  MONTHS_PER_YEAR,
+  SHORTEST_MONTH_LENGTH,
+  type DepositSchedule,
+  type Profile,
+} from '@/domain';
+import { useDateFormatter } from '@/i18n';
+import { useToday } from '@/stores';
+
+import { FieldRow } from '../batch/FieldRow';
+
+const DAY_CHOICES = Array.from({ length: 31 }, (_, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+}));
+
+interface ScheduleFieldsProps {
+  profile: Profile;
+  schedule: DepositSchedule;
+  error?: string;
+  onChange: (schedule: DepositSchedule) => void;
+}
+
+export function ScheduleFields({ profile, schedule, error, onChange }: ScheduleFieldsProps) {
+  const { t } = useTranslation();
+  const { formatMonthName } = useDateFormatter();
+  const today = useToday();
+  const monthChoices = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => ({
+    value: index + 1,
+    label: formatMonthName(index),
+  }));
+  const dateFieldProps = {
+    today,
+    minimumDate: profile.accountOpenDate,
+    maximumDate: getLatestCopyDate(profile, today),
+    isInvalid: error !== undefined,
+  };
+  const isDayClamped = schedule.dayOfMonth > SHORTEST_MONTH_LENGTH;
+
+  return (
+    <>
+      <DepositModeControl
+        value={schedule.mode}
+        onChange={(mode) => onChange({ ...schedule, mode })}
+      />
+      <FieldRow>
+        <SelectField
+          label={t('transcription.repeat.day')}
+          choices={DAY_CHOICES}
+          value={schedule.dayOfMonth}
+          onChange={(dayOfMonth) => onChange({ ...schedule, dayOfMonth })}
+        />
+        {schedule.mode === 'yearly' && (
+          <SelectField
+            label={t('transcription.repeat.month')}
+            choices={monthChoices}
+            value={schedule.month}
+            onChange={(month) => onChange({ ...schedule, month })}
+          />
+        )}
+      </FieldRow>
+      <FieldRow>
+        <DateField
+          {...dateFieldProps}
+          label={t('transcription.repeat.startDate')}
+          value={schedule.startDate}
+          onChange={(startDate) => onChange({ ...schedule, startDate })}
+        />
+        <DateField
+          {...dateFieldProps}
+          label={t('transcription.repeat.endDate')}
+          value={schedule.endDate}
+          onChange={(endDate) => onChange({ ...schedule, endDate })}
+        />
+      </FieldRow>
+      <FieldMessage
+        error={error}
+        hint={isDayClamped ? t('transcription.repeat.shortMonths') : undefined}
+      />
+    </>
+  );
+}
