@@ -1,0 +1,45 @@
+import type { AccountLedger } from '../accountLedger';
+import type { AccountSummary } from '../accountSummary';
+import { getMonthIndex, type MonthIndex } from '../dates';
+import { getAprilIndex, getFyStartYear } from '../financialYear';
+import type { Rupees } from '../money';
+import { getAccountEndDate } from '../scheme';
+
+export interface BalancePoint {
+  monthIndex: MonthIndex;
+  balance: Rupees;
+}
+
+export interface BalanceCurve {
+  /** From the opening to today, or to the end of an account that has ended. */
+  recorded: BalancePoint[];
+  /** From the last recorded point to the account's end; empty once the account has ended. */
+  projected: BalancePoint[];
+}
+
+/** Samples the balance at each FY's end. Today's point includes interest not yet credited. */
+export function buildBalanceCurve(
+  account: AccountSummary,
+  projectedLedger: AccountLedger,
+): BalanceCurve {
+  const { profile, ledger, ledgerInput } = account;
+  const endDate = getAccountEndDate(profile);
+  const openingPoint = { monthIndex: getMonthIndex(profile.accountOpenDate), balance: 0 };
+  const closingPoints = projectedLedger.rows.map(({ fy, closing }) => ({
+    monthIndex: Math.min(getAprilIndex(getFyStartYear(fy) + 1), getMonthIndex(endDate)),
+    balance: closing,
+  }));
+  if (ledgerInput.asOfDate >= endDate) {
+    return { recorded: [openingPoint, ...closingPoints], projected: [] };
+  }
+
+  const completedFyCount = ledger.rows.length - 1;
+  const todayPoint = {
+    monthIndex: Math.max(getMonthIndex(ledgerInput.asOfDate), openingPoint.monthIndex),
+    balance: ledger.balance + ledger.accruedInterest,
+  };
+  return {
+    recorded: [openingPoint, ...closingPoints.slice(0, completedFyCount), todayPoint],
+    projected: [todayPoint, ...closingPoints.slice(completedFyCount)],
+  };
+}

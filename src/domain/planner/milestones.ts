@@ -1,0 +1,29 @@
+import { addMonths, compareByDate, type IsoDate } from '../dates';
+import type { Profile } from '../records';
+import { getAccountEndDate, getLastDepositDate } from '../scheme';
+import { getEighteenthBirthday } from './withdrawalLimit';
+
+export type MilestoneKind =
+  'lastDeposit' | 'marriageClosure' | 'eighteenthBirthday' | 'maturity' | 'closure';
+
+export interface Milestone {
+  kind: MilestoneKind;
+  date: IsoDate;
+}
+
+/** Lists the account's milestones in date order. The last one is its maturity or early closure. */
+export function listMilestones(profile: Profile): Milestone[] {
+  const { accountOpenDate, accountCloseDate } = profile;
+  const endDate = getAccountEndDate(profile);
+  const eighteenthBirthday = getEighteenthBirthday(profile);
+  const candidates: Milestone[] = [
+    { kind: 'lastDeposit', date: getLastDepositDate({ accountOpenDate }) },
+    // Closure is allowed from one month before a wedding, at which the holder must be 18.
+    { kind: 'marriageClosure', date: addMonths(eighteenthBirthday, -1) },
+    { kind: 'eighteenthBirthday', date: eighteenthBirthday },
+  ];
+  return [
+    ...candidates.filter(({ date }) => date < endDate).sort(compareByDate),
+    { kind: endDate === accountCloseDate ? 'closure' : 'maturity', date: endDate },
+  ];
+}

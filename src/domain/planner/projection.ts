@@ -1,0 +1,89 @@
+import {
+  computeAccountLedger,
+  type AccountLedger,
+  type AccountLedgerInput,
+} from '../accountLedger';
+import type { AccountSummary } from '../accountSummary';
+import { getDateInMonth, getMonthIndex, MONTHS_PER_YEAR, type IsoDate } from '../dates';
+import { sumDepositsByFy } from '../depositRules';
+import { getAprilIndex, getFyOfDate, getFyStartYear, getQuarterStart } from '../financialYear';
+import type { Rupees } from '../money';
+import type { DatedAmount } from '../monthlyFlows';
+import { getMaximumPlanAmount, type DepositMode } from '../planLedger';
+import { CUTOFF_DAY, FY_MAXIMUM, getAccountEndDate, getLastDepositDate } from '../scheme';
+import { roundToDepositStep, type Scenario } from './scenario';
+
+/** An account carried to its end date. */
+export interface Projection {
+  plannedDeposits: DatedAmount[];
+  /** Recorded and planned entries, as of the account's end date. */
+  ledgerInput: AccountLedgerInput;
+  /** Its `balance` is the amount at maturity. */
+  ledger: AccountLedger;
+}
+
+function getFyStartYearOfDate(date: IsoDate): number {
+  return getFyStartYear(getFyOfDate(date));
+}
+
+/** Lists each 5th from next month, or each 5 April from the next FY, within the deposit period. */
+function listPlannedDates(input: AccountLedgerInput, mode: DepositMode): IsoDate[] {
+  const lastDepositDate = getLastDepositDate(input);
+  const today = input.asOfDate < input.accountOpenDate ? input.accountOpenDate : input.asOfDate;
+  const [firstMonth, monthStep] =
+    mode === 'monthly'
+      ? [getMonthIndex(today) + 1, 1]
+      : [getAprilIndex(getFyStartYearOfDate(today) + 1), MONTHS_PER_YEAR];
+  const dates: IsoDate[] = [];
+  for (let month = firstMonth; month <= getMonthIndex(lastDepositDate); month += monthStep) {
+    dates.push(getDateInMonth(month, CUTOFF_DAY));
+  }
+  return dates.filter((date) => date <= lastDepositDate);
+}
+
+/** Compounds in whole paise and rounds once, so that a small amount still grows. */
+function getIncreasedAmount(scenario: Scenario, increaseCount: number): Rupees {
+  const { amount, mode, yearlyIncreasePercent } = scenario;
+  let paise = amount * 100;
+  for (let count = 0; count < increaseCount; count += 1) {
+    paise = Math.round((paise * (100 + yearlyIncreasePercent)) / 100);
+  }
+  const maximum = Math.max(amount, getMaximumPlanAmount(mode));
+  return Math.min(roundToDepositStep(paise / 100), maximum);
+}
+
+/** Lists the scenario's future deposits, each reduced to its FY's remaining room. */
+function listPlannedDeposits(account: AccountSummary, scenario: Scenario): DatedAmount[] {
+  const dates = listPlannedDates(account.ledgerInput, scenario.mode);
+  const [firstDate] = dates;
+  if (firstDate === undefined) return [];
+
+  const firstYear = getFyStartYearOfDate(firstDate);
+  const totalsByFy = sumDepositsByFy(account.deposits);
+  const plannedDeposits: DatedAmount[] = [];
+  for (const date of dates) {
+    const fy = getFyOfDate(date);
+    const fyTotal = totalsByFy.get(fy) ?? 0;
+    const increasedAmount = getIncreasedAmount(scenario, getFyStartYear(fy) - firstYear);
+    const amount = Math.min(increasedAmount, FY_MAXIMUM - fyTotal);
+    totalsByFy.set(fy, fyTotal + amount);
+    if (amount > 0) plannedDeposits.push({ date, amount });
+  }
+  return plannedDeposits;
+}
+
+export function projectAccount(account: AccountSummary, scenario: Scenario): Projection {
+  const { deposits, rates, asOfDate } = account.ledgerInput;
+  const nextQuarterStart = getQuarterStart(asOfDate, 1);
+  const plannedDeposits = listPlannedDeposits(account, scenario);
+  const ledgerInput: AccountLedgerInput = {
+    ...account.ledgerInput,
+    asOfDate: getAccountEndDate(account.profile),
+    deposits: [...deposits, ...plannedDeposits],
+    rates: [
+      ...rates.filter((rate) => rate.effectiveFrom < nextQuarterStart),
+      { effectiveFrom: nextQuarterStart, ratePercent: scenario.rate },
+    ],
+  };
+  return { plannedDeposits, ledgerInput, ledger: computeAccountLedger(ledgerInput) };
+}
