@@ -1,2 +1,3 @@
 export { ReminderCoordinator } from './ReminderCoordinator';
+export { RemindersScreen } from './RemindersScreen';
 export { useNextReminderSummary } from './useNextReminderSummary';

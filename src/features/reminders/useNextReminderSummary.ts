@@ -4,7 +4,7 @@ import { getDayOfMonth, getMonthIndex, listUpcomingReminders } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { useCollection } from '@/stores';
 
-import { useNotificationPermission } from './useNotificationPermission';
+import { useMissingPermission } from './useMissingPermission';
 import { useNow } from './useNow';
 
 /** Returns one line about the reminder that fires next. */
@@ -13,11 +13,11 @@ export function useNextReminderSummary(): string {
   const { formatMonthName } = useDateFormatter();
   const reminders = useCollection('reminders');
   const profiles = useCollection('profiles');
-  const permission = useNotificationPermission();
+  const missingPermission = useMissingPermission();
   const [next] = listUpcomingReminders({ reminders, profiles }, useNow());
 
   if (!next) return t('reminders.summary.none');
-  if (permission !== null && permission !== 'granted') return t('reminders.summary.blocked');
+  if (missingPermission !== null) return t('reminders.summary.blocked');
   return t('reminders.summary.next', {
     day: getDayOfMonth(next.date),
     month: formatMonthName(getMonthIndex(next.date)),

@@ -5,11 +5,11 @@ export const reminders = {
     next: 'Next: {{day}} {{month}}, for {{name}}',
     blocked: 'Paused: notifications are off',
   },
-  intro: {
-    title: 'Never miss a year',
-    message: 'The account needs at least {{minimum}} by 31 March each year.',
+  hero: {
+    deadlineLabel: 'The financial year ends on',
+    deadlineMessage: 'Pay at least {{minimum}} each year.',
     nextLabel: 'Next reminder',
-    nextMessage: 'For {{name}}, at about {{hour}} am',
+    nextMessage: 'For {{name}}',
   },
   footnote:
     'Reminders come at about {{hour}} am and work offline. They never show an amount or a balance.',
@@ -23,14 +23,13 @@ export const reminders = {
     title: 'Every month',
     description: 'Money paid in by the 5th earns interest that month.',
     optionLabel: 'Day of the month',
-    option: { 1: '1st', 2: '2nd', 3: '3rd', 4: '4th' },
+    option: { day1: '1st', day2: '2nd', day3: '3rd', day4: '4th' },
   },
   fyStart: {
     title: 'On 1 April',
     description:
-      'Paying ₹1,50,000 by 5 April each year, not on 31 March, leaves about ₹5.4 lakh more after 21 years at 8.2%.',
+      '₹1.5 lakh a year paid by 5 April, not on 31 March, earns about ₹5.4 lakh more in 21 years at 8.2%.',
   },
-  switchLabel: '{{title}}, for {{name}}',
   nextDate: 'Next: {{date}}',
   paused: 'Paused until notifications are on',
   noDateLeft: 'None left: the last day to deposit is {{date}}.',
@@ -52,7 +51,15 @@ export const reminders = {
     toast: 'Allow notifications in your phone’s settings to get reminders.',
     openSettings: 'Open settings',
     allow: 'Allow',
+    checkFailed: 'Your phone could not turn on notifications. Try again.',
     settingsFailed: 'Could not open settings. Find Tanaya in your phone’s Settings app.',
+  },
+  permissionSheet: {
+    title: 'Allow notifications',
+    message:
+      'Your phone will ask next. Tanaya sends only the reminders that you turn on, like this one.',
+    continue: 'Continue',
+    notNow: 'Not now',
   },
   failure: {
     notScheduled_one: 'Your phone could not set a reminder, so it is off. Try turning it on again.',

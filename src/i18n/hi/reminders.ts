@@ -8,11 +8,11 @@ export const reminders: Translation<typeof english> = {
     next: 'अगला: {{day}} {{month}}, {{name}} के लिए',
     blocked: 'रुके हुए हैं: नोटिफ़िकेशन बंद हैं',
   },
-  intro: {
-    title: 'कोई साल न छूटे',
-    message: 'खाते में हर साल 31 मार्च तक कम से कम {{minimum}} जमा करना ज़रूरी है।',
+  hero: {
+    deadlineLabel: 'वित्त वर्ष का आखिरी दिन',
+    deadlineMessage: 'हर साल कम से कम {{minimum}} जमा करें।',
     nextLabel: 'अगला रिमाइंडर',
-    nextMessage: '{{name}} के लिए, सुबह करीब {{hour}} बजे',
+    nextMessage: '{{name}} के लिए',
   },
   footnote: 'रिमाइंडर सुबह करीब {{hour}} बजे आते हैं, बिना इंटरनेट भी। इनमें रकम या बैलेंस कभी नहीं दिखता।',
   annual: {
@@ -25,14 +25,13 @@ export const reminders: Translation<typeof english> = {
     title: 'हर महीने',
     description: '5 तारीख तक जमा रकम पर उसी महीने का ब्याज मिलता है।',
     optionLabel: 'महीने की तारीख',
-    option: { 1: '1', 2: '2', 3: '3', 4: '4' },
+    option: { day1: '1', day2: '2', day3: '3', day4: '4' },
   },
   fyStart: {
     title: '1 अप्रैल को',
     description:
-      'हर साल ₹1,50,000 को 31 मार्च की जगह 5 अप्रैल तक जमा करें, तो 8.2% पर 21 साल बाद करीब ₹5.4 लाख ज़्यादा मिलते हैं।',
+      'हर साल ₹1.5 लाख 31 मार्च की जगह 5 अप्रैल तक जमा करें, तो 8.2% पर 21 साल में करीब ₹5.4 लाख ज़्यादा मिलते हैं।',
   },
-  switchLabel: '{{title}}, {{name}} के लिए',
   nextDate: 'अगला: {{date}}',
   paused: 'नोटिफ़िकेशन चालू होने तक रुका है',
   noDateLeft: 'अब कोई बाकी नहीं: जमा की आखिरी तारीख {{date}} है।',
@@ -54,7 +53,14 @@ export const reminders: Translation<typeof english> = {
     toast: 'रिमाइंडर पाने के लिए फ़ोन की सेटिंग में नोटिफ़िकेशन चालू करें।',
     openSettings: 'सेटिंग खोलें',
     allow: 'अनुमति दें',
+    checkFailed: 'फ़ोन नोटिफ़िकेशन चालू नहीं कर सका। फिर कोशिश करें।',
     settingsFailed: 'सेटिंग नहीं खुली। फ़ोन की सेटिंग में जाकर Tanaya ऐप ढूँढें।',
+  },
+  permissionSheet: {
+    title: 'नोटिफ़िकेशन की अनुमति दें',
+    message: 'अब फ़ोन आपसे अनुमति माँगेगा। तनया सिर्फ़ आपके चालू किए रिमाइंडर भेजता है, जैसे यह।',
+    continue: 'आगे बढ़ें',
+    notNow: 'अभी नहीं',
   },
   failure: {
     notScheduled_one: 'फ़ोन एक रिमाइंडर नहीं लगा सका, इसलिए वह बंद है। उसे फिर चालू करके देखें।',

@@ -4,10 +4,10 @@ import { useServices, type NotificationPermission } from '@/services';
 import { useCollection } from '@/stores';
 
 /**
- * Returns the permission, or `null` while it is unknown. It is read again after a reminder changes
- * and on each return to the foreground, which includes the close of the system's prompt.
+ * Returns the notification permission unless it is granted or unknown. It is read again after a
+ * reminder changes and on each return to the foreground, as when the system's prompt closes.
  */
-export function useNotificationPermission(): NotificationPermission | null {
+export function useMissingPermission(): Exclude<NotificationPermission, 'granted'> | null {
   const { notifications, lifecycle } = useServices();
   const reminders = useCollection('reminders');
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
@@ -23,5 +23,5 @@ export function useNotificationPermission(): NotificationPermission | null {
     });
   }, [notifications, lifecycle, reminders]);
 
-  return permission;
+  return permission === 'granted' ? null : permission;
 }

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui';
+
+import { usePermissionActions } from './usePermissionActions';
+
+/** `undetermined` with enabled reminders follows a backup's import on another phone. */
+export function PermissionNotice({ permission }: { permission: 'denied' | 'undetermined' }) {
+  const { t } = useTranslation();
+  const { openSettings, requestPermission } = usePermissionActions();
+  const action =
+    permission === 'denied'
+      ? { label: t('reminders.permission.openSettings'), onPress: openSettings }
+      : { label: t('reminders.permission.allow'), onPress: requestPermission };
+  return (
+    <Notice
+      icon="bell-off-outline"
+      title={t('reminders.permission.title')}
+      message={t(`reminders.permission.${permission}`)}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SwitchRow } from '@/components/forms';
+import {
+  createReminder,
+  getLastDepositDate,
+  getNextReminderDate,
+  type Profile,
+  type Reminder,
+} from '@/domain';
+import { useCommit } from '@/features/persistence';
+import { useDateFormatter } from '@/i18n';
+import { useServices } from '@/services';
+import { putRecords, useDataState } from '@/stores';
+import { SPACING } from '@/theme';
+
+import { PermissionSheet } from './PermissionSheet';
+import { ReminderOptions } from './ReminderOptions';
+import { usePermissionActions } from './usePermissionActions';
+
+const BADGES = {
+  annual: { icon: 'calendar-alert', tone: 'primary' },
+  monthly: { icon: 'calendar-sync-outline', tone: 'accent' },
+  fyStart: { icon: 'sprout-outline', tone: 'success' },
+} as const;
+
+interface ReminderRowProps {
+  profile: Profile;
+  kind: Reminder['kind'];
+  now: Date;
+  /** The system does not allow notifications. */
+  isPaused: boolean;
+}
+
+/** Returns the profile's stored reminder of `kind`, or a disabled one that is not yet stored. */
+function useReminder(profileId: string, kind: Reminder['kind']): Reminder {
+  const { idGenerator } = useServices();
+  const [newReminder] = useState(() => createReminder(idGenerator.createId(), profileId, kind));
+  const storedReminder = useDataState(({ data }) =>
+    data.reminders.find((reminder) => reminder.profileId === profileId && reminder.kind === kind),
+  );
+  return storedReminder ?? newReminder;
+}
+
+/** Only stores the reminder; `ReminderCoordinator` schedules it. */
+export function ReminderRow({ profile, kind, now, isPaused }: ReminderRowProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const commit = useCommit();
+  const { checkPermission, requestPermission } = usePermissionActions();
+  const reminder = useReminder(profile.id, kind);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function saveReminder(nextReminder: Reminder): Promise<boolean> {
+    return commit(putRecords('reminders', [nextReminder]));
+  }
+
+  async function enableReminder(): Promise<void> {
+    const permission = await checkPermission();
+    if (permission === 'granted') await saveReminder({ ...reminder, enabled: true });
+    if (permission === 'undetermined') setIsSheetOpen(true);
+  }
+
+  async function handleContinue(): Promise<void> {
+    setIsSheetOpen(false);
+    const permission = await requestPermission();
+    if (permission === 'granted') await saveReminder({ ...reminder, enabled: true });
+  }
+
+  function describeStatus(): string {
+    if (!reminder.enabled) return t(`reminders.${kind}.description`);
+    const nextDate = getNextReminderDate(reminder, profile, now);
+    if (nextDate === null) {
+      return t('reminders.noDateLeft', { date: formatDate(getLastDepositDate(profile)) });
+    }
+    if (isPaused) return t('reminders.paused');
+    return t('reminders.nextDate', { date: formatDate(nextDate) });
+  }
+
+  return (
+    <>
+      <SwitchRow
+        {...BADGES[kind]}
+        title={t(`reminders.${kind}.title`)}
+        subtitle={describeStatus()}
+        value={reminder.enabled}
+        onChange={(enabled) =>
+          enabled ? enableReminder() : saveReminder({ ...reminder, enabled })
+        }
+      />
+      {reminder.enabled && (
+        <View style={styles.options}>
+          <ReminderOptions reminder={reminder} onChange={saveReminder} />
+        </View>
+      )}
+      {isSheetOpen && (
+        <PermissionSheet
+          reminder={reminder}
+          profile={profile}
+          onContinue={handleContinue}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md, gap: SPACING.xs },
+});

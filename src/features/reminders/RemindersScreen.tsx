@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Footnote, ListGroup, ListRow, Screen } from '@/components/ui';
+import {
+  getAccountPhase,
+  listUpcomingReminders,
+  REMINDER_HOUR,
+  REMINDER_KINDS,
+  toIsoDate,
+  type Profile,
+} from '@/domain';
+import { HREFS } from '@/features/navigation';
+import { useCollection } from '@/stores';
+
+import { PermissionNotice } from './PermissionNotice';
+import { ReminderHero } from './ReminderHero';
+import { ReminderRow } from './ReminderRow';
+import { useMissingPermission } from './useMissingPermission';
+import { useNow } from './useNow';
+
+function NoProfileState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="bell-outline"
+      title={t('reminders.empty.title')}
+      message={t('reminders.empty.message')}
+    >
+      <Button
+        icon="plus"
+        label={t('reminders.empty.action')}
+        onPress={() => router.navigate(HREFS.newProfile)}
+      />
+    </EmptyState>
+  );
+}
+
+function ProfileReminders(props: { profile: Profile; now: Date; isPaused: boolean }) {
+  const { t } = useTranslation();
+  const phase = getAccountPhase(props.profile, toIsoDate(props.now));
+  return (
+    <ListGroup title={props.profile.name}>
+      {phase === 'depositing' ? (
+        REMINDER_KINDS.map((kind) => <ReminderRow key={kind} kind={kind} {...props} />)
+      ) : (
+        <ListRow
+          icon="bell-check-outline"
+          tone="neutral"
+          title={t(`reminders.ended.${phase}`)}
+          subtitle={t('reminders.ended.message')}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+function ReminderList({ profiles }: { profiles: Profile[] }) {
+  const { t } = useTranslation();
+  const reminders = useCollection('reminders');
+  const missingPermission = useMissingPermission();
+  const now = useNow();
+  const [next] = listUpcomingReminders({ reminders, profiles }, now);
+  const isPaused = next !== undefined && missingPermission !== null;
+  const isAnyDepositing = profiles.some(
+    (profile) => getAccountPhase(profile, toIsoDate(now)) === 'depositing',
+  );
+
+  return (
+    <>
+      {isPaused && <PermissionNotice permission={missingPermission} />}
+      {!isPaused && isAnyDepositing && <ReminderHero next={next} />}
+      {profiles.map((profile) => (
+        <ProfileReminders key={profile.id} profile={profile} now={now} isPaused={isPaused} />
+      ))}
+      {isAnyDepositing && <Footnote>{t('reminders.footnote', { hour: REMINDER_HOUR })}</Footnote>}
+    </>
+  );
+}
+
+export function RemindersScreen() {
+  const { t } = useTranslation();
+  const profiles = useCollection('profiles');
+  return (
+    <Screen title={t('reminders.title')}>
+      {profiles.length === 0 ? <NoProfileState /> : <ReminderList profiles={profiles} />}
+    </Screen>
+  );
+}
