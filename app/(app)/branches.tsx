@@ -1,0 +1,1 @@
+export { BranchFinderScreen as default } from '@/features/branches';

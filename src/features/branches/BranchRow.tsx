@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, CardSegment, ListRow } from '@/components/ui';
+
+import { formatBranchRegion, formatBranchTitle } from './branchLabels';
+import type { Branch } from './types';
+
+const BADGES = {
+  post_office: { icon: 'email-outline', tone: 'accent' },
+  bank: { icon: 'bank-outline', tone: 'primary' },
+} as const;
+
+interface BranchRowProps {
+  branch: Branch;
+  isFirst: boolean;
+  isLast: boolean;
+  onSelect: (branch: Branch) => void;
+}
+
+export const BranchRow = memo(function BranchRow(props: BranchRowProps) {
+  const { branch, isFirst, isLast, onSelect } = props;
+  const { t } = useTranslation();
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        {...BADGES[branch.type]}
+        title={formatBranchTitle(branch)}
+        subtitle={`${t(`branches.type.${branch.type}`)} · ${branch.pin}`}
+        onPress={() => onSelect(branch)}
+      >
+        <AppText variant="caption" color="textSecondary">
+          {formatBranchRegion(branch)}
+        </AppText>
+      </ListRow>
+    </CardSegment>
+  );
+});

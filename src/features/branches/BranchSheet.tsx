@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Button, Footnote, Notice, Sheet, showToast } from '@/components/ui';
+import { useServices } from '@/services';
+
+import { formatBranchRegion, formatBranchTitle } from './branchLabels';
+import { BranchMap } from './BranchMap';
+import { buildDirectionsUrl } from './buildDirectionsUrl';
+import type { Branch } from './types';
+
+export function BranchSheet({ branch, onClose }: { branch: Branch; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const kindLabel = t(`branches.kind.${branch.officeKind ?? 'bank'}`);
+
+  async function openDirections(): Promise<void> {
+    try {
+      await links.openUrl(
+        buildDirectionsUrl(branch, Platform.OS === 'android' ? 'android' : 'ios'),
+      );
+    } catch {
+      showToast(t('branches.directionsFailed'), { isError: true });
+    }
+  }
+
+  return (
+    <Sheet
+      title={formatBranchTitle(branch)}
+      subtitle={`${kindLabel} · ${formatBranchRegion(branch)} · ${branch.pin}`}
+      onClose={onClose}
+      footer={
+        <Button icon="directions" label={t('branches.directions')} onPress={openDirections} />
+      }
+    >
+      <BranchMap branch={branch} />
+      {branch.isApproximate && (
+        <Notice
+          icon="map-marker-radius-outline"
+          title={t('branches.approximate.title')}
+          message={t('branches.approximate.message')}
+        />
+      )}
+      <Footnote>{t('branches.confirmBeforeVisit')}</Footnote>
+    </Sheet>
+  );
+}

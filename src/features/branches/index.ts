@@ -1,0 +1,1 @@
+export { BranchFinderScreen } from './BranchFinderScreen';
