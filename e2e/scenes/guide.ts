@@ -1,3 +1,25 @@
 import type { Scene } from '../support/scene';
 
-export const GUIDE_SCENES: Scene[] = [];
+export const GUIDE_SCENES: Scene[] = [
+  { name: 'guide-list', url: '/guide' },
+  {
+    name: 'guide-search',
+    url: '/guide',
+    prepare: ({ t, enterText }) => enterText(t('guide.search'), '250'),
+  },
+  {
+    name: 'guide-no-results',
+    url: '/guide',
+    prepare: ({ t, enterText }) => enterText(t('guide.search'), 'zebra'),
+  },
+  { name: 'guide-opening', url: '/guide/opening' },
+  { name: 'guide-rate-history', url: '/guide/rateHistory' },
+  { name: 'guide-calculation', url: '/guide/calculation' },
+  {
+    name: 'guide-offline',
+    url: '/guide/withdrawal',
+    isOffline: true,
+    prepare: ({ t, pressControl }) => pressControl('link', t('guide.forms.withdrawal.title')),
+  },
+  { name: 'about', url: '/about' },
+];

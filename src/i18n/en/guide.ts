@@ -1,1 +1,44 @@
-export const guide = {} as const;
+import { guideSections } from './guideSections';
+
+export const guide = {
+  title: 'Rules & Forms',
+  search: 'Search the rules and forms',
+  searchExample: 'Twins, 80C, penalty…',
+  clearSearch: 'Clear the search',
+  noResults: {
+    title: 'Nothing found',
+    message: 'Try one short word, such as tax, twins or penalty.',
+  },
+  rulesHeading: 'Rules',
+  formsHeading: 'Forms',
+  pagesHeading: 'Official pages',
+  shortAnswer: 'In short',
+  source: 'Source: {{source}}',
+  formsNote: 'Each row opens an official page. Ask at the counter for the form by its number.',
+  formNumbers: '{{schemeNumber}} · at a post office, {{postOfficeNumber}}',
+  postOfficeFormNumber: 'At a post office, {{postOfficeNumber}}',
+  verifiedOn: 'Link last verified {{date}}',
+  offline: 'Connect to open official page',
+  rateFrom: 'From {{date}}',
+  editRates: 'Add or confirm a rate',
+  findBranch: 'Find a branch',
+  forms: {
+    opening: { title: 'Account opening', purpose: 'To open an account for her.' },
+    prematureClosure: {
+      title: 'Premature closure',
+      purpose: 'To close it early, on death or compassionate grounds.',
+    },
+    withdrawal: { title: 'Loan/withdrawal', purpose: 'To withdraw for her education.' },
+    closure: { title: 'Closure', purpose: 'To close the account and take the balance.' },
+    nomination: { title: 'Nomination change', purpose: 'To change the nominee.' },
+  },
+  pages: {
+    indiaPost: 'India Post savings schemes',
+    gazette: 'The Scheme, gazette copy',
+    summary: 'National Savings Institute: summary',
+    rules: 'National Savings Institute: rules',
+    rates: 'National Savings Institute: rates',
+    rateNotices: 'Ministry of Finance rate notices',
+  },
+  sections: guideSections,
+} as const;

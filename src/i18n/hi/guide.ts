@@ -1,4 +1,43 @@
 import type { guide as english } from '../en/guide';
 import type { Translation } from '../translation';
+import { guideSections } from './guideSections';
 
-export const guide: Translation<typeof english> = {};
+export const guide: Translation<typeof english> = {
+  title: 'नियम और फ़ॉर्म',
+  search: 'नियम और फ़ॉर्म खोजें',
+  searchExample: 'जुड़वाँ, 80C, जुर्माना…',
+  clearSearch: 'खोज मिटाएँ',
+  noResults: { title: 'कुछ नहीं मिला', message: 'एक छोटा शब्द लिखकर देखें, जैसे टैक्स, जुड़वाँ या जुर्माना।' },
+  rulesHeading: 'नियम',
+  formsHeading: 'फ़ॉर्म',
+  pagesHeading: 'सरकारी पेज',
+  shortAnswer: 'सीधी बात',
+  source: 'स्रोत: {{source}}',
+  formsNote: 'हर फ़ॉर्म सरकारी पेज खोलता है। काउंटर पर फ़ॉर्म उसके नंबर से माँगें।',
+  formNumbers: '{{schemeNumber}} · डाकघर में {{postOfficeNumber}}',
+  postOfficeFormNumber: 'डाकघर में {{postOfficeNumber}}',
+  verifiedOn: 'लिंक आखिरी बार {{date}} को जाँचा गया',
+  offline: 'सरकारी पेज खोलने के लिए इंटरनेट से जुड़ें',
+  rateFrom: '{{date}} से',
+  editRates: 'दर जोड़ें या पक्की करें',
+  findBranch: 'शाखा खोजें',
+  forms: {
+    opening: { title: 'खाता खोलना', purpose: 'बेटी का खाता खोलने के लिए।' },
+    prematureClosure: {
+      title: 'समय से पहले बंद करना',
+      purpose: 'मृत्यु या गंभीर हालात में खाता बंद करने के लिए।',
+    },
+    withdrawal: { title: 'लोन/निकासी', purpose: 'बेटी की पढ़ाई के लिए पैसे निकालने के लिए।' },
+    closure: { title: 'खाता बंद करना', purpose: 'खाता बंद करके पूरी रकम लेने के लिए।' },
+    nomination: { title: 'नॉमिनी बदलना', purpose: 'खाते का नॉमिनी बदलने के लिए।' },
+  },
+  pages: {
+    indiaPost: 'इंडिया पोस्ट की बचत योजनाएँ',
+    gazette: 'योजना की गज़ट कॉपी',
+    summary: 'राष्ट्रीय बचत संस्थान: सारांश',
+    rules: 'राष्ट्रीय बचत संस्थान: नियम',
+    rates: 'राष्ट्रीय बचत संस्थान: दरें',
+    rateNotices: 'वित्त मंत्रालय की दर सूचनाएँ',
+  },
+  sections: guideSections,
+};

@@ -1,0 +1,1 @@
+export { GuideSectionScreen as default } from '@/features/guide';

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Icon, ListGroup, ListRow, showToast, type ListRowProps } from '@/components/ui';
+import { OFFICIAL_PAGES, type FormRef, type OfficialPage, type OfficialPageId } from '@/data/forms';
+import { useDateFormatter } from '@/i18n';
+import { useServices } from '@/services';
+
+function OfficialPageRow({ page, children, ...rowProps }: ListRowProps & { page: OfficialPage }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const { network, browser } = useServices();
+
+  // The browser cannot report a page that fails to load, so the network is checked first.
+  async function tryOpenPage(): Promise<boolean> {
+    if (!(await network.isOnline())) return false;
+    await browser.openPage(page.url);
+    return true;
+  }
+
+  async function openPage(): Promise<void> {
+    const isOpened = await tryOpenPage().catch(() => false);
+    if (!isOpened) showToast(t('guide.offline'), { isError: true });
+  }
+
+  return (
+    <ListRow
+      {...rowProps}
+      role="link"
+      onPress={openPage}
+      trailing={<Icon name="open-in-new" size={20} color="textSecondary" />}
+    >
+      {children}
+      <AppText variant="caption" color="textSecondary">
+        {t('guide.verifiedOn', { date: formatDate(page.verifiedOn) })}
+      </AppText>
+    </ListRow>
+  );
+}
+
+export function FormList({ forms }: { forms: readonly FormRef[] }) {
+  const { t } = useTranslation();
+  if (forms.length === 0) return null;
+  return (
+    <ListGroup title={t('guide.formsHeading')}>
+      {forms.map((form) => {
+        const { id, schemeNumber, postOfficeNumber } = form;
+        return (
+          <OfficialPageRow
+            key={id}
+            page={form}
+            icon="file-document-edit-outline"
+            title={t(`guide.forms.${id}.title`)}
+            subtitle={t(`guide.forms.${id}.purpose`)}
+          >
+            <AppText variant="captionStrong" color="primary">
+              {schemeNumber
+                ? t('guide.formNumbers', { schemeNumber, postOfficeNumber })
+                : t('guide.postOfficeFormNumber', { postOfficeNumber })}
+            </AppText>
+          </OfficialPageRow>
+        );
+      })}
+    </ListGroup>
+  );
+}
+
+export function OfficialPageList({ pageIds }: { pageIds: readonly OfficialPageId[] }) {
+  const { t } = useTranslation();
+  return (
+    <ListGroup title={t('guide.pagesHeading')}>
+      {pageIds.map((id) => (
+        <OfficialPageRow
+          key={id}
+          page={OFFICIAL_PAGES[id]}
+          icon="web"
+          title={t(`guide.pages.${id}`)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,104 @@
+import { enterText, pressButton, pressControl, renderApp, screen } from '../../../tests/support';
+
+const SEARCH_LABEL = 'Search the rules and forms';
+
+describe('sections', () => {
+  it('opens a section with its answer, detail and source', async () => {
+    await renderApp({ url: '/guide' });
+    await pressButton(/^Withdrawal/);
+
+    expect(screen.getByText(/^Up to 50% for her education/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'No loan' })).toBeOnTheScreen();
+    expect(screen.getByText('Source: The 2019 Scheme, paragraph 8.')).toBeOnTheScreen();
+  });
+
+  it('fills in the bundled rate and its date', async () => {
+    await renderApp({ url: '/guide/rateHistory' });
+
+    expect(
+      screen.getByText('The rate is 8.2% a year, confirmed through 31 Dec 2026.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists the rate history', async () => {
+    await renderApp({ url: '/guide/rateHistory' });
+
+    expect(screen.getByText('9.2%')).toBeOnTheScreen();
+  });
+
+  it('falls back to the list for an unknown section', async () => {
+    await renderApp({ url: '/guide/constructor' });
+
+    expect(screen).toHavePathname('/guide');
+  });
+});
+
+describe('search', () => {
+  it('shows the passage that matches', async () => {
+    await renderApp({ url: '/guide' });
+    await enterText(SEARCH_LABEL, ' TWINS ');
+
+    expect(screen.getByText(/^Twins or triplets in the first/)).toBeOnTheScreen();
+    expect(screen.queryByText('Deposits')).toBeNull();
+  });
+
+  it.each(['150000', '₹1,50,000', '१५००००'])('finds the amount %s', async (query) => {
+    await renderApp({ url: '/guide' });
+    await enterText(SEARCH_LABEL, query);
+
+    expect(screen.getByText('Deposits')).toBeOnTheScreen();
+  });
+
+  it('finds a form by its number', async () => {
+    await renderApp({ url: '/guide' });
+    await enterText(SEARCH_LABEL, 'sb7c');
+
+    expect(screen.getByRole('link')).toHaveTextContent(/Loan\/withdrawal/);
+  });
+
+  it('finds Hindi typed without nukta or chandrabindu', async () => {
+    await renderApp({ url: '/guide', prepareDevice: (device) => (device.languageCodes = ['hi']) });
+    await enterText('नियम और फ़ॉर्म खोजें', 'जुडवां');
+
+    expect(screen.getByText('खाता खोलना')).toBeOnTheScreen();
+  });
+
+  it('says when nothing matches', async () => {
+    await renderApp({ url: '/guide' });
+    await enterText(SEARCH_LABEL, 'zebra');
+
+    expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+  });
+});
+
+describe('forms', () => {
+  it('lists five forms, each with its last-verified date', async () => {
+    await renderApp({ url: '/guide' });
+
+    expect(screen.getAllByText(/^Link last verified \d+ \w+ 2026$/)).toHaveLength(5);
+  });
+
+  it('opens the official page', async () => {
+    const { device } = await renderApp({ url: '/guide' });
+    await pressControl('link', /Nomination change/);
+
+    expect(device.openedPages).toEqual(['https://www.indiapost.gov.in/banking-services/savings']);
+  });
+
+  it('asks for a connection when offline', async () => {
+    const { device } = await renderApp({ url: '/guide' });
+    device.setOnline(false);
+    await pressControl('link', /Account opening/);
+
+    expect(screen.getByText('Connect to open official page')).toBeOnTheScreen();
+    expect(device.openedPages).toEqual([]);
+  });
+
+  it('asks for a connection when the browser rejects the page', async () => {
+    const browser = { openPage: () => Promise.reject(new Error('No browser.')) };
+    await renderApp({ url: '/guide', serviceOverrides: { browser } });
+    await pressControl('link', /Account opening/);
+
+    expect(screen.getByText('Connect to open official page')).toBeOnTheScreen();
+  });
+});
