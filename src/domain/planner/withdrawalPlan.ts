@@ -1,7 +1,7 @@
 import { computeAccountLedger, type AccountLedger } from '../accountLedger';
 import type { AccountSummary } from '../accountSummary';
-import { addFys, getFyOfDate, getFyStartDate, type Fy } from '../financialYear';
 import type { IsoDate } from '../dates';
+import { addFys, getFyOfDate, getFyStartDate, type Fy } from '../financialYear';
 import type { Rupees } from '../money';
 import type { DatedAmount } from '../monthlyFlows';
 import type { Projection } from './projection';
@@ -26,6 +26,7 @@ export interface WithdrawalOption {
 }
 
 export interface WithdrawalOutcome {
+  firstFy: Fy;
   instalments: DatedAmount[];
   /** The plan's amount, reduced to the limit. */
   withdrawnAmount: Rupees;
@@ -91,5 +92,5 @@ export function applyWithdrawalPlan(
   });
   const maturityCost = projection.ledger.balance - ledger.balance;
   const lostInterest = maturityCost - withdrawnAmount;
-  return { instalments, withdrawnAmount, ledger, maturityCost, lostInterest };
+  return { firstFy: option.fy, instalments, withdrawnAmount, ledger, maturityCost, lostInterest };
 }

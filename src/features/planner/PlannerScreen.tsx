@@ -1,8 +1,61 @@
+import { router } from 'expo-router';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { Button, ChoiceChips, EmptyState, Screen } from '@/components/ui';
+import { findNewestPlan } from '@/domain';
+import { HREFS } from '@/features/navigation';
+import { useAccounts, useCollection } from '@/stores';
+
+import { AccountPlanner } from './AccountPlanner';
+import type { PlannerChanges } from './usePlannerResult';
+import { useSelectedProfileId } from './useSelectedProfileId';
+
+const NO_CHANGES: PlannerChanges = {};
 
 export function PlannerScreen() {
   const { t } = useTranslation();
-  return <Screen kind="tab" title={t('shell.tabs.planner')} />;
+  // The tab stays mounted. Deferring keeps its projection out of the frame of another screen's save.
+  const accounts = useDeferredValue(useAccounts());
+  const plans = useDeferredValue(useCollection('plans'));
+  const { selectedProfileId, selectProfile } = useSelectedProfileId();
+  const [changesByProfileId, setChangesByProfileId] = useState(new Map<string, PlannerChanges>());
+  const storeChanges = useCallback((profileId: string, changes: PlannerChanges) => {
+    setChangesByProfileId((previous) => new Map(previous).set(profileId, changes));
+  }, []);
+  const account = accounts.find(({ profile }) => profile.id === selectedProfileId) ?? accounts[0];
+
+  return (
+    <Screen kind="tab" title={t('shell.tabs.planner')}>
+      {account ? (
+        <>
+          <ChoiceChips
+            label={t('planner.daughter')}
+            choices={accounts.map(({ profile }) => ({ value: profile.id, label: profile.name }))}
+            value={account.profile.id}
+            onChange={selectProfile}
+          />
+          <AccountPlanner
+            key={account.profile.id}
+            account={account}
+            newestPlan={findNewestPlan(plans, account.profile.id)}
+            changes={changesByProfileId.get(account.profile.id) ?? NO_CHANGES}
+            onChange={storeChanges}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon="chart-timeline-variant"
+          title={t('planner.empty.title')}
+          message={t('planner.empty.message')}
+        >
+          <Button
+            icon="plus"
+            label={t('planner.empty.action')}
+            onPress={() => router.navigate(HREFS.newProfile)}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
 }

@@ -1,1 +1,36 @@
-export const withdrawals = {} as const;
+export const withdrawals = {
+  addTitle: 'Withdrawal for {{name}}',
+  editTitle: 'Edit withdrawal',
+  amount: 'Amount',
+  date: 'Date withdrawn',
+  limitHint: 'She can take up to {{limit}} in {{fy}}',
+  useLimit: 'The most allowed',
+  footnote: 'This only records a withdrawal made at the post office or bank. No money is moved.',
+  saved: 'Withdrawal saved',
+  delete: 'Delete withdrawal',
+  deleted: 'Withdrawal deleted',
+  dateProblem: {
+    beforeOpening: 'The account was opened on {{openDate}}. Choose that day or a later one.',
+    afterEnd: 'The account ended on {{endDate}}. Choose an earlier day.',
+    inFuture: 'Choose today or an earlier day.',
+  },
+  aboveBalance: 'Her balance on that date is {{balance}}. Enter that much or less.',
+  laterOverdraft: 'This leaves too little for her withdrawal in {{fy}}. Enter a smaller amount.',
+  warningTitle: 'Outside the rules, but you can still save it',
+  warning: {
+    notEligible:
+      'She is under 18 on this date, and her profile does not say 10th standard completed.',
+    aboveLimit: 'This is more than the {{limit}} allowed in {{fy}}.',
+    noPreviousBalance:
+      'There was no balance in the previous year, so nothing is allowed in {{fy}}.',
+    instalmentTaken: 'Another withdrawal is recorded in {{fy}}. Only one is allowed each year.',
+    instalmentPeriodEnded: 'The five years for instalments ended before {{fy}}.',
+    limitUsed: 'Her earlier withdrawals have used all that is allowed.',
+    accountEnded: 'The account had ended by this date.',
+    affectsLaterWithdrawal: 'With this one, a later withdrawal goes over its limit.',
+  },
+  missing: {
+    title: 'This withdrawal is no longer here',
+    message: 'It may have been deleted, or replaced by a backup.',
+  },
+} as const;

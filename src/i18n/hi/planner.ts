@@ -1,4 +1,162 @@
 import type { planner as english } from '../en/planner';
 import type { Translation } from '../translation';
 
-export const planner: Translation<typeof english> = {};
+export const planner: Translation<typeof english> = {
+  daughter: 'बेटी',
+  empty: {
+    title: 'देखें, उसके खाते में कितना बनेगा',
+    message: 'अपनी बेटी को जोड़ें और देखें कि वह कब और कितना निकाल सकती है, और मैच्योरिटी पर कितना मिलेगा।',
+    action: 'बेटी जोड़ें',
+  },
+  withdrawal: {
+    title: 'पढ़ाई के लिए निकासी',
+    eligible: 'पात्र है',
+    notEligible: 'अभी पात्र नहीं',
+    status: {
+      notEligible:
+        'वह <bold>{{date}}</bold> को 18 साल की होगी। निकासी तब से, या 10वीं पास करने पर हो सकेगी।',
+      tenthPassed:
+        'वह 10वीं पास है, इसलिए निकासी हो सकती है। वह <bold>{{date}}</bold> को 18 साल की होगी।',
+      adult: 'वह <bold>{{date}}</bold> को 18 साल की हो गई, इसलिए निकासी हो सकती है।',
+    },
+    previousBalance: 'बैलेंस, {{date}}',
+    half: 'उसका 50%',
+    withdrawn: 'अब तक निकाला',
+    remaining: 'इस साल बाकी',
+    zeroLimit: {
+      noPreviousBalance: 'पिछले साल कोई बैलेंस नहीं था',
+      instalmentTaken: 'इस साल की किस्त निकल चुकी है। साल में एक ही किस्त मिलती है।',
+      instalmentPeriodEnded: 'किस्तों के पाँच साल पूरे हो चुके हैं।',
+      limitUsed: 'जितनी निकासी हो सकती थी, हो चुकी है।',
+      accountEnded: 'यह खाता खत्म हो चुका है।',
+    },
+    documents: 'डाकघर या बैंक दाखिले का पत्र या फ़ीस की पर्ची माँगेगा। उसमें लिखी फ़ीस से ज़्यादा नहीं निकाल सकते।',
+  },
+  projection: {
+    keepPaying: 'अगर आप {{deposit}} जमा करते रहें',
+    pay: 'अगर आप {{deposit}} जमा करें',
+    payIncreasing: 'अगर आप {{deposit}} जमा करें और हर साल {{percent}}% बढ़ाएँ',
+    noDeposits: 'आगे कुछ जमा किए बिना',
+    sameRate: '{{date}} को, अगर ब्याज दर {{rate}}% ही रहे',
+    newRate: '{{date}} को, अगर ब्याज दर {{rate}}% हो जाए',
+    afterWithdrawal: 'यह रकम {{amount}} निकालने के बाद की है।',
+    change: 'प्लान बदलें',
+    assumptions: {
+      monthly:
+        'यह अनुमान है। इसमें अगले महीने से हर 5 तारीख को जमा मानी गई है, साल की ₹1,50,000 की सीमा के अंदर।',
+      yearly:
+        'यह अनुमान है। इसमें अगले वित्त वर्ष से हर 5 अप्रैल को जमा मानी गई है, साल की ₹1,50,000 की सीमा के अंदर।',
+      none: 'यह अनुमान है। सरकार हर तिमाही ब्याज दर तय करती है।',
+    },
+  },
+  amountPrompt: {
+    title: 'आप उसके लिए कितना बचाएँगे?',
+    message: 'अभी कोई जमा दर्ज नहीं है। रकम लिखें और देखें कि {{date}} को उसे कितना मिलेगा।',
+    action: 'रकम लिखें',
+  },
+  chart: {
+    today: 'आज',
+    recorded: 'दर्ज',
+    projected: 'अनुमान',
+    description: 'उसके बैलेंस का चार्ट। दर्ज: आज {{balance}}। अनुमान: {{date}} को {{finalBalance}}।',
+    endedDescription: 'उसके दर्ज बैलेंस का चार्ट, जो {{date}} को {{finalBalance}} पर खत्म होता है।',
+  },
+  depositsEnded: {
+    title: 'जमा के साल पूरे हो गए',
+    message: 'अब कुछ जमा नहीं करना है। बैलेंस पर {{date}} तक ब्याज मिलता रहेगा।',
+  },
+  ended: {
+    matured: {
+      caption: 'मैच्योरिटी पर अनुमानित रकम',
+      detail: '{{date}} को मैच्योर हुआ',
+      title: 'उसका खाता मैच्योर हो गया है',
+      message:
+        'अब इस पर ब्याज नहीं मिलता। पैसा लेने के लिए खाता बंद करने का फ़ॉर्म माँगें: फ़ॉर्म-4, या डाकघर में SB-7A।',
+    },
+    closed: {
+      caption: 'बंद होने पर अनुमानित रकम',
+      detail: '{{date}} को बंद हुआ',
+      title: 'यह खाता समय से पहले बंद हुआ',
+      message: 'अब प्लान करने को कुछ नहीं है। इसकी एंट्री पासबुक में बनी रहेंगी।',
+    },
+  },
+  timeline: {
+    upcoming: {
+      lastDeposit: 'जमा का आखिरी दिन',
+      marriageClosure: 'शादी के लिए बंद कराने की पहली तारीख',
+      eighteenthBirthday: '18 साल की होगी',
+      maturity: 'खाते की मैच्योरिटी',
+      closure: 'खाता बंद होगा',
+    },
+    past: {
+      lastDeposit: 'जमा का समय पूरा हुआ',
+      marriageClosure: 'शादी के लिए बंद कराने की छूट',
+      eighteenthBirthday: '18 साल की हुई',
+      maturity: 'खाता मैच्योर हुआ',
+      closure: 'खाता बंद हुआ',
+    },
+    canTake: '{{date}} · निकासी की सीमा',
+    marriage: '{{date}} · अगर शादी के दिन वह 18 की हो',
+  },
+  changes: {
+    title: 'बदलकर देखें',
+    scenario: 'जमा और ब्याज दर',
+    rateOnly: 'आगे की ब्याज दर',
+    scenarioDetail: '{{deposit}}, {{rate}}% पर',
+    increasingDetail: '{{deposit}}, {{rate}}% पर, और हर साल {{percent}}% ज़्यादा',
+    rateDetail: '{{rate}}% सालाना',
+    fromSavedPlan: 'उसके सेव किए प्लान से',
+    withdrawalPrompt: 'देखें, मैच्योरिटी पर कितना कम मिलेगा',
+    withdrawalDetail_one: '{{fy}} में {{amount}}, एक बार में',
+    withdrawalDetail_other: '{{fy}} से {{count}} सालाना किस्तों में {{amount}}',
+    withdrawalCost: 'मैच्योरिटी पर {{amount}} कम मिलेंगे',
+    withdrawalReduced: 'नियमों की सीमा तक घटाया गया',
+    withdrawalUnavailable: 'नियमों के हिसाब से इस बैलेंस से और निकासी नहीं हो सकती',
+  },
+  summary: {
+    title: 'आपके बदलावों के साथ',
+    more: '{{amount}} ज़्यादा',
+    less: '{{amount}} कम',
+    same: 'कोई फ़र्क नहीं',
+    before: 'मैच्योरिटी पर, पहले',
+    withdrawn: 'निकासी',
+    lostInterest: 'उस पर जो ब्याज मिलता',
+    after: 'मैच्योरिटी पर, अब',
+    reset: 'बदलाव हटाएँ',
+  },
+  editor: {
+    amount: { monthly: 'हर महीने की जमा', yearly: 'हर साल की जमा' },
+    increase: 'सालाना बढ़त',
+    increaseProblem: '0 से {{maximum}} तक की पूरी संख्या लिखें।',
+    rate: 'आगे की दर',
+    rateHint: 'यह दर {{date}} से लगेगी।',
+    result: 'मैच्योरिटी पर',
+    apply: 'लागू करें',
+  },
+  whatIf: {
+    title: 'अगर वह पैसा निकाले',
+    amount: 'कुल कितना निकालना है',
+    limitHint: '{{fy}} में वह {{limit}} तक निकाल सकती है।',
+    aboveLimit: '{{fy}} में ज़्यादा से ज़्यादा {{limit}} निकाल सकते हैं।',
+    useLimit: 'पूरी सीमा',
+    year: 'साल',
+    instalments: 'कैसे निकालें',
+    instalmentCount_one: 'एक बार में',
+    instalmentCount_other: '{{count}} किस्तें',
+    result: 'मैच्योरिटी पर कमी',
+    breakdown: 'इसमें {{interest}} ब्याज के हैं। मैच्योरिटी पर उसे फिर भी {{balance}} मिलेंगे।',
+    remove: 'यह निकासी हटाएँ',
+  },
+  actions: {
+    title: 'निकासी',
+    documents: 'डाकघर या बैंक क्या माँगेगा',
+    documentsDetail:
+      'फ़ॉर्म-3 (डाकघर में SB-7C), और दाखिले का पत्र या फ़ीस की पर्ची। उसमें लिखी फ़ीस से ज़्यादा नहीं मिलेगा।',
+    tenthPassed: 'क्या वह 10वीं पास है?',
+    tenthPassedDetail: 'उसकी प्रोफ़ाइल में दर्ज करें',
+    record: 'निकासी दर्ज करें',
+    recordDetail: 'जो पैसा वह निकाल चुकी है',
+    rules: 'निकासी के नियम',
+    rulesDetail: 'एक बार में, या पाँच सालाना किस्तों तक',
+  },
+};

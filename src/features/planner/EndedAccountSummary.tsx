@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui';
+import { getAccountEndDate, type AccountSummary } from '@/domain';
+import { useDateFormatter } from '@/i18n';
+
+import { BalanceHeroCard } from './BalanceHeroCard';
+import { Timeline } from './Timeline';
+import { WithdrawalLinks } from './WithdrawalLinks';
+
+const NOTICE_APPEARANCES = {
+  matured: { tone: 'success', icon: 'sprout-outline' },
+  closed: { tone: 'primary', icon: 'lock-outline' },
+} as const;
+
+interface EndedAccountSummaryProps {
+  account: AccountSummary;
+  phase: keyof typeof NOTICE_APPEARANCES;
+}
+
+export function EndedAccountSummary({ account, phase }: EndedAccountSummaryProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const date = formatDate(getAccountEndDate(account.profile));
+  return (
+    <>
+      <BalanceHeroCard
+        account={account}
+        finalLedger={account.ledger}
+        caption={t(`planner.ended.${phase}.caption`)}
+        detail={t(`planner.ended.${phase}.detail`, { date })}
+      />
+      <Notice
+        {...NOTICE_APPEARANCES[phase]}
+        title={t(`planner.ended.${phase}.title`)}
+        message={t(`planner.ended.${phase}.message`)}
+      />
+      <Timeline account={account} />
+      <WithdrawalLinks account={account} hasEnded />
+    </>
+  );
+}

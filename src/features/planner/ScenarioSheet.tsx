@@ -1,0 +1,118 @@
+import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField, DepositModeControl, FieldMessage, TextField } from '@/components/forms';
+import { AppText, Sheet } from '@/components/ui';
+import {
+  convertScenarioAmount,
+  formatNumber,
+  getQuarterStart,
+  parseRupees,
+  type AccountSummary,
+  type DepositMode,
+  type Scenario,
+  type WithdrawalPlan,
+} from '@/domain';
+import { useDateFormatter } from '@/i18n';
+
+import { FieldRow } from './FieldRow';
+import { parseScenarioForm, toScenarioFormValues, type ScenarioFormValues } from './scenarioForm';
+import { SheetResult } from './SheetResult';
+import { computeFinalBalance } from './usePlannerResult';
+
+interface PercentFieldProps {
+  control: Control<ScenarioFormValues>;
+  name: 'increase' | 'rate';
+  isInvalid: boolean;
+}
+
+function PercentField({ control, name, isInvalid }: PercentFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field }) => (
+        <TextField
+          label={t(`planner.editor.${name}`)}
+          inputMode={name === 'rate' ? 'decimal' : 'numeric'}
+          selectTextOnFocus
+          value={field.value}
+          onChangeText={field.onChange}
+          isInvalid={isInvalid}
+          trailing={<AppText color="textSecondary">%</AppText>}
+        />
+      )}
+    />
+  );
+}
+
+interface ScenarioSheetProps {
+  account: AccountSummary;
+  scenario: Scenario;
+  withdrawalPlan: WithdrawalPlan | undefined;
+  onApply: (scenario: Scenario) => void;
+  onClose: () => void;
+}
+
+export function ScenarioSheet(props: ScenarioSheetProps) {
+  const { account, scenario, withdrawalPlan, onApply, onClose } = props;
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const defaultValues = toScenarioFormValues(scenario);
+  const { control, setValue, handleSubmit, formState } = useForm({ defaultValues });
+  const values = { ...defaultValues, ...useWatch({ control }) };
+  const acceptsDeposits = account.phase === 'depositing';
+  const { errors, scenario: draft } = parseScenarioForm(t, values, { scenario, acceptsDeposits });
+  const showsAmountError = values.amount !== '' || formState.isSubmitted;
+  const rateStartDate = getQuarterStart(account.ledgerInput.asOfDate, 1);
+
+  function changeMode(mode: DepositMode): void {
+    if (mode === values.mode) return;
+    setValue('mode', mode);
+    const amount = parseRupees(values.amount);
+    if (amount !== null) setValue('amount', formatNumber(convertScenarioAmount(amount, mode)));
+  }
+
+  return (
+    <Sheet
+      title={t('planner.projection.change')}
+      onClose={onClose}
+      footer={
+        <SheetResult
+          label={t('planner.editor.result')}
+          amount={draft ? computeFinalBalance(account, draft, withdrawalPlan) : undefined}
+          onApply={handleSubmit(() => draft && onApply(draft))}
+        />
+      }
+    >
+      {acceptsDeposits && (
+        <>
+          <DepositModeControl value={values.mode} onChange={changeMode} />
+          <Controller
+            control={control}
+            name="amount"
+            render={({ field }) => (
+              <AmountField
+                label={t(`planner.editor.amount.${values.mode}`)}
+                value={field.value}
+                onChangeText={field.onChange}
+                error={showsAmountError ? errors.amount : undefined}
+              />
+            )}
+          />
+        </>
+      )}
+      <FieldRow>
+        {acceptsDeposits && (
+          <PercentField control={control} name="increase" isInvalid={Boolean(errors.increase)} />
+        )}
+        <PercentField control={control} name="rate" isInvalid={Boolean(errors.rate)} />
+      </FieldRow>
+      <FieldMessage
+        error={errors.increase ?? errors.rate}
+        hint={t('planner.editor.rateHint', { date: formatDate(rateStartDate) })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, type ListRowProps } from '@/components/ui';
+import {
+  computeWithdrawalLimit,
+  listMilestones,
+  type AccountSummary,
+  type Milestone,
+  type MilestoneKind,
+} from '@/domain';
+import { getGuideSectionHref } from '@/features/navigation';
+import { useDateFormatter } from '@/i18n';
+import { usePrivateAmountFormatter } from '@/stores';
+
+import type { PlannerResult } from './usePlannerResult';
+
+const APPEARANCES: Record<MilestoneKind, Pick<ListRowProps, 'icon' | 'tone'>> = {
+  lastDeposit: { icon: 'flag-checkered', tone: 'primary' },
+  marriageClosure: { icon: 'ring', tone: 'accent' },
+  eighteenthBirthday: { icon: 'school-outline', tone: 'warning' },
+  maturity: { icon: 'sprout-outline', tone: 'success' },
+  closure: { icon: 'lock-outline', tone: 'primary' },
+};
+
+interface TimelineProps {
+  account: AccountSummary;
+  /** Without it, the timeline has dates and no amounts. */
+  result?: PlannerResult;
+}
+
+/** Returns the limit on `date` after the hypothetical instalments that precede it. */
+function computeProjectedLimit({ projection, outcome }: PlannerResult, { date }: Milestone) {
+  const { ledgerInput } = projection;
+  const earlierInstalments = outcome?.instalments.filter((entry) => entry.date < date) ?? [];
+  const withdrawals = [...ledgerInput.withdrawals, ...earlierInstalments];
+  return computeWithdrawalLimit({ ...ledgerInput, withdrawals, asOfDate: date });
+}
+
+function MilestoneRow({ account, result, milestone }: TimelineProps & { milestone: Milestone }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const formatAmount = usePrivateAmountFormatter();
+  const { kind } = milestone;
+  const today = account.ledgerInput.asOfDate;
+  // A deposit is still accepted on the last deposit day itself.
+  const isPast = kind === 'lastDeposit' ? milestone.date < today : milestone.date <= today;
+  const date = formatDate(milestone.date);
+
+  function getDetails(): Partial<ListRowProps> {
+    if (kind === 'marriageClosure') {
+      return {
+        subtitle: t('planner.timeline.marriage', { date }),
+        onPress: () => router.navigate(getGuideSectionHref('marriageClosure')),
+      };
+    }
+    if (!result || isPast || kind === 'lastDeposit') return {};
+    if (kind !== 'eighteenthBirthday') return { value: formatAmount(result.finalLedger.balance) };
+    const limit = computeProjectedLimit(result, milestone);
+    if (limit === 0) return {};
+    return { subtitle: t('planner.timeline.canTake', { date }), value: formatAmount(limit) };
+  }
+
+  return (
+    <ListRow
+      accessible
+      icon={APPEARANCES[kind].icon}
+      tone={isPast ? 'neutral' : APPEARANCES[kind].tone}
+      title={t(`planner.timeline.${isPast ? 'past' : 'upcoming'}.${kind}`)}
+      subtitle={date}
+      {...getDetails()}
+    />
+  );
+}
+
+export function Timeline(props: TimelineProps) {
+  return (
+    <ListGroup>
+      {listMilestones(props.account.profile).map((milestone) => (
+        <MilestoneRow key={milestone.kind} {...props} milestone={milestone} />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,135 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateField, LargeAmountField, NoteField, useDiscardGuard } from '@/components/forms';
+import { Button, Card, Chip, ChipRow, Footnote, IconButton, Notice, Screen } from '@/components/ui';
+import {
+  formatNumber,
+  getFyOfDate,
+  getLatestWithdrawalDate,
+  parseRupees,
+  type AccountSummary,
+  type Withdrawal,
+} from '@/domain';
+import { ConfirmedBalanceNotice } from '@/features/entries';
+import { useCommit } from '@/features/persistence';
+import { useServices } from '@/services';
+import { putRecords, removeRecords, usePrivateAmountFormatter, useToday } from '@/stores';
+
+import { useWithdrawalReview } from './useWithdrawalReview';
+
+interface WithdrawalFormProps {
+  account: AccountSummary;
+  /** The record to edit. */
+  savedWithdrawal?: Withdrawal;
+}
+
+export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps) {
+  const { t } = useTranslation();
+  const { idGenerator } = useServices();
+  const formatAmount = usePrivateAmountFormatter();
+  const commit = useCommit();
+  const today = useToday();
+  const { profile } = account;
+  const latestDate = getLatestWithdrawalDate(profile, today);
+  const [id] = useState(() => savedWithdrawal?.id ?? idGenerator.createId());
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: {
+      amount: savedWithdrawal ? formatNumber(savedWithdrawal.amount) : '',
+      date: savedWithdrawal?.date ?? latestDate,
+      note: savedWithdrawal?.note ?? '',
+    },
+  });
+  const amountField = useController({ control, name: 'amount' }).field;
+  const dateField = useController({ control, name: 'date' }).field;
+  const noteField = useController({ control, name: 'note' }).field;
+  const { discardDialog, leaveForm } = useDiscardGuard(formState.isDirty);
+
+  const date = dateField.value;
+  const amount = parseRupees(amountField.value) ?? 0;
+  const review = useWithdrawalReview(account, { id, date, amount });
+  const { amountError, dateError, warnings, allowedAmount } = review;
+  const showsAmountError = amountField.value !== '' || formState.isSubmitted;
+  const limitHint = t('withdrawals.limitHint', {
+    limit: formatAmount(allowedAmount),
+    fy: getFyOfDate(date),
+  });
+  const earliestDate = savedWithdrawal && savedWithdrawal.date < date ? savedWithdrawal.date : date;
+
+  async function saveWithdrawal(): Promise<void> {
+    if (amountError || dateError) return;
+    const note = noteField.value.trim();
+    const withdrawal = { id, profileId: profile.id, amount, date, ...(note !== '' && { note }) };
+    const isStored = await commit(putRecords('withdrawals', [withdrawal]), {
+      successMessage: t('withdrawals.saved'),
+    });
+    if (isStored) leaveForm();
+  }
+
+  async function deleteWithdrawal(withdrawal: Withdrawal): Promise<void> {
+    const isStored = await commit(removeRecords('withdrawals', [withdrawal.id]), {
+      successMessage: t('withdrawals.deleted'),
+      undo: putRecords('withdrawals', [withdrawal]),
+    });
+    if (isStored) leaveForm();
+  }
+
+  return (
+    <Screen
+      kind="form"
+      title={
+        savedWithdrawal
+          ? t('withdrawals.editTitle')
+          : t('withdrawals.addTitle', { name: profile.name })
+      }
+      actions={
+        savedWithdrawal && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('withdrawals.delete')}
+            onPress={() => deleteWithdrawal(savedWithdrawal)}
+          />
+        )
+      }
+      footer={<Button label={t('common.save')} onPress={handleSubmit(saveWithdrawal)} />}
+    >
+      <LargeAmountField
+        isCentered
+        autoFocus={!savedWithdrawal}
+        label={t('withdrawals.amount')}
+        value={amountField.value}
+        onChangeText={amountField.onChange}
+        error={showsAmountError ? amountError : undefined}
+        hint={allowedAmount > 0 ? limitHint : undefined}
+      />
+      {warnings.length > 0 && (
+        <Notice title={t('withdrawals.warningTitle')} message={warnings.join('\n')} />
+      )}
+      {allowedAmount > 0 && (
+        <ChipRow isCentered>
+          <Chip
+            label={t('withdrawals.useLimit')}
+            isSelected={amount === allowedAmount}
+            onPress={() => amountField.onChange(formatNumber(allowedAmount))}
+          />
+        </ChipRow>
+      )}
+      <Card>
+        <DateField
+          label={t('withdrawals.date')}
+          value={date}
+          today={today}
+          minimumDate={profile.accountOpenDate}
+          maximumDate={latestDate}
+          onChange={dateField.onChange}
+          error={dateError}
+        />
+        <NoteField value={noteField.value} onChangeText={noteField.onChange} />
+      </Card>
+      <ConfirmedBalanceNotice account={account} date={earliestDate} />
+      <Footnote>{t('withdrawals.footnote')}</Footnote>
+      {discardDialog}
+    </Screen>
+  );
+}
