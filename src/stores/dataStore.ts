@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { AppData } from '@/domain';
 import type { KeyValueStorage } from '@/services';
 
-import { DataError } from './DataError';
-import { createEmptyData } from './emptyData';
+import { DataError, wrapFailure } from './DataError';
+import { createEmptyData, hasRecords } from './emptyData';
 import { createRepository } from './repository';
 import { validateChange } from './validateChange';
 
@@ -20,22 +20,28 @@ export interface DataState {
   load(): Promise<void>;
   /** Applies `update` to the latest data, validates and stores the result, then publishes it. */
   commit(update: DataUpdate): Promise<void>;
-  /** Replaces everything, also unreadable data, and keeps what it replaces. */
+  /** Replaces everything, also unreadable data. Replaced records become the previous data. */
   replaceAll(data: AppData): Promise<void>;
+  readPreviousData(): Promise<AppData>;
   swapWithPrevious(): Promise<void>;
   eraseAll(): Promise<void>;
   readRawData(): Promise<Record<string, string | null>>;
 }
 
-/** Every write rejects with a `DataError`, and leaves `data` equal to what storage holds. */
-export function createDataStore(storage: KeyValueStorage) {
+function awaitWrite<T>(write: Promise<T>): Promise<T> {
+  return wrapFailure(write, { kind: 'writeFailed' });
+}
+
+/**
+ * A refused or failed write rejects with a `DataError`, and leaves `data` equal to what storage
+ * holds. An erase also calls `clearDeviceData`, for what the app keeps outside storage.
+ */
+export function createDataStore(storage: KeyValueStorage, clearDeviceData = async () => {}) {
   const repository = createRepository(storage);
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueue<T>(operation: () => Promise<T>): Promise<T> {
-    const result = queueTail.then(operation).catch((cause: unknown) => {
-      throw cause instanceof DataError ? cause : new DataError({ kind: 'writeFailed' }, { cause });
-    });
+    const result = queueTail.then(operation);
     queueTail = result.catch(() => undefined);
     return result;
   }
@@ -45,32 +51,56 @@ export function createDataStore(storage: KeyValueStorage) {
       set({ status: 'ready', data, hasPreviousData: repository.hasPreviousData() });
     }
 
+    function assertLoadFinished(): void {
+      if (get().status === 'loading') throw new DataError({ kind: 'notLoaded' });
+    }
+
+    async function load(): Promise<void> {
+      const data = await repository.load().catch(() => null);
+      if (!data) return set({ status: 'unreadable', data: createEmptyData() });
+      publish(data);
+      // An erase resets the disclaimer, so this finishes one that a crash or a failure interrupted.
+      if (!data.settings.disclaimerAccepted) void clearDeviceData().catch(() => undefined);
+    }
+
+    async function commit(update: DataUpdate): Promise<void> {
+      const { status, data } = get();
+      if (status !== 'ready') throw new DataError({ kind: 'notLoaded' });
+      const nextData = update(data);
+      if (nextData === data) return;
+      validateChange(data, nextData);
+      await awaitWrite(repository.save(data, nextData));
+      publish(nextData);
+    }
+
+    async function replaceAll(data: AppData): Promise<void> {
+      assertLoadFinished();
+      validateChange(createEmptyData(), data);
+      await awaitWrite(repository.replace(data, { keepsCurrent: hasRecords(get().data) }));
+      publish(data);
+    }
+
+    async function eraseAll(): Promise<void> {
+      assertLoadFinished();
+      await awaitWrite(repository.markErased());
+      publish(createEmptyData());
+      const results = await Promise.allSettled([repository.removeAllKeys(), clearDeviceData()]);
+      const failure = results.find((result) => result.status === 'rejected');
+      if (failure) throw new DataError({ kind: 'eraseIncomplete' }, { cause: failure.reason });
+    }
+
     return {
       status: 'loading',
       data: createEmptyData(),
       hasPreviousData: false,
-      load: () =>
-        enqueue(() => repository.load().then(publish, () => set({ status: 'unreadable' }))),
-      commit: (update) =>
-        enqueue(async () => {
-          const { status, data } = get();
-          if (status !== 'ready') throw new DataError({ kind: 'notLoaded' });
-          const nextData = update(data);
-          if (nextData === data) return;
-          validateChange(data, nextData);
-          await repository.save(data, nextData);
-          publish(nextData);
-        }),
-      replaceAll: (data) =>
-        enqueue(async () => {
-          if (get().status === 'loading') throw new DataError({ kind: 'notLoaded' });
-          validateChange(createEmptyData(), data);
-          await repository.replace(data);
-          publish(data);
-        }),
-      swapWithPrevious: () => enqueue(async () => publish(await repository.swapWithPrevious())),
-      eraseAll: () => enqueue(() => repository.erase(() => publish(createEmptyData()))),
-      readRawData: () => enqueue(() => repository.readRawData()),
+      load: () => enqueue(load),
+      commit: (update) => enqueue(() => commit(update)),
+      replaceAll: (data) => enqueue(() => replaceAll(data)),
+      readPreviousData: () => enqueue(repository.readPreviousData),
+      swapWithPrevious: () =>
+        enqueue(async () => publish(await awaitWrite(repository.swapWithPrevious()))),
+      eraseAll: () => enqueue(eraseAll),
+      readRawData: () => enqueue(repository.readRawData),
     };
   });
 }

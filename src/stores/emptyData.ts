@@ -1,6 +1,6 @@
 import { BRANCH_DATA_VERSION } from '@/data/branches/version';
 import { OFFICIAL_RATES } from '@/data/rates';
-import { getRateOn, type AppData } from '@/domain';
+import { getRateOn, LIST_NAMES, type AppData } from '@/domain';
 
 /** Returns the data of a fresh install. */
 export function createEmptyData(): AppData {
@@ -20,4 +20,8 @@ export function createEmptyData(): AppData {
       amountsHidden: false,
     },
   };
+}
+
+export function hasRecords(data: AppData): boolean {
+  return LIST_NAMES.some((name) => data[name].length > 0);
 }

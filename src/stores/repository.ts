@@ -1,161 +1,144 @@
-import {
-  appDataSchema,
-  COLLECTION_NAMES,
-  findIntegrityProblem,
-  type AppData,
-  type CollectionName,
-} from '@/domain';
+import { COLLECTION_NAMES, type AppData, type CollectionName } from '@/domain';
 import type { KeyValueStorage } from '@/services';
 
-import { DataError } from './DataError';
+import { DataError, wrapFailure } from './DataError';
 import { createEmptyData } from './emptyData';
+import { readJson, readSnapshot } from './readSnapshot';
 import {
-  countBytes,
-  EMPTY_GENERATION,
-  envelopeSchema,
+  EMPTY_POINTER,
+  exceedsDataLimit,
   getCollectionKey,
-  getKeyGeneration,
+  getNextGeneration,
   KEY_PREFIX,
-  MAX_DATA_BYTES,
+  listReferencedKeys,
   POINTER_KEY,
   pointerSchema,
-  SCHEMA_VERSION,
   serializeCollection,
   type Pointer,
+  type Snapshot,
 } from './storageFormat';
 
 export type Repository = ReturnType<typeof createRepository>;
 
+function ignoreFailure(): void {}
+
 /**
- * Stores each collection under one key of a numbered generation, and names the live generation in
- * a pointer. Every operation takes effect through one `setItem`, so a failure or a crash leaves
- * the data wholly old or wholly new. Callers run one operation at a time.
+ * Copy-on-write storage: a change writes its collections under new keys, then the pointer to them,
+ * so a failure or a crash leaves the data wholly old or wholly new. No collection is overwritten,
+ * because AsyncStorage on iOS can delete the old value before it has stored the new one. Callers
+ * run one operation at a time.
  */
 export function createRepository(storage: KeyValueStorage) {
+  /** `null` while storage has no readable pointer. */
   let pointer: Pointer | null = null;
-  const byteCounts = new WeakMap<AppData[CollectionName], number>();
 
   async function listKeys(): Promise<string[]> {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   }
 
-  async function readJson(key: string): Promise<unknown> {
-    const text = await storage.getItem(key);
-    if (text === null) throw new Error(`Storage key ${key} is missing.`);
-    return JSON.parse(text);
-  }
-
-  async function readGeneration(generation: number): Promise<AppData> {
-    if (generation === EMPTY_GENERATION) return createEmptyData();
-    const entries = await Promise.all(
-      COLLECTION_NAMES.map(async (name) => {
-        const envelope = envelopeSchema.parse(await readJson(getCollectionKey(generation, name)));
-        return [name, envelope.value];
-      }),
-    );
-    const data = appDataSchema.parse(Object.fromEntries(entries));
-    const problem = findIntegrityProblem(data);
-    if (problem) throw new DataError(problem);
-    return data;
-  }
-
-  async function writePointer(generation: number, previousGeneration?: number): Promise<void> {
-    const nextPointer: Pointer = { schemaVersion: SCHEMA_VERSION, generation, previousGeneration };
-    await storage.setItem(POINTER_KEY, JSON.stringify(nextPointer));
+  async function writePointer(nextPointer: Pointer): Promise<void> {
+    try {
+      await storage.setItem(POINTER_KEY, JSON.stringify(nextPointer));
+    } catch (error) {
+      // iOS keeps a rejected value in memory, and would persist it with the next write of any key.
+      if (pointer) await storage.setItem(POINTER_KEY, JSON.stringify(pointer)).catch(ignoreFailure);
+      throw error;
+    }
     pointer = nextPointer;
   }
 
-  /** Serializes `names`, after checking that all of `data` stays under `MAX_DATA_BYTES`. */
-  function serializeWithinLimit(data: AppData, names: readonly CollectionName[]) {
-    const entries = names.map((name) => ({ name, text: serializeCollection(data[name]) }));
-    for (const { name, text } of entries) byteCounts.set(data[name], countBytes(text));
-    let totalBytes = 0;
-    for (const name of COLLECTION_NAMES) {
-      const byteCount = byteCounts.get(data[name]) ?? countBytes(serializeCollection(data[name]));
-      byteCounts.set(data[name], byteCount);
-      totalBytes += byteCount;
+  async function removeUnreferencedKeys(keys: readonly string[], livePointer: Pointer) {
+    const referencedKeys = listReferencedKeys(livePointer);
+    const unreferencedKeys = keys.filter((key) => !referencedKeys.includes(key));
+    if (unreferencedKeys.length > 0) await storage.removeItems(unreferencedKeys);
+  }
+
+  /** Removes what it wrote when a write fails, so that a retry has the same free space. */
+  async function writeItems(items: readonly { key: string; text: string }[]): Promise<void> {
+    try {
+      for (const { key, text } of items) await storage.setItem(key, text);
+    } catch (error) {
+      await storage.removeItems(items.map(({ key }) => key)).catch(ignoreFailure);
+      throw error;
     }
-    if (totalBytes > MAX_DATA_BYTES) throw new DataError({ kind: 'storageFull' });
-    return entries;
   }
 
-  async function removeUnreferencedKeys(): Promise<void> {
-    const liveGenerations = [pointer?.generation, pointer?.previousGeneration];
-    const keys = (await listKeys()).filter(
-      (key) => key !== POINTER_KEY && !liveGenerations.includes(getKeyGeneration(key)),
-    );
-    if (keys.length > 0) await storage.removeItems(keys);
-  }
-
-  /** Unreferenced keys are never read, so a failed removal waits for the next load or write. */
-  async function tryRemoveUnreferencedKeys(): Promise<void> {
-    await removeUnreferencedKeys().catch(() => undefined);
-  }
-
-  async function writeGeneration(data: AppData, previousGeneration?: number): Promise<void> {
-    const entries = serializeWithinLimit(data, COLLECTION_NAMES);
+  async function writeCollections(
+    data: AppData,
+    names: readonly CollectionName[],
+    previous: Snapshot | undefined,
+  ): Promise<void> {
     const keys = await listKeys();
+    const basePointer = pointer ?? EMPTY_POINTER;
+    const generation = getNextGeneration([...keys, ...listReferencedKeys(basePointer)]);
+    const items = names.map((name) => ({
+      key: getCollectionKey(generation, name),
+      text: serializeCollection(data[name]),
+    }));
+    if (exceedsDataLimit(data)) throw new DataError({ kind: 'storageFull' });
+
     // The pointer precedes the first collection key, so that keys without a pointer mean damage.
-    if (keys.length === 0) await writePointer(EMPTY_GENERATION);
-    else if (pointer) await tryRemoveUnreferencedKeys();
-    const usedGenerations = keys.map(getKeyGeneration).filter(Number.isInteger);
-    const generation = Math.max(pointer?.generation ?? EMPTY_GENERATION, ...usedGenerations) + 1;
-    for (const { name, text } of entries) {
-      await storage.setItem(getCollectionKey(generation, name), text);
-    }
-    await writePointer(generation, previousGeneration);
-    await tryRemoveUnreferencedKeys();
+    if (keys.length === 0) await writePointer(EMPTY_POINTER);
+    await writeItems(items);
+    const nextPointer = { ...basePointer, current: { ...basePointer.current }, previous };
+    for (const name of names) nextPointer.current[name] = generation;
+    await writePointer(nextPointer);
+    // Unreferenced keys are never read, so a failed removal waits for the next load or write.
+    await removeUnreferencedKeys(keys, nextPointer).catch(ignoreFailure);
+  }
+
+  function getPointerWithPrevious(): Required<Pointer> {
+    if (!pointer?.previous) throw new DataError({ kind: 'unreadable' });
+    return { ...pointer, previous: pointer.previous };
+  }
+
+  async function readPreviousData(): Promise<AppData> {
+    const { previous } = getPointerWithPrevious();
+    return wrapFailure(readSnapshot(storage, previous), { kind: 'unreadable' });
   }
 
   return {
     /** Rejects, and changes nothing in storage, when the stored data is unreadable. */
     async load(): Promise<AppData> {
       pointer = null;
-      if ((await listKeys()).length === 0) return createEmptyData();
-      pointer = pointerSchema.parse(await readJson(POINTER_KEY));
-      const data = await readGeneration(pointer.generation);
-      await tryRemoveUnreferencedKeys();
+      const keys = await listKeys();
+      if (keys.length === 0) return createEmptyData();
+      pointer = pointerSchema.parse(await readJson(storage, POINTER_KEY));
+      const data = await readSnapshot(storage, pointer.current);
+      await removeUnreferencedKeys(keys, pointer).catch(ignoreFailure);
       return data;
     },
 
     /** Writes the collections of `nextData` that are not identical to those of `currentData`. */
     async save(currentData: AppData, nextData: AppData): Promise<void> {
       const names = COLLECTION_NAMES.filter((name) => nextData[name] !== currentData[name]);
-      if (names.length === 0) return;
-      const generation = pointer?.generation ?? EMPTY_GENERATION;
-      if (names.length > 1 || generation === EMPTY_GENERATION) {
-        return writeGeneration(nextData, pointer?.previousGeneration);
-      }
-      for (const { name, text } of serializeWithinLimit(nextData, names)) {
-        await storage.setItem(getCollectionKey(generation, name), text);
-      }
+      if (names.length > 0) await writeCollections(nextData, names, pointer?.previous);
     },
 
-    /** Replaces all data, and keeps what it replaces for `swapWithPrevious`. */
-    replace(data: AppData): Promise<void> {
-      return writeGeneration(data, pointer?.generation);
+    /** Replaces all data. With `keepsCurrent`, what it replaces becomes the previous snapshot. */
+    replace(data: AppData, { keepsCurrent = false } = {}): Promise<void> {
+      const previous = keepsCurrent ? pointer?.current : pointer?.previous;
+      return writeCollections(data, COLLECTION_NAMES, previous);
     },
 
-    hasPreviousData(): boolean {
-      return (pointer?.previousGeneration ?? EMPTY_GENERATION) !== EMPTY_GENERATION;
-    },
+    hasPreviousData: (): boolean => pointer?.previous !== undefined,
 
-    /** Makes the previous generation live and the live one previous, so neither is lost. */
+    readPreviousData,
+
+    /** Exchanges the current and the previous snapshot, so neither is lost. */
     async swapWithPrevious(): Promise<AppData> {
-      if (pointer?.previousGeneration === undefined) throw new DataError({ kind: 'unreadable' });
-      const { generation, previousGeneration } = pointer;
-      const data = await readGeneration(previousGeneration).catch((cause: unknown) => {
-        throw new DataError({ kind: 'unreadable' }, { cause });
-      });
-      await writePointer(previousGeneration, generation);
+      const data = await readPreviousData();
+      const { schemaVersion, current, previous } = getPointerWithPrevious();
+      await writePointer({ schemaVersion, current: previous, previous: current });
       return data;
     },
 
-    /** Calls `onErased` once the data is unreachable, then removes its keys or rejects. */
-    async erase(onErased: () => void): Promise<void> {
-      await writePointer(EMPTY_GENERATION);
-      onErased();
-      await removeUnreferencedKeys();
+    /** Makes all data unreachable in one write. `removeAllKeys`, or the next load, deletes it. */
+    markErased: (): Promise<void> => writePointer(EMPTY_POINTER),
+
+    /** Call it after `markErased`. The pointer goes last, so an interruption is not damage. */
+    async removeAllKeys(): Promise<void> {
+      await removeUnreferencedKeys(await listKeys(), EMPTY_POINTER);
       await storage.removeItems([POINTER_KEY]);
       pointer = null;
     },

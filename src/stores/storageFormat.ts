@@ -1,26 +1,35 @@
 import * as z from 'zod';
 
-import type { AppData, CollectionName } from '@/domain';
+import { COLLECTION_NAMES, type AppData, type CollectionName } from '@/domain';
 
 export const SCHEMA_VERSION = 1;
 
-/** Android cannot read back a value over about 2 MB, and holds 6 MB: three generations of this. */
+/** Android cannot read back a value over about 2 MB, and holds 6 MB: three snapshots of this. */
 export const MAX_DATA_BYTES = 1_500_000;
 
 export const KEY_PREFIX = 'tanaya/';
 export const POINTER_KEY = `${KEY_PREFIX}pointer`;
 
-/** The generation that has no keys and stands for a fresh install. */
+/** The generation that has no key and stands for a collection's value on a fresh install. */
 export const EMPTY_GENERATION = 0;
+
+/** The generation at which each collection is stored. */
+const snapshotSchema = z.record(z.enum(COLLECTION_NAMES), z.int().min(EMPTY_GENERATION));
 
 export const pointerSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  generation: z.int().min(EMPTY_GENERATION),
-  /** The generation that the last import replaced. */
-  previousGeneration: z.int().min(EMPTY_GENERATION).optional(),
+  current: snapshotSchema,
+  /** The snapshot that an import replaced. */
+  previous: snapshotSchema.optional(),
 });
 
+export type Snapshot = z.infer<typeof snapshotSchema>;
 export type Pointer = z.infer<typeof pointerSchema>;
+
+export const EMPTY_POINTER: Pointer = pointerSchema.parse({
+  schemaVersion: SCHEMA_VERSION,
+  current: Object.fromEntries(COLLECTION_NAMES.map((name) => [name, EMPTY_GENERATION])),
+});
 
 export const envelopeSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
@@ -31,15 +40,40 @@ export function getCollectionKey(generation: number, name: CollectionName): stri
   return `${KEY_PREFIX}${generation}/${name}`;
 }
 
-/** Returns the generation of a collection key, or `NaN` for any other key. */
-export function getKeyGeneration(key: string): number {
-  return parseInt(key.slice(KEY_PREFIX.length), 10);
+/** Lists the pointer's own key and the keys of its snapshots. */
+export function listReferencedKeys({ current, previous }: Pointer): string[] {
+  const snapshots = previous ? [current, previous] : [current];
+  const collectionKeys = snapshots.flatMap((snapshot) =>
+    COLLECTION_NAMES.map((name) => getCollectionKey(snapshot[name], name)),
+  );
+  return [POINTER_KEY, ...collectionKeys];
 }
 
-export function serializeCollection(value: AppData[CollectionName]): string {
-  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, value });
+/** Returns a generation that none of `keys` has. */
+export function getNextGeneration(keys: readonly string[]): number {
+  const generations = keys.map((key) => parseInt(key.slice(KEY_PREFIX.length), 10));
+  return Math.max(EMPTY_GENERATION, ...generations.filter(Number.isInteger)) + 1;
 }
 
 export function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
+}
+
+type Collection = AppData[CollectionName];
+
+// Collections are immutable, so a save measures only those that it writes.
+const byteCounts = new WeakMap<Collection, number>();
+
+export function serializeCollection(collection: Collection): string {
+  const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, value: collection });
+  byteCounts.set(collection, countBytes(text));
+  return text;
+}
+
+export function exceedsDataLimit(data: AppData): boolean {
+  let totalBytes = 0;
+  for (const name of COLLECTION_NAMES) {
+    totalBytes += byteCounts.get(data[name]) ?? countBytes(serializeCollection(data[name]));
+  }
+  return totalBytes > MAX_DATA_BYTES;
 }

@@ -16,7 +16,7 @@ function listNewRecords(current: readonly object[], next: readonly object[]): ob
   return next.filter((record) => !currentRecords.has(record));
 }
 
-function listDataOverdrafts(data: AppData) {
+export function listDataOverdrafts(data: AppData) {
   return listOverdrafts(data, mergeRates(OFFICIAL_RATES, data.rateEntries));
 }
 

@@ -3,6 +3,8 @@ export const dataErrors = {
     'Could not save, so nothing was changed. Free some space on your phone and try again.',
   storageFull:
     'Not saved: Tanaya cannot hold more records. Make a backup, then delete a profile you no longer need.',
+  eraseIncomplete:
+    'Your records are erased, but a few leftovers could not be removed. Tanaya will try again when you next open it.',
   notLoaded: 'Not saved: your records have not been opened yet.',
   unreadable: 'Those records could not be read, so nothing was changed.',
   invalidRecord: 'Not saved: one of the values is not allowed.',
