@@ -1,8 +1,54 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { ListGroup, ListRow, Screen } from '@/components/ui';
+import { BackupNotice } from '@/features/backup';
+import { HREFS } from '@/features/navigation';
+import { useNextReminderSummary } from '@/features/reminders';
+
+const TOOL_LINKS = [
+  { key: 'branches', icon: 'map-marker-outline', tone: 'accent' },
+  { key: 'guide', icon: 'file-document-outline', tone: 'warning' },
+  { key: 'taxStatement', icon: 'receipt-text-outline', tone: 'success' },
+] as const;
+
+const APP_LINKS = [
+  { key: 'settings', icon: 'cog-outline', tone: 'primary' },
+  { key: 'about', icon: 'information-outline', tone: 'primary' },
+] as const;
+
+type Link = (typeof TOOL_LINKS | typeof APP_LINKS)[number];
 
 export function MoreScreen() {
   const { t } = useTranslation();
-  return <Screen kind="tab" title={t('shell.tabs.more')} />;
+  const reminderSummary = useNextReminderSummary();
+
+  function renderLink({ key, icon, tone }: Link) {
+    return (
+      <ListRow
+        key={key}
+        icon={icon}
+        tone={tone}
+        title={t(`more.${key}.title`)}
+        subtitle={t(`more.${key}.subtitle`)}
+        onPress={() => router.navigate(HREFS[key])}
+      />
+    );
+  }
+
+  return (
+    <Screen kind="tab" title={t('shell.tabs.more')}>
+      <ListGroup title={t('more.toolsHeading')}>
+        <ListRow
+          icon="bell-outline"
+          title={t('more.reminders')}
+          subtitle={reminderSummary}
+          onPress={() => router.navigate(HREFS.reminders)}
+        />
+        {TOOL_LINKS.map(renderLink)}
+      </ListGroup>
+      <ListGroup title={t('more.appHeading')}>{APP_LINKS.map(renderLink)}</ListGroup>
+      <BackupNotice />
+    </Screen>
+  );
 }

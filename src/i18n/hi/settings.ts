@@ -1,4 +1,61 @@
 import type { settings as english } from '../en/settings';
 import type { Translation } from '../translation';
 
-export const settings: Translation<typeof english> = {};
+export const settings: Translation<typeof english> = {
+  title: 'सेटिंग',
+  ratesHeading: 'ब्याज',
+  appearanceHeading: 'रंग और भाषा',
+  dataHeading: 'आपका डेटा',
+  rateLabel: 'सालाना ब्याज दर',
+  defaultRate: {
+    title: 'शुरुआती ब्याज दर',
+    subtitle: 'कैलकुलेटर इसी से शुरू होता है',
+    explanation: 'कैलकुलेटर इसी दर से शुरू होता है। पासबुक का बैलेंस हर तिमाही की अपनी दर से बनता है।',
+    hint: 'इस तिमाही की दर {{rate}}% है।',
+    saved: 'शुरुआती ब्याज दर अब {{rate}}% है',
+  },
+  theme: {
+    title: 'थीम',
+    system: 'फ़ोन जैसी',
+    light: 'हल्की',
+    dark: 'गहरी',
+  },
+  language: {
+    title: 'भाषा',
+    system: 'फ़ोन जैसी',
+  },
+  rates: {
+    title: 'अब तक की ब्याज दरें',
+    confirmedThrough: '{{date}} तक की दरें पक्की हैं',
+    thisQuarter: 'यह तिमाही · {{quarter}}',
+    period: '{{firstMonth}} {{firstYear}} से {{lastMonth}} {{lastYear}}',
+    periodInYear: '{{firstMonth}} से {{lastMonth}} {{lastYear}}',
+    assumed: {
+      title: 'यह दर अनुमानित है',
+      message: 'क्या दर अब भी {{rate}}% है? इसे पक्का करें, या नई दर जोड़ें।',
+      confirm: 'पक्का करें',
+    },
+    assumedHeading: 'पिछली तिमाहियाँ, जिनकी दर अनुमानित है',
+    ownHeading: 'आपकी जोड़ी दरें',
+    officialHeading: 'सरकारी दरें',
+    officialRate: 'सरकारी दर {{rate}}% की जगह लागू',
+    source:
+      'सरकारी दरें राष्ट्रीय बचत संस्थान से ली गई हैं। ऐप के अपडेट से नई दरें आती हैं, आपकी जोड़ी दरें नहीं बदलतीं।',
+    add: 'दर जोड़ें',
+    edit: 'दर बदलें',
+    saved: '{{quarter}} के लिए {{rate}}% सेव हुई',
+    deleted: '{{quarter}} की आपकी दर हटा दी गई',
+    form: {
+      subtitle: 'यह हर बेटी के बैलेंस पर लागू होगी।',
+      quarter: 'तिमाही',
+      duplicateQuarter: 'इस तिमाही की आपकी दर पहले से है। उसे बदलें, या दूसरी तिमाही चुनें।',
+      override: 'इस तिमाही की सरकारी दर {{rate}}% है। आपकी दर सिर्फ़ इसी तिमाही में उसकी जगह लेगी।',
+    },
+  },
+  erase: {
+    title: 'सारा डेटा मिटाएँ',
+    subtitle: 'इस फ़ोन से सब कुछ हट जाएगा',
+    noBackupWarning: 'आपके कुछ रिकॉर्ड किसी बैकअप में नहीं हैं।',
+    backUpFirst: 'पहले बैकअप लें',
+  },
+};

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui';
+import type { AppData } from '@/domain';
+import { useWriteReporter } from '@/features/persistence';
+import { useStores } from '@/stores';
+
+import { ReplaceSheet } from './ReplaceSheet';
+
+/** Previews and brings back the records that an import replaced. */
+export function PreviousDataRow() {
+  const { t } = useTranslation();
+  const { readPreviousData, swapWithPrevious } = useStores().dataStore.getState();
+  const reportFailure = useWriteReporter();
+  const [previousData, setPreviousData] = useState<AppData | null>(null);
+  return (
+    <>
+      <ListRow
+        icon="history"
+        tone="warning"
+        title={t('backup.previous.title')}
+        subtitle={t('backup.previous.subtitle')}
+        onPress={() => reportFailure(readPreviousData().then(setPreviousData))}
+      />
+      {previousData && (
+        <ReplaceSheet
+          title={t('backup.previous.previewTitle')}
+          incomingTitle={t('backup.previous.incomingTitle')}
+          incomingData={previousData}
+          replaceData={swapWithPrevious}
+          onClose={() => setPreviousData(null)}
+        />
+      )}
+    </>
+  );
+}

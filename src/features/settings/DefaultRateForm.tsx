@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { Button } from '@/components/ui';
+import { getRateOn } from '@/domain';
+import { useCommit } from '@/features/persistence';
+import { changeSettings, useRates, useSetting, useToday } from '@/stores';
+
+import { RateField } from './RateField';
+import { rateTextSchema } from './rateTextSchema';
+
+const formSchema = z.object({ defaultRate: rateTextSchema });
+
+export function DefaultRateForm({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  const commit = useCommit();
+  const currentRate = getRateOn(useRates(), useToday());
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { defaultRate: String(useSetting('defaultRate')) },
+  });
+
+  const submitForm = handleSubmit(async ({ defaultRate }) => {
+    const successMessage = t('settings.defaultRate.saved', { rate: defaultRate });
+    if (await commit(changeSettings({ defaultRate }), { successMessage })) onDone();
+  });
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="defaultRate"
+        render={({ field, fieldState }) => (
+          <RateField
+            value={field.value}
+            hasError={fieldState.invalid}
+            hint={t('settings.defaultRate.hint', { rate: currentRate })}
+            onChange={field.onChange}
+            onSubmit={submitForm}
+          />
+        )}
+      />
+      <Button label={t('common.save')} onPress={submitForm} />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { SelectField } from '@/components/forms';
+import { Button, ButtonRow } from '@/components/ui';
+import { OFFICIAL_RATES } from '@/data/rates';
+import { getRateOn, type IsoDate, type RateEntry } from '@/domain';
+import { useServices } from '@/services';
+import { useCollection, useRates, useToday } from '@/stores';
+
+import { listSelectableQuarters } from './quarters';
+import { RateField } from './RateField';
+import { rateTextSchema } from './rateTextSchema';
+import { useRateActions } from './useRateActions';
+import { useRateLabels } from './useRateLabels';
+
+export interface RateEntryTarget {
+  quarter: IsoDate;
+  /** The user's entry for `quarter`, when the form edits one. */
+  entry?: RateEntry;
+}
+
+export function RateEntryForm({
+  quarter,
+  entry,
+  onDone,
+}: RateEntryTarget & { onDone: () => void }) {
+  const { t } = useTranslation();
+  const { idGenerator } = useServices();
+  const { formatQuarter } = useRateLabels();
+  const { saveRate, deleteRate } = useRateActions();
+  const [id] = useState(() => entry?.id ?? idGenerator.createId());
+  const otherEntries = useCollection('rateEntries').filter((other) => other.id !== id);
+  const quarters = new Set([...listSelectableQuarters(useToday()), quarter]);
+  const choices = Array.from(quarters, (value) => ({ value, label: formatQuarter(value) }));
+
+  const formSchema = z.object({
+    effectiveFrom: z
+      .string()
+      .refine((date) => otherEntries.every((other) => other.effectiveFrom !== date)),
+    ratePercent: rateTextSchema,
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { effectiveFrom: quarter, ratePercent: String(getRateOn(useRates(), quarter)) },
+  });
+
+  const submitForm = handleSubmit(async (rate) => {
+    if (await saveRate({ id, ...rate }, entry)) onDone();
+  });
+
+  async function deleteEntry(): Promise<void> {
+    if (entry && (await deleteRate(entry))) onDone();
+  }
+
+  function describeOverride(date: IsoDate): string | undefined {
+    if (date > OFFICIAL_RATES.confirmedThrough) return undefined;
+    return t('settings.rates.form.override', { rate: getRateOn(OFFICIAL_RATES.rates, date) });
+  }
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="effectiveFrom"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t('settings.rates.form.quarter')}
+            choices={choices}
+            value={field.value}
+            error={fieldState.invalid ? t('settings.rates.form.duplicateQuarter') : undefined}
+            warning={describeOverride(field.value)}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="ratePercent"
+        render={({ field, fieldState }) => (
+          <RateField
+            value={field.value}
+            hasError={fieldState.invalid}
+            onChange={field.onChange}
+            onSubmit={submitForm}
+          />
+        )}
+      />
+      <ButtonRow>
+        {entry && <Button variant="danger" label={t('common.delete')} onPress={deleteEntry} />}
+        <Button label={t('common.save')} onPress={submitForm} />
+      </ButtonRow>
+    </>
+  );
+}

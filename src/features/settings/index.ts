@@ -1,0 +1,2 @@
+export { RatesScreen } from './RatesScreen';
+export { SettingsScreen } from './SettingsScreen';

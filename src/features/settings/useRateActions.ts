@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import type { RateEntry } from '@/domain';
+import { useCommit } from '@/features/persistence';
+import { putRecords, removeRecords } from '@/stores';
+
+import { useRateLabels } from './useRateLabels';
+
+/** Each action offers Undo, and resolves to whether it was stored. */
+export function useRateActions() {
+  const { t } = useTranslation();
+  const commit = useCommit();
+  const { formatQuarter } = useRateLabels();
+
+  function saveRate(entry: RateEntry, replacedEntry?: RateEntry): Promise<boolean> {
+    const quarter = formatQuarter(entry.effectiveFrom);
+    return commit(putRecords('rateEntries', [entry]), {
+      successMessage: t('settings.rates.saved', { rate: entry.ratePercent, quarter }),
+      undo: replacedEntry
+        ? putRecords('rateEntries', [replacedEntry])
+        : removeRecords('rateEntries', [entry.id]),
+    });
+  }
+
+  function deleteRate(entry: RateEntry): Promise<boolean> {
+    return commit(removeRecords('rateEntries', [entry.id]), {
+      successMessage: t('settings.rates.deleted', { quarter: formatQuarter(entry.effectiveFrom) }),
+      undo: putRecords('rateEntries', [entry]),
+    });
+  }
+
+  return { saveRate, deleteRate };
+}
