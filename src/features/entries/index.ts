@@ -1,1 +1,3 @@
 export { ConfirmedBalanceNotice } from './ConfirmedBalanceNotice';
+export { DepositScreen } from './DepositScreen';
+export { useDeleteEntry } from './useDeleteEntry';

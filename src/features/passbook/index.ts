@@ -1,1 +1,3 @@
-export { PassbookScreen } from './PassbookScreen';
+export { ProfileScreen } from './detail/ProfileScreen';
+export { PassbookScreen } from './list/PassbookScreen';
+export { YearScreen } from './year/YearScreen';

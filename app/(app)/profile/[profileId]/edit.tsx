@@ -1,0 +1,6 @@
+import { AccountRoute } from '@/features/navigation';
+import { ProfileForm } from '@/features/profiles';
+
+export default function EditProfileRoute() {
+  return <AccountRoute screen={ProfileForm} />;
+}

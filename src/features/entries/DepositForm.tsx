@@ -1,0 +1,162 @@
+import { useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateField, NoteField, PaymentMethodControl, useDiscardGuard } from '@/components/forms';
+import { Button, ButtonRow, Card, IconButton, Screen } from '@/components/ui';
+import { parseRupees, type AccountSummary, type Deposit } from '@/domain';
+import { useCommit } from '@/features/persistence';
+import { useDateFormatter } from '@/i18n';
+import { useServices } from '@/services';
+import { putRecords, usePrivateAmountFormatter, useToday } from '@/stores';
+
+import { ConfirmedBalanceNotice } from './ConfirmedBalanceNotice';
+import { DepositAmountInput } from './DepositAmountInput';
+import { toDeposit, toDepositFormValues, type DepositFormValues } from './depositFormValues';
+import { ArrearsNotice, DepositsEndedNotice, EarningFootnote } from './depositNotices';
+import { useDeleteEntry } from './useDeleteEntry';
+import { useDepositCheck } from './useDepositCheck';
+
+interface DepositFormProps {
+  account: AccountSummary;
+  /** The deposit to edit. Without it the form adds one. */
+  storedDeposit?: Deposit;
+}
+
+export function DepositForm({ account, storedDeposit }: DepositFormProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const formatAmount = usePrivateAmountFormatter();
+  const { clock, idGenerator } = useServices();
+  const today = useToday();
+  const commit = useCommit();
+  const deleteEntry = useDeleteEntry();
+  const { profile } = account;
+  const [id, setId] = useState(() => storedDeposit?.id ?? idGenerator.createId());
+  const { control, handleSubmit, formState, getValues, reset, setFocus } = useForm({
+    defaultValues: toDepositFormValues(account, storedDeposit),
+  });
+  const { isDirty, isSubmitted } = formState;
+  const { discardDialog, leaveForm } = useDiscardGuard(isDirty);
+  const [amountText, chosenDate] = useWatch({ control, name: ['amountText', 'chosenDate'] });
+  const amount = parseRupees(amountText);
+  const date = chosenDate ?? today;
+  const draft = { id, amount, date, isEdit: storedDeposit !== undefined };
+  const check = useDepositCheck(account, draft);
+  const earliestDate = storedDeposit && storedDeposit.date < date ? storedDeposit.date : date;
+
+  async function storeDeposit({ method, note }: DepositFormValues): Promise<boolean> {
+    if (amount === null || check.amountError) {
+      setFocus('amountText');
+      return false;
+    }
+    if (check.dateError) return false;
+    const { createdAt = clock.getNow().toISOString(), revivedFys } = storedDeposit ?? {};
+    const fields = { id, profileId: profile.id, amount, date, method, note, revivedFys, createdAt };
+    return commit(putRecords('deposits', [toDeposit(fields)]), {
+      successMessage: t('passbook.depositForm.saved', {
+        amount: formatAmount(amount),
+        date: formatDate(date),
+      }),
+    });
+  }
+
+  async function saveAndClose(): Promise<void> {
+    if (await handleSubmit(storeDeposit)()) leaveForm();
+  }
+
+  async function saveAndAddAnother(): Promise<void> {
+    if (!(await handleSubmit(storeDeposit)())) return;
+    setId(idGenerator.createId());
+    setFocus('amountText');
+    reset({ ...getValues(), amountText: '', note: '' });
+  }
+
+  async function deleteAndClose(record: Deposit): Promise<void> {
+    if (await deleteEntry({ kind: 'deposit', date: record.date, record })) leaveForm();
+  }
+
+  return (
+    <Screen
+      kind="form"
+      title={
+        storedDeposit
+          ? t('passbook.depositForm.editTitle')
+          : t('passbook.depositForm.addTitle', { name: profile.name })
+      }
+      actions={
+        storedDeposit && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('passbook.depositForm.delete')}
+            onPress={() => deleteAndClose(storedDeposit)}
+          />
+        )
+      }
+      footer={
+        <ButtonRow>
+          {!storedDeposit && (
+            <Button
+              variant="tonal"
+              label={t('passbook.depositForm.saveAndAdd')}
+              onPress={saveAndAddAnother}
+            />
+          )}
+          <Button label={t('common.save')} onPress={saveAndClose} />
+        </ButtonRow>
+      }
+    >
+      {!storedDeposit && <DepositsEndedNotice account={account} />}
+      <Controller
+        control={control}
+        name="amountText"
+        render={({ field: { ref, value, onChange } }) => (
+          <DepositAmountInput
+            ref={ref}
+            value={value}
+            onChangeText={onChange}
+            account={account}
+            check={check}
+            isSubmitted={isSubmitted}
+            autoFocus={!storedDeposit && account.phase === 'depositing'}
+          />
+        )}
+      />
+      <ConfirmedBalanceNotice account={account} date={earliestDate} />
+      <Card>
+        <Controller
+          control={control}
+          name="chosenDate"
+          render={({ field: { onChange } }) => (
+            <DateField
+              label={t('passbook.depositForm.date')}
+              value={date}
+              onChange={onChange}
+              today={today}
+              minimumDate={profile.accountOpenDate}
+              maximumDate={today}
+              error={isSubmitted || chosenDate !== null ? check.dateError : undefined}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="method"
+          render={({ field: { value, onChange } }) => (
+            <PaymentMethodControl value={value} onChange={onChange} />
+          )}
+        />
+        <Controller
+          control={control}
+          name="note"
+          render={({ field: { value, onChange } }) => (
+            <NoteField value={value} onChangeText={onChange} />
+          )}
+        />
+      </Card>
+      {!check.dateError && <EarningFootnote date={date} />}
+      {storedDeposit && <ArrearsNotice deposit={storedDeposit} draft={draft} />}
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, goBack, Screen } from '@/components/ui';
+import type { AccountScreenProps } from '@/features/navigation';
+
+import { DepositForm } from './DepositForm';
+
+function DepositEditor({ account, depositId }: AccountScreenProps & { depositId: string }) {
+  const { t } = useTranslation();
+  // Read once, so that the form stays on screen while it closes after a deletion.
+  const [deposit] = useState(() => account.deposits.find(({ id }) => id === depositId));
+  if (deposit) return <DepositForm account={account} storedDeposit={deposit} />;
+  return (
+    <Screen kind="form" title={t('passbook.depositForm.editTitle')}>
+      <EmptyState
+        icon="file-question-outline"
+        title={t('passbook.depositForm.missing.title')}
+        message={t('passbook.depositForm.missing.message')}
+      >
+        <Button label={t('common.back')} onPress={goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Edits the deposit that the `depositId` parameter names, or adds one. */
+export function DepositScreen({ account }: AccountScreenProps) {
+  const { depositId } = useLocalSearchParams<{ depositId?: string }>();
+  if (depositId === undefined) return <DepositForm account={account} />;
+  return <DepositEditor key={depositId} account={account} depositId={depositId} />;
+}

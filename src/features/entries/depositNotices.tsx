@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { Footnote, Notice } from '@/components/ui';
+import {
+  getCutoffDay,
+  getFirstEarningMonth,
+  getLastDepositDate,
+  getMonthIndex,
+  keepValidRevivedFys,
+  type Deposit,
+  type IsoDate,
+} from '@/domain';
+import type { AccountScreenProps } from '@/features/navigation';
+import { useDateFormatter } from '@/i18n';
+
+import type { DepositDraft } from './useDepositCheck';
+
+export function EarningFootnote({ date }: { date: IsoDate }) {
+  const { t } = useTranslation();
+  const { formatMonthName } = useDateFormatter();
+  const monthIndex = getMonthIndex(date);
+  const earningMonth = getFirstEarningMonth(date);
+  const timing = earningMonth === monthIndex ? 'byCutoff' : 'afterCutoff';
+  const values = { day: getCutoffDay(monthIndex), month: formatMonthName(earningMonth) };
+  return <Footnote>{t(`passbook.depositForm.earning.${timing}`, values)}</Footnote>;
+}
+
+/** Renders nothing while the account takes deposits. */
+export function DepositsEndedNotice({ account: { profile, phase } }: AccountScreenProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  if (phase === 'depositing') return null;
+  return (
+    <Notice
+      icon="flag-checkered"
+      title={t(`passbook.depositForm.ended.${phase}`)}
+      message={t('passbook.depositForm.ended.message', {
+        date: formatDate(getLastDepositDate(profile)),
+      })}
+    />
+  );
+}
+
+/** Names the years whose arrears `deposit` pays, or those that `draft` would no longer pay. */
+export function ArrearsNotice({ deposit, draft }: { deposit: Deposit; draft: DepositDraft }) {
+  const { t } = useTranslation();
+  const { revivedFys = [] } = deposit;
+  if (revivedFys.length === 0) return null;
+  const amount = draft.amount ?? deposit.amount;
+  const keptFys = keepValidRevivedFys(revivedFys, { amount, date: draft.date });
+  const lostFys = revivedFys.filter((fy) => !keptFys.includes(fy));
+  if (lostFys.length > 0) {
+    return <Notice message={t('passbook.depositForm.arrears.lost', { fys: lostFys.join(', ') })} />;
+  }
+  return <Footnote>{t('passbook.depositForm.arrears.kept', { fys: keptFys.join(', ') })}</Footnote>;
+}

@@ -1,0 +1,22 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RecordedEntry } from '@/domain';
+import { useCommit } from '@/features/persistence';
+import { putRecords, removeRecords } from '@/stores';
+
+/** Returns a function that deletes an entry, offers Undo, and tells if the entry was deleted. */
+export function useDeleteEntry() {
+  const { t } = useTranslation();
+  const commit = useCommit();
+  return useCallback(
+    ({ kind, record }: RecordedEntry): Promise<boolean> => {
+      const listName = kind === 'deposit' ? 'deposits' : 'withdrawals';
+      return commit(removeRecords(listName, [record.id]), {
+        successMessage: t(`passbook.entries.deleted.${kind}`),
+        undo: putRecords(listName, [record]),
+      });
+    },
+    [t, commit],
+  );
+}

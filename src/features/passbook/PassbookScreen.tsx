@@ -1,8 +1,0 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui';
-
-export function PassbookScreen() {
-  const { t } = useTranslation();
-  return <Screen kind="tab" title={t('shell.tabs.passbook')} />;
-}

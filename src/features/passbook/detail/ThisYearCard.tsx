@@ -1,0 +1,69 @@
+import { Trans, useTranslation } from 'react-i18next';
+
+import { AppText, Card, SplitRow, StatusChip } from '@/components/ui';
+import { formatRupees, FY_MAXIMUM, getMonthIndex, type FyProgress } from '@/domain';
+import { useDateFormatter } from '@/i18n';
+import { usePrivateAmountFormatter } from '@/stores';
+
+import { FyProgressBar } from '../FyProgressBar';
+
+function MinimumChip({ progress: { status, minimum } }: { progress: FyProgress }) {
+  const { t } = useTranslation();
+  const values = { amount: formatRupees(minimum) };
+  if (status === 'paid') {
+    return <StatusChip tone="success" icon="check" label={t('passbook.thisYear.paid', values)} />;
+  }
+  if (status === 'due') {
+    const label = t('passbook.thisYear.due', values);
+    return <StatusChip tone="warning" icon="clock-outline" label={label} />;
+  }
+  return <StatusChip tone="primary" label={t('passbook.status.lastYear')} />;
+}
+
+function useAdvice(progress: FyProgress): string {
+  const { t } = useTranslation();
+  const { formatDayMonth, formatMonthName } = useDateFormatter();
+  const { room, amountDue, lastDate, remainingDayCount: count, nextCutoffDate } = progress;
+  if (room === 0) return t('passbook.thisYear.advice.limitReached');
+  if (amountDue > 0) {
+    const values = { count, amount: formatRupees(amountDue), date: formatDayMonth(lastDate) };
+    return t(`passbook.thisYear.advice.${count === 0 ? 'dueToday' : 'due'}`, values);
+  }
+  if (count === 0) return t('passbook.thisYear.advice.lastDay');
+  if (nextCutoffDate === null) {
+    return t('passbook.thisYear.advice.lastDays', { count, date: formatDayMonth(lastDate) });
+  }
+  return t('passbook.thisYear.advice.cutoff', {
+    count,
+    date: formatDayMonth(nextCutoffDate),
+    month: formatMonthName(getMonthIndex(nextCutoffDate)),
+  });
+}
+
+export function ThisYearCard({ progress }: { progress: FyProgress }) {
+  const { t } = useTranslation();
+  const formatAmount = usePrivateAmountFormatter();
+  const advice = useAdvice(progress);
+  return (
+    <Card>
+      <SplitRow>
+        <AppText role="heading" variant="bodyStrong">
+          {t('passbook.thisYear.title', { fy: progress.fy })}
+        </AppText>
+        <MinimumChip progress={progress} />
+      </SplitRow>
+      <AppText variant="caption" color="textSecondary">
+        <Trans
+          t={t}
+          i18nKey="passbook.thisYear.total"
+          values={{ amount: formatAmount(progress.deposited), maximum: formatRupees(FY_MAXIMUM) }}
+          components={{ total: <AppText variant="amountTitle" /> }}
+        />
+      </AppText>
+      <FyProgressBar deposited={progress.deposited} />
+      <AppText variant="caption" color="textSecondary">
+        {advice}
+      </AppText>
+    </Card>
+  );
+}

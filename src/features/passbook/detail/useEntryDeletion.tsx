@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui';
+import { listConfirmationsFromDate, type Account, type RecordedEntry } from '@/domain';
+import { ConfirmedBalanceNotice, useDeleteEntry } from '@/features/entries';
+import { useDateFormatter } from '@/i18n';
+import { usePrivateAmountFormatter } from '@/stores';
+
+/** Deletes an entry at once, or asks first when a confirmed balance would absorb the deletion. */
+export function useEntryDeletion(account: Account) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const formatAmount = usePrivateAmountFormatter();
+  const deleteEntry = useDeleteEntry();
+  const [pendingEntry, setPendingEntry] = useState<RecordedEntry | null>(null);
+
+  async function requestDeletion(entry: RecordedEntry): Promise<void> {
+    if (listConfirmationsFromDate(account, entry.date).length > 0) setPendingEntry(entry);
+    else await deleteEntry(entry);
+  }
+
+  const deletionDialog = pendingEntry && (
+    <ConfirmDialog
+      title={t('passbook.entries.deleteTitle')}
+      message={t('passbook.entries.deleteMessage', {
+        amount: formatAmount(pendingEntry.record.amount),
+        date: formatDate(pendingEntry.date),
+      })}
+      confirmLabel={t('common.delete')}
+      isDestructive
+      onCancel={() => setPendingEntry(null)}
+      onConfirm={() => {
+        setPendingEntry(null);
+        return deleteEntry(pendingEntry);
+      }}
+    >
+      <ConfirmedBalanceNotice account={account} date={pendingEntry.date} />
+    </ConfirmDialog>
+  );
+
+  return { requestDeletion, deletionDialog };
+}

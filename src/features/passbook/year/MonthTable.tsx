@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Card, useIsLargeText } from '@/components/ui';
+import { formatPaise, getMonthInterestPaise, type MonthIndex, type PassbookMonth } from '@/domain';
+import { useDateFormatter } from '@/i18n';
+import { usePrivateAmountFormatter, useSetting } from '@/stores';
+import { createStylesHook, SPACING } from '@/theme';
+
+const COLUMNS = ['month', 'lowestBalance', 'rate', 'interest'] as const;
+
+function MonthRow({ month, isAssumed }: { month: PassbookMonth; isAssumed: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMonthYear, formatShortMonthName } = useDateFormatter();
+  const formatAmount = usePrivateAmountFormatter();
+  const amountsHidden = useSetting('amountsHidden');
+  const isLargeText = useIsLargeText();
+  const monthYear = formatMonthYear(month.monthIndex);
+  const rowStyle = [styles.row, styles.divider, !isLargeText && styles.columns];
+  const monthName = (
+    <AppText variant="captionStrong" style={!isLargeText && styles.month}>
+      {isLargeText ? monthYear : formatShortMonthName(month.monthIndex)}
+    </AppText>
+  );
+
+  if (month.state !== 'completed') {
+    return (
+      <View accessible style={rowStyle}>
+        {monthName}
+        <AppText variant="caption" color="textSecondary" style={styles.reason}>
+          {t(`passbook.year.monthState.${month.state}`)}
+        </AppText>
+      </View>
+    );
+  }
+
+  const balance = formatAmount(month.lowestBalance);
+  const percent = `${month.rateBasisPoints / 100}%`;
+  const paise = getMonthInterestPaise(month);
+  const interest = amountsHidden ? formatAmount(paise) : formatPaise(paise);
+  const rate = isAssumed ? t('passbook.year.assumedRate', { rate: percent }) : percent;
+  const sentence = t('passbook.year.monthSentence', { balance, rate, interest });
+
+  return (
+    <View accessible accessibilityLabel={`${monthYear}. ${sentence}`} style={rowStyle}>
+      {monthName}
+      {isLargeText ? (
+        <AppText variant="caption">{sentence}</AppText>
+      ) : (
+        <>
+          <AppText variant="amountCell" style={styles.lowestBalance}>
+            {balance}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" style={styles.rate}>
+            {rate}
+          </AppText>
+          <AppText variant="amountCell" color="warning" style={styles.interest}>
+            {interest}
+          </AppText>
+        </>
+      )}
+    </View>
+  );
+}
+
+interface MonthTableProps {
+  months: readonly PassbookMonth[];
+  assumedMonths: readonly MonthIndex[];
+}
+
+/** A table of an FY's months. At large text sizes each month is a sentence instead. */
+export function MonthTable({ months, assumedMonths }: MonthTableProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card holdsRows style={styles.card}>
+      {!useIsLargeText() && (
+        <View aria-hidden style={[styles.row, styles.columns, styles.header]}>
+          {COLUMNS.map((column) => (
+            <AppText key={column} variant="tabLabel" color="textSecondary" style={styles[column]}>
+              {t(`passbook.year.columns.${column}`)}
+            </AppText>
+          ))}
+        </View>
+      )}
+      {months.map((month) => (
+        <MonthRow
+          key={month.monthIndex}
+          month={month}
+          isAssumed={assumedMonths.includes(month.monthIndex)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: { paddingVertical: 0 },
+  row: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm + 2 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  header: { backgroundColor: colors.field },
+  divider: { marginTop: -1, borderTopWidth: 1, borderColor: colors.outlineVariant },
+  month: { flex: 3 },
+  lowestBalance: { flex: 6, textAlign: 'right' },
+  rate: { flex: 4, textAlign: 'right' },
+  interest: { flex: 6, textAlign: 'right' },
+  reason: { flexShrink: 1 },
+}));

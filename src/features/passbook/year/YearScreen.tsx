@@ -1,0 +1,76 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Button, Card, EmptyState, ListRow, Screen, SplitRow } from '@/components/ui';
+import { listPassbookYears } from '@/domain';
+import {
+  getProfileHref,
+  getProfileScreenHref,
+  type AccountScreenProps,
+} from '@/features/navigation';
+import { useToday } from '@/stores';
+
+import { InterestWorking } from './InterestWorking';
+import { MissedYearCard } from './MissedYearCard';
+import { DefaultedChip, YearChips } from './YearChips';
+import { YearFigures } from './YearFigures';
+
+/** The FY that the `fy` parameter names, with the working of its interest. */
+export function YearScreen({ account }: AccountScreenProps) {
+  const { t } = useTranslation();
+  const { fy } = useLocalSearchParams<{ fy?: string }>();
+  const { profile } = account;
+  const year = listPassbookYears(account, useToday()).find((candidate) => candidate.fy === fy);
+
+  if (!year) {
+    return (
+      <Screen title={profile.name}>
+        <EmptyState
+          icon="calendar-question"
+          title={t('passbook.year.missing.title')}
+          message={t('passbook.year.missing.message')}
+        >
+          <Button
+            label={t('passbook.year.missing.action')}
+            onPress={() => router.dismissTo(getProfileHref(profile.id))}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('passbook.year.title', { fy: year.fy })}>
+      <Card>
+        <SplitRow>
+          <AppText variant="bodyStrong">{profile.name}</AppText>
+          <YearChips year={year} />
+        </SplitRow>
+        <YearFigures year={year} />
+        {!year.hasFigures && (
+          <AppText variant="bodySmall" color="textSecondary">
+            {t('passbook.year.noFigures')}
+          </AppText>
+        )}
+        {year.status === 'defaulted' && <DefaultedChip profileId={profile.id} />}
+      </Card>
+      {(year.status === 'notRecorded' || year.isMarkedMissed) && (
+        <MissedYearCard profile={profile} year={year} />
+      )}
+      {year.isPast && (
+        <Card holdsRows>
+          <ListRow
+            icon="check-decagram-outline"
+            tone="success"
+            title={t('passbook.year.match')}
+            subtitle={t('passbook.year.matchHint')}
+            onPress={() =>
+              router.navigate(getProfileScreenHref(profile.id, 'match', { fy: year.fy }))
+            }
+          />
+        </Card>
+      )}
+      {year.hasFigures && <InterestWorking profile={profile} year={year} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import type { passbookDetail as english } from '../en/passbookDetail';
+import type { Translation } from '../translation';
+
+export const passbookDetail: Translation<typeof english> = {
+  detail: {
+    balance: 'अनुमानित बैलेंस',
+    labelWithSuffix: '{{label}} · खाता ••{{suffix}}',
+    accrued: '<interest>+ {{amount}}</interest> ब्याज {{month}} से बना, 31 मार्च को जुड़ेगा',
+    accruedUntilMaturity:
+      '<interest>+ {{amount}}</interest> ब्याज {{month}} से बना, मैच्योरिटी पर जुड़ेगा',
+    noAccruedInterest: 'ब्याज हर 31 मार्च को जुड़ता है',
+    missedMessage: 'खाता डिफ़ॉल्ट में है, पर ब्याज मिल रहा है।',
+    revive: 'चालू कराएँ',
+    addDeposit: 'जमा जोड़ें',
+    views: {
+      label: 'दिखाएँ',
+      entries: 'एंट्री',
+      years: 'साल-दर-साल',
+      plans: 'प्लान',
+    },
+  },
+  menu: {
+    copy: 'कागज़ी पासबुक से उतारें',
+    match: 'कागज़ी पासबुक से मिलान करें',
+    earlierDeposit: 'पहले की जमा जोड़ें',
+    withdrawal: 'निकासी दर्ज करें',
+    statement: 'स्टेटमेंट भेजें',
+    planner: 'प्लानर में खोलें',
+    reminders: 'रिमाइंडर',
+  },
+  thisYear: {
+    title: 'इस साल · {{fy}}',
+    total: '<total>{{amount}}</total> जमा, सीमा {{maximum}}',
+    paid: 'न्यूनतम {{amount}} जमा',
+    due: 'न्यूनतम {{amount}} बाकी',
+    advice: {
+      limitReached: 'इस साल की पूरी सीमा जमा हो चुकी है।',
+      due_one: '{{count}} दिन बाकी। {{date}} तक {{amount}} जमा करें, नहीं तो यह साल छूटा माना जाएगा।',
+      due_other: '{{count}} दिन बाकी। {{date}} तक {{amount}} जमा करें, नहीं तो यह साल छूटा माना जाएगा।',
+      dueToday: 'आज ही {{amount}} जमा करें, नहीं तो यह साल छूटा माना जाएगा।',
+      lastDay: 'इस साल जमा करने का आज आखिरी दिन है।',
+      lastDays_one: '{{count}} दिन बाकी। इस साल जमा का आखिरी दिन {{date}} है।',
+      lastDays_other: '{{count}} दिन बाकी। इस साल जमा का आखिरी दिन {{date}} है।',
+      cutoff_one: '{{count}} दिन बाकी। {{date}} तक की जमा पर {{month}} का ब्याज मिलेगा।',
+      cutoff_other: '{{count}} दिन बाकी। {{date}} तक की जमा पर {{month}} का ब्याज मिलेगा।',
+    },
+  },
+  entries: {
+    withdrawal: 'निकासी',
+    arrears: '{{fys}} का बकाया',
+    deleteTitle: 'यह एंट्री हटाएँ?',
+    deleteMessage: '{{date}} को {{amount}}',
+    deleted: {
+      deposit: 'जमा हटा दी',
+      withdrawal: 'निकासी हटा दी',
+    },
+    empty: {
+      title: 'अभी कोई एंट्री नहीं',
+      message: 'कागज़ी पासबुक पहले से है? उसका बैलेंस या हर एंट्री कुछ ही मिनट में उतार लें।',
+    },
+  },
+  year: {
+    title: 'वित्त वर्ष {{fy}}',
+    current: 'इस साल',
+    defaulted: 'डिफ़ॉल्ट – फिर चालू कराने के नियम देखें',
+    notRecorded: 'दर्ज नहीं',
+    revived: 'फिर चालू',
+    confirmed: 'पक्का किया',
+    noFigures: 'इस साल की जमा यहाँ दर्ज नहीं है। आगे लाए गए बैलेंस में वह जमा और उसका ब्याज पहले से शामिल है।',
+    markMissed: 'यह साल छूट गया था',
+    markMissedHint: 'कागज़ी पासबुक में इस साल कोई जमा न हो, तो इसे चालू करें।',
+    match: 'इस साल का मिलान करें',
+    matchHint: 'कागज़ी पासबुक में छपे बैलेंस से मिलाएँ',
+    monthsTitle: 'हर महीने का ब्याज',
+    columns: {
+      month: 'महीना',
+      lowestBalance: 'सबसे कम बैलेंस',
+      rate: 'दर',
+      interest: 'ब्याज',
+    },
+    monthSentence: 'सबसे कम बैलेंस {{balance}}, दर {{rate}}, ब्याज {{interest}}',
+    monthState: {
+      beforeOpening: 'खाता खुलने से पहले',
+      pending: 'महीना पूरा होने पर गिना जाएगा',
+      afterEnd: 'खाता पूरा या बंद हो चुका था',
+    },
+    assumedRate: '{{rate}} अनुमानित',
+    assumedMessage_one:
+      '{{count}} महीने में आखिरी ज्ञात दर लगी है। उस तिमाही की दर घोषित होने पर उसे पक्का करें।',
+    assumedMessage_other:
+      '{{count}} महीनों में आखिरी ज्ञात दर लगी है। हर तिमाही की दर घोषित होने पर उसे पक्का करें।',
+    openRates: 'ब्याज दरें',
+    rounding:
+      'बिना राउंड किए इन महीनों का जोड़ {{exact}} है। इसे एक ही बार राउंड करने पर (50 पैसे या ज़्यादा हों तो ऊपर) {{rounded}} बनते हैं।',
+    rule: 'हर महीने {{day}} तारीख की शाम से महीने के अंत तक के सबसे कम बैलेंस पर दर का बारहवाँ हिस्सा मिलता है।',
+    ruleWithChange:
+      'हर महीने {{day}} तारीख (जनवरी से {{laterDay}} तारीख) की शाम से महीने के अंत तक के सबसे कम बैलेंस पर दर का बारहवाँ हिस्सा मिलता है।',
+    missing: {
+      title: 'इस खाते में यह साल नहीं है',
+      message: 'उसकी पासबुक में “साल-दर-साल” से कोई साल चुनें।',
+      action: 'उसकी पासबुक खोलें',
+    },
+  },
+};
