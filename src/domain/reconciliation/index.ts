@@ -1,1 +1,3 @@
-export {};
+export * from './balanceComparison';
+export type { DifferenceCause } from './differenceCause';
+export * from './revival';
