@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button, Card, ListRow } from '@/components/ui';
+import type { BalanceComparison, Deposit, DifferenceCause } from '@/domain';
+import { getProfileScreenHref } from '@/features/navigation';
+import { useDateFormatter } from '@/i18n';
+import { usePrivateAmountFormatter } from '@/stores';
+import { SPACING } from '@/theme';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+function SuspectRows({ deposits }: { deposits: readonly Deposit[] }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const formatAmount = usePrivateAmountFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleDeposits = isExpanded ? deposits : deposits.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <>
+      {visibleDeposits.map(({ id, profileId, date, amount, method }) => (
+        <ListRow
+          key={id}
+          icon="pencil-outline"
+          title={t('reconciliation.cause.openEntry', { date: formatDate(date) })}
+          subtitle={`${formatAmount(amount)} · ${t(`common.method.${method}`)}`}
+          onPress={() =>
+            router.navigate(getProfileScreenHref(profileId, 'deposit', { depositId: id }))
+          }
+        />
+      ))}
+      {visibleDeposits.length < deposits.length && (
+        <Button
+          variant="text"
+          label={t('reconciliation.cause.showMore')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+function useAdvice(cause: DifferenceCause | null): string {
+  const { t } = useTranslation();
+  const { formatMonthYear } = useDateFormatter();
+  const formatAmount = usePrivateAmountFormatter();
+  if (cause === null) return t('reconciliation.advice.unknown');
+  if ('deposits' in cause) {
+    return t(`reconciliation.advice.${cause.kind}`, { count: cause.deposits.length });
+  }
+  if (cause.kind !== 'missingDeposit') return t(`reconciliation.advice.${cause.kind}`);
+  return t('reconciliation.advice.missingDeposit', {
+    amount: formatAmount(cause.amount),
+    month: formatMonthYear(cause.monthIndex),
+  });
+}
+
+interface CauseCardProps {
+  profileId: string;
+  comparison: BalanceComparison;
+}
+
+/** Says what to look for in the paper passbook, and links to the entries that may need a fix. */
+export function CauseCard({ profileId, comparison: { fy, cause } }: CauseCardProps) {
+  const { t } = useTranslation();
+  const advice = useAdvice(cause);
+  return (
+    <Card holdsRows>
+      <View style={styles.text}>
+        <AppText role="heading" variant="bodyStrong">
+          {t(`reconciliation.cause.${cause?.kind ?? 'unknown'}`)}
+        </AppText>
+        <AppText variant="bodySmall" color="textSecondary">
+          {advice}
+        </AppText>
+      </View>
+      {cause && 'deposits' in cause && <SuspectRows deposits={cause.deposits} />}
+      {(cause?.kind === 'missingDeposit' || cause?.kind === 'missingAmount') && (
+        <ListRow
+          icon="plus"
+          title={t('reconciliation.cause.addDeposit')}
+          onPress={() => router.navigate(getProfileScreenHref(profileId, 'deposit'))}
+        />
+      )}
+      {cause === null && (
+        <ListRow
+          icon="calendar-month-outline"
+          title={t('reconciliation.cause.openYear', { fy })}
+          onPress={() => router.navigate(getProfileScreenHref(profileId, 'year', { fy }))}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+});

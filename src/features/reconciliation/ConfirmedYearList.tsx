@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, ListGroup, ListRow } from '@/components/ui';
+import type { AccountSummary } from '@/domain';
+import { usePrivateAmountFormatter } from '@/stores';
+
+import { useConfirmations } from './useConfirmations';
+
+export function ConfirmedYearList({ account }: { account: AccountSummary }) {
+  const { t } = useTranslation();
+  const formatAmount = usePrivateAmountFormatter();
+  const { removeConfirmation } = useConfirmations(account);
+  if (account.confirmedBalances.length === 0) return null;
+  const newestFirstConfirmations = [...account.confirmedBalances].sort((left, right) =>
+    left.fy < right.fy ? 1 : -1,
+  );
+
+  return (
+    <ListGroup title={t('reconciliation.confirmedYears.title')}>
+      {newestFirstConfirmations.map((confirmation) => {
+        const { id, fy, amount } = confirmation;
+        const adjustment = account.ledger.rows.find((row) => row.fy === fy)?.adjustment ?? 0;
+        const isMatch = adjustment === 0;
+        return (
+          <ListRow
+            key={id}
+            icon={isMatch ? 'check-decagram-outline' : 'scale-balance'}
+            tone={isMatch ? 'success' : 'primary'}
+            title={`${fy} · ${formatAmount(amount)}`}
+            subtitle={t(`reconciliation.confirmedYears.${isMatch ? 'matched' : 'adjusted'}`, {
+              amount: formatAmount(adjustment),
+            })}
+            trailing={
+              <IconButton
+                icon="trash-can-outline"
+                color="textSecondary"
+                label={t('reconciliation.confirmedYears.remove', { fy })}
+                onPress={() => removeConfirmation(confirmation)}
+              />
+            }
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField, SelectField, useDiscardGuard } from '@/components/forms';
+import { Button, ButtonRow, Card, Footnote, goBack, Screen } from '@/components/ui';
+import { getClosingBalanceDate, listMatchableFys, type AccountSummary, type Fy } from '@/domain';
+import { useDateFormatter } from '@/i18n';
+
+import { AcceptanceCard } from './AcceptanceCard';
+import { AdjustmentNotice } from './AdjustmentNotice';
+import { ComparisonHero, ComputedBalanceHero } from './balanceHeroes';
+import { CauseCard } from './CauseCard';
+import { ConfirmedYearList } from './ConfirmedYearList';
+import { useMatchForm, type MatchFormState } from './useMatchForm';
+
+function MatchActions({ form }: { form: MatchFormState }) {
+  const { t } = useTranslation();
+  const { confirmation, comparison } = form;
+  if (confirmation) {
+    return (
+      <ButtonRow>
+        <Button
+          variant="tonal"
+          label={t('reconciliation.action.change')}
+          onPress={form.startEditing}
+        />
+        <Button label={t('common.done')} onPress={goBack} />
+      </ButtonRow>
+    );
+  }
+  return comparison ? (
+    <Button
+      label={t('reconciliation.action.confirm')}
+      onPress={() => form.confirmBalance(comparison)}
+    />
+  ) : (
+    <Button label={t('reconciliation.action.check')} onPress={form.checkBalance} />
+  );
+}
+
+export function MatchForm({ account, fy }: { account: AccountSummary; fy: Fy }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const form = useMatchForm(account, fy);
+  const { discardDialog } = useDiscardGuard(form.isDirty);
+  const { confirmation, comparison } = form;
+  const closingDate = formatDate(getClosingBalanceDate(account.profile, fy));
+  const fyChoices = listMatchableFys(account).map((value) => ({
+    value,
+    label: account.confirmedBalances.some((record) => record.fy === value)
+      ? t('reconciliation.form.confirmedYear', { fy: value })
+      : value,
+  }));
+  const hasDifference = comparison !== null && comparison.difference !== 0;
+  // Accept is not in the footer, where a double tap on Check would press it.
+  const footer = hasDifference && !confirmation ? undefined : <MatchActions form={form} />;
+
+  return (
+    <Screen title={t('reconciliation.title')} footer={footer}>
+      <Card>
+        <SelectField
+          label={t('reconciliation.form.year')}
+          choices={fyChoices}
+          value={fy}
+          onChange={(value) => router.setParams({ fy: value })}
+        />
+        {!confirmation && (
+          <AmountField
+            label={t('reconciliation.form.balance', { date: closingDate })}
+            value={form.balanceText}
+            error={form.balanceError}
+            hint={comparison ? undefined : t('reconciliation.form.balanceHint')}
+            onChangeText={form.changeBalanceText}
+            onSubmitEditing={form.checkBalance}
+          />
+        )}
+      </Card>
+      {comparison ? (
+        <ComparisonHero comparison={comparison} isConfirmed={confirmation !== undefined} />
+      ) : (
+        <>
+          <ComputedBalanceHero account={account} fy={fy} />
+          <Footnote>{t('reconciliation.purpose')}</Footnote>
+        </>
+      )}
+      {hasDifference && confirmation && (
+        <AdjustmentNotice account={account} confirmation={confirmation} />
+      )}
+      {hasDifference && (comparison.cause || !confirmation) && (
+        <CauseCard profileId={account.profile.id} comparison={comparison} />
+      )}
+      {hasDifference && !confirmation && (
+        <AcceptanceCard
+          account={account}
+          comparison={comparison}
+          onAccept={() => form.confirmBalance(comparison)}
+        />
+      )}
+      <ConfirmedYearList account={account} />
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, goBack, Screen } from '@/components/ui';
+import { addFys, getFyOfDate, getFyStartDate, listMatchableFys } from '@/domain';
+import type { AccountScreenProps } from '@/features/navigation';
+import { useDateFormatter } from '@/i18n';
+
+import { MatchForm } from './MatchForm';
+
+function NoPastYearScreen({ account: { profile } }: AccountScreenProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const firstMatchDate = getFyStartDate(addFys(getFyOfDate(profile.accountOpenDate), 1));
+  return (
+    <Screen title={t('reconciliation.title')}>
+      <EmptyState
+        icon="book-clock-outline"
+        title={t('reconciliation.noPastYear.title')}
+        message={t('reconciliation.noPastYear.message', {
+          name: profile.name,
+          date: formatDate(firstMatchDate),
+        })}
+      >
+        <Button variant="tonal" label={t('common.done')} onPress={goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Compares the paper passbook with the FY that the `fy` parameter names, or the latest past FY. */
+export function MatchScreen({ account }: AccountScreenProps) {
+  const params = useLocalSearchParams();
+  const fys = listMatchableFys(account);
+  const fy = fys.find((matchableFy) => matchableFy === params.fy) ?? fys[0];
+  if (fy === undefined) return <NoPastYearScreen account={account} />;
+  return <MatchForm account={account} fy={fy} />;
+}

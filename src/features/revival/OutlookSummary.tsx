@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, EmptyState, Footnote, Notice } from '@/components/ui';
+import {
+  getAccountEndDate,
+  getLastDepositDate,
+  type AccountSummary,
+  type RevivalOutlook,
+} from '@/domain';
+import { useDateFormatter } from '@/i18n';
+
+import { QuoteHero } from './QuoteHero';
+import { QuoteLines } from './QuoteLines';
+import { useNoRoomMessage } from './useNoRoomMessage';
+
+function NotDefaultedState({ account: { profile, deposits } }: { account: AccountSummary }) {
+  const { t } = useTranslation();
+  const state = deposits.some(({ revivedFys }) => revivedFys?.length) ? 'revived' : 'notDefaulted';
+  return (
+    <EmptyState
+      icon="check-decagram-outline"
+      tone="success"
+      title={t(`revival.${state}.title`)}
+      message={t(`revival.${state}.message`, { name: profile.name })}
+    />
+  );
+}
+
+function ExpiredState({ account: { profile, phase } }: { account: AccountSummary }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const state = phase === 'depositsEnded' ? 'expired' : 'ended';
+  return (
+    <EmptyState
+      icon="sprout-outline"
+      tone="success"
+      title={t(`revival.${state}.title`)}
+      message={t(`revival.${state}.message`, {
+        name: profile.name,
+        lastDate: formatDate(getLastDepositDate(profile)),
+        endDate: formatDate(getAccountEndDate(profile)),
+      })}
+    />
+  );
+}
+
+interface OutlookSummaryProps {
+  account: AccountSummary;
+  outlook: RevivalOutlook;
+}
+
+/** The screen's answer: the amount for the counter, or why there is none. */
+export function OutlookSummary({ account, outlook }: OutlookSummaryProps) {
+  const { t } = useTranslation();
+  const noRoomMessage = useNoRoomMessage(
+    account,
+    'todayQuote' in outlook ? outlook.todayQuote : null,
+  );
+  if (outlook.kind === 'notDefaulted') return <NotDefaultedState account={account} />;
+  if (outlook.kind === 'expired') return <ExpiredState account={account} />;
+  return (
+    <>
+      {noRoomMessage !== undefined && (
+        <Notice title={t('revival.noRoom.title')} message={noRoomMessage} />
+      )}
+      {'quote' in outlook && (
+        <>
+          <QuoteHero profile={account.profile} quote={outlook.quote} />
+          <Card>
+            <QuoteLines quote={outlook.quote} />
+          </Card>
+        </>
+      )}
+      <Footnote>{t('revival.stillEarns')}</Footnote>
+    </>
+  );
+}

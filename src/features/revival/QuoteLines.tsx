@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, useIsLargeText } from '@/components/ui';
+import {
+  formatRupees,
+  getFyOfDate,
+  REVIVAL_PENALTY_PER_FY,
+  type RevivalQuote,
+  type Rupees,
+} from '@/domain';
+import { usePrivateAmountFormatter } from '@/stores';
+import { createStylesHook, SPACING } from '@/theme';
+
+function QuoteLine({ label, detail, amount }: { label: string; detail?: string; amount: Rupees }) {
+  const styles = useStyles();
+  const formatAmount = usePrivateAmountFormatter();
+  const isLargeText = useIsLargeText();
+  return (
+    <View accessible style={!isLargeText && styles.line}>
+      <View style={!isLargeText && styles.text}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="amount">{formatAmount(amount)}</AppText>
+    </View>
+  );
+}
+
+/** The parts of `quote` and their total, laid out as a receipt. */
+export function QuoteLines({ quote }: { quote: RevivalQuote }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.lines}>
+      <QuoteLine
+        label={t('revival.quote.arrears')}
+        detail={t('revival.quote.arrearsDetail', { count: quote.fys.length })}
+        amount={quote.arrears}
+      />
+      <QuoteLine
+        label={t('revival.quote.penalty')}
+        detail={t('revival.quote.penaltyDetail', { amount: formatRupees(REVIVAL_PENALTY_PER_FY) })}
+        amount={quote.penalty}
+      />
+      {quote.currentMinimum > 0 && (
+        <QuoteLine
+          label={t('revival.quote.minimum', { fy: getFyOfDate(quote.date) })}
+          detail={t('revival.quote.minimumDetail')}
+          amount={quote.currentMinimum}
+        />
+      )}
+      <View style={styles.divider} />
+      <QuoteLine label={t('revival.quote.total')} amount={quote.total} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  lines: { gap: SPACING.md },
+  line: { flexDirection: 'row', gap: SPACING.md },
+  text: { flex: 1 },
+  divider: { height: 1, backgroundColor: colors.outlineVariant },
+}));

@@ -1,0 +1,1 @@
+export { ReviveScreen } from './ReviveScreen';
