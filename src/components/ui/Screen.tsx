@@ -1,4 +1,5 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -39,6 +40,8 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
+  // The keyboard covers the navigation bar, so a tab's footer rises that much less.
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const footerView = footer && (
     <View
       style={[styles.footer, { paddingBottom }]}
@@ -72,7 +75,9 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
               {children}
             </View>
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: paddingBottom }}>{footerView}</KeyboardStickyView>
+          <KeyboardStickyView offset={{ opened: paddingBottom + tabBarHeight }}>
+            {footerView}
+          </KeyboardStickyView>
         </>
       )}
       {floatingButton && (
