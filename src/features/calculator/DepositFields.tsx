@@ -47,7 +47,6 @@ export function DepositFields({ form, focusProps }: { form: PlanForm; focusProps
           accessibilityHint={error ?? hint}
           value={form.amountText}
           isInvalid={error !== undefined}
-          selectTextOnFocus
           style={styles.amount}
           onChangeText={form.setAmountText}
         />

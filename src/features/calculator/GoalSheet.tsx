@@ -74,7 +74,6 @@ function GoalForm({ rate, onChoose }: GoalProps) {
           error={targetAmount === null ? t('common.amountProblem.notAnAmount') : undefined}
           hint={t('calculator.goal.target')}
           isCentered
-          selectTextOnFocus
           onChangeText={setTargetText}
         />
         <ChipRow isCentered>

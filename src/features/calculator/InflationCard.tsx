@@ -61,7 +61,6 @@ export function InflationCard({ maturity, startFy, focusProps }: InflationCardPr
           value={inflationText}
           isInvalid={error !== undefined}
           inputMode="decimal"
-          selectTextOnFocus
           style={!isLargeText && styles.field}
           onChangeText={setInflationText}
           onFocus={focusProps.onFocus}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, FittedAmount, HeroCard, Metric, MetricRow } from '@/components/ui';
 import {
@@ -12,7 +12,7 @@ import {
 } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { useToday } from '@/stores';
-import { SPACING } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
 import { GrowthChart } from './chart/GrowthChart';
 import { formatResult } from './formatResult';
@@ -29,6 +29,9 @@ export function ResultCard({ years, startFy, age }: ResultCardProps) {
   const { t } = useTranslation();
   const { formatMonthYear } = useDateFormatter();
   const today = useToday();
+  // A long amount shrinks to fit; its line keeps one height so that the card does not jump.
+  const amountHeight =
+    useTheme().typography.amountHero.lineHeight * useWindowDimensions().fontScale;
   // A selection is an element of `years`, so it lapses when the plan changes.
   const [selection, setSelection] = useState<PlanYearTotals>();
   const totals = years?.find((yearTotals) => yearTotals === selection) ?? years?.at(-1);
@@ -50,7 +53,9 @@ export function ResultCard({ years, startFy, age }: ResultCardProps) {
             ? t('calculator.result.caption', captionValues)
             : t('calculator.result.captionWithAge', { ...captionValues, age: ageInMonth })}
         </AppText>
-        <FittedAmount color="onHero">{formatResult(totals?.balance)}</FittedAmount>
+        <View style={[styles.amount, { minHeight: amountHeight }]}>
+          <FittedAmount color="onHero">{formatResult(totals?.balance)}</FittedAmount>
+        </View>
       </View>
       <MetricRow>
         <Metric
@@ -75,4 +80,7 @@ export function ResultCard({ years, startFy, age }: ResultCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm, paddingVertical: SPACING.lg } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.lg },
+  amount: { justifyContent: 'center' },
+});

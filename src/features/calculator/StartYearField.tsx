@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PressableField } from '@/components/forms';
-import { AppText, ChoiceChips, Sheet } from '@/components/ui';
+import { AppText, Chip, Sheet, useIsLargeText } from '@/components/ui';
 import { addFys, getFyOfDate, getFyStartYear, SCHEME_START_DATE, type Fy } from '@/domain';
 import { useToday } from '@/stores';
+import { SPACING } from '@/theme';
 
 const UPCOMING_FY_COUNT = 6;
 
@@ -16,6 +17,7 @@ interface StartYearProps {
 
 function StartYearSheet({ value, onChange, onClose }: StartYearProps & { onClose: () => void }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const currentFy = getFyOfDate(useToday());
   const pastFyCount = getFyStartYear(currentFy) - getFyStartYear(getFyOfDate(SCHEME_START_DATE));
   const groups = [
@@ -40,15 +42,21 @@ function StartYearSheet({ value, onChange, onClose }: StartYearProps & { onClose
           <AppText role="heading" variant="label" color="textSecondary">
             {label}
           </AppText>
-          <ChoiceChips
-            label={label}
-            choices={fys.map((fy) => ({ value: fy, label: fy }))}
-            value={value}
-            onChange={(fy) => {
-              onClose();
-              onChange(fy);
-            }}
-          />
+          <View role="radiogroup" aria-label={label} style={styles.grid}>
+            {fys.map((fy) => (
+              <View key={fy} style={[styles.cell, isLargeText && styles.wideCell]}>
+                <Chip
+                  role="radio"
+                  label={fy}
+                  isSelected={fy === value}
+                  onPress={() => {
+                    onClose();
+                    onChange(fy);
+                  }}
+                />
+              </View>
+            ))}
+          </View>
         </View>
       ))}
     </Sheet>
@@ -73,3 +81,9 @@ export function StartYearField({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
+  cell: { minWidth: '33.3%', paddingHorizontal: SPACING.xs },
+  wideCell: { minWidth: '50%' },
+});

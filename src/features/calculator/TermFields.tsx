@@ -51,7 +51,6 @@ export function TermFields({ form, focusProps }: { form: PlanForm; focusProps: F
           value={form.rateText}
           isInvalid={rateError !== undefined}
           inputMode="decimal"
-          selectTextOnFocus
           style={getFieldStyle(FIELD_WIDTHS.rate)}
           onChangeText={form.setRateText}
           onFocus={focusProps.onFocus}
@@ -68,7 +67,6 @@ export function TermFields({ form, focusProps }: { form: PlanForm; focusProps: F
           value={form.ageText}
           isInvalid={form.isAgeInvalid}
           inputMode="numeric"
-          selectTextOnFocus
           style={getFieldStyle(FIELD_WIDTHS.age)}
           onChangeText={form.setAgeText}
         />

@@ -11,7 +11,6 @@ import { SPACING } from '@/theme';
 
 interface ProfileOptionProps {
   title: string;
-  subtitle: string;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -67,24 +66,27 @@ export function SavePlanSheet({ plan, onClose }: { plan: PlanInput; onClose: () 
         <Footnote>{t('plans.save.firstProfileHint')}</Footnote>
       ) : (
         <View role="radiogroup" aria-label={t('plans.save.question')}>
-          <View style={styles.question}>
+          <View style={styles.inset}>
             <SectionHeader title={t('plans.save.question')} />
           </View>
           {profiles.map((option) => (
             <ProfileOption
               key={option.id}
               title={option.name}
-              subtitle={t('plans.save.profileHint')}
               isSelected={option.id === profile?.id}
               onPress={() => setProfile(option)}
             />
           ))}
           <ProfileOption
             title={t('plans.noProfile')}
-            subtitle={t('plans.save.noProfileHint')}
             isSelected={profile === undefined}
             onPress={() => setProfile(undefined)}
           />
+          <View style={styles.inset}>
+            <Footnote>
+              {t(profile ? 'plans.save.profileHint' : 'plans.save.noProfileHint')}
+            </Footnote>
+          </View>
         </View>
       )}
     </Sheet>
@@ -92,5 +94,5 @@ export function SavePlanSheet({ plan, onClose }: { plan: PlanInput; onClose: () 
 }
 
 const styles = StyleSheet.create({
-  question: { paddingHorizontal: SPACING.md, marginBottom: -SPACING.sm },
+  inset: { paddingHorizontal: SPACING.md },
 });

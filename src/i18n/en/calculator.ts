@@ -3,12 +3,12 @@ export const calculator = {
     maturity: 'Maturity amount',
     balance: 'Year {{year}} balance',
     caption: '{{figure}} · {{month}}',
-    captionWithAge: '{{figure}} · {{month}}, at about age {{age}}',
+    captionWithAge: '{{figure}} · {{month}}, at\u00a0about\u00a0age\u00a0{{age}}',
     invested: 'Total invested',
     interest: 'Total interest',
     investedSoFar: 'Invested so far',
     interestSoFar: 'Interest so far',
-    invalid: 'Correct the field below to see the result.',
+    invalid: 'Correct the marked field to see the result.',
   },
   chart: {
     label: 'Chart of the amount invested and the interest, year by year',
@@ -43,7 +43,7 @@ export const calculator = {
   },
   goal: {
     title: 'Set a goal',
-    explanation: 'Find the smallest deposit that reaches it at {{rate}}%.',
+    explanation: 'The smallest deposit you need, at {{rate}}%',
     target: 'Amount you want at maturity',
     lakh: '₹{{lakhCount}} lakh',
     use: 'Use',

@@ -6,7 +6,7 @@ export const calculator: Translation<typeof english> = {
     maturity: 'मैच्योरिटी रकम',
     balance: 'साल {{year}} का बैलेंस',
     caption: '{{figure}} · {{month}}',
-    captionWithAge: '{{figure}} · {{month}}, उम्र करीब {{age}} साल',
+    captionWithAge: '{{figure}} · {{month}}, उम्र\u00a0करीब\u00a0{{age}}\u00a0साल',
     invested: 'कुल जमा',
     interest: 'कुल ब्याज',
     investedSoFar: 'तब तक जमा',
@@ -46,7 +46,7 @@ export const calculator: Translation<typeof english> = {
   },
   goal: {
     title: 'लक्ष्य तय करें',
-    explanation: 'जानें कि {{rate}}% पर कम से कम कितना जमा करना होगा।',
+    explanation: '{{rate}}% पर कम से कम कितना जमा करें',
     target: 'मैच्योरिटी पर कितनी रकम चाहिए',
     lakh: '₹{{lakhCount}} लाख',
     use: 'चुनें',

@@ -116,5 +116,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   placeholder: { opacity: 0.12 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.hero, opacity: 0.6 },
   resetButton: { position: 'absolute', top: 0, left: -SPACING.md },
-  message: { position: 'absolute', top: SPACING.sm, left: 0, right: 0 },
+  message: { position: 'absolute', top: SPACING.sm, left: 0, right: SPACING.xxl },
 }));
