@@ -11,8 +11,11 @@ export interface Milestone {
   date: IsoDate;
 }
 
-/** Lists the account's milestones in date order. The last one is its maturity or early closure. */
-export function listMilestones(profile: Profile): Milestone[] {
+/**
+ * Lists the account's milestones in date order. The last one is its maturity or early closure.
+ * Closure for marriage is left out once the account has ended.
+ */
+export function listMilestones(profile: Profile, today: IsoDate): Milestone[] {
   const { accountOpenDate, accountCloseDate } = profile;
   const endDate = getAccountEndDate(profile);
   const eighteenthBirthday = getEighteenthBirthday(profile);
@@ -23,7 +26,9 @@ export function listMilestones(profile: Profile): Milestone[] {
     { kind: 'eighteenthBirthday', date: eighteenthBirthday },
   ];
   return [
-    ...candidates.filter(({ date }) => date < endDate).sort(compareByDate),
+    ...candidates
+      .filter(({ kind, date }) => date < endDate && (kind !== 'marriageClosure' || today < endDate))
+      .sort(compareByDate),
     { kind: endDate === accountCloseDate ? 'closure' : 'maturity', date: endDate },
   ];
 }

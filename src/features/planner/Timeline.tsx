@@ -74,9 +74,10 @@ function MilestoneRow({ account, result, milestone }: TimelineProps & { mileston
 }
 
 export function Timeline(props: TimelineProps) {
+  const { profile, ledgerInput } = props.account;
   return (
     <ListGroup>
-      {listMilestones(props.account.profile).map((milestone) => (
+      {listMilestones(profile, ledgerInput.asOfDate).map((milestone) => (
         <MilestoneRow key={milestone.kind} {...props} milestone={milestone} />
       ))}
     </ListGroup>

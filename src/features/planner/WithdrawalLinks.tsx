@@ -30,11 +30,11 @@ export function WithdrawalLinks({ account, hasEnded = false }: WithdrawalLinksPr
       {withdrawals.map(({ id, date, amount, note }) => (
         <ListRow
           key={id}
-          icon="arrow-top-right"
+          icon="school-outline"
           tone="accent"
           title={formatDate(date)}
           subtitle={note}
-          value={formatAmount(amount)}
+          value={`−${formatAmount(amount)}`}
           onPress={() => openWithdrawalForm({ withdrawalId: id })}
         />
       ))}

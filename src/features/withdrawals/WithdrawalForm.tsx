@@ -12,10 +12,11 @@ import {
   type AccountSummary,
   type Withdrawal,
 } from '@/domain';
-import { ConfirmedBalanceNotice } from '@/features/entries';
+import { ConfirmedBalanceNotice, useDeleteEntry } from '@/features/entries';
 import { useCommit } from '@/features/persistence';
+import { useDateFormatter } from '@/i18n';
 import { useServices } from '@/services';
-import { putRecords, removeRecords, usePrivateAmountFormatter, useToday } from '@/stores';
+import { putRecords, usePrivateAmountFormatter, useToday } from '@/stores';
 
 import { useWithdrawalReview } from './useWithdrawalReview';
 
@@ -27,9 +28,11 @@ interface WithdrawalFormProps {
 
 export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps) {
   const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
   const { idGenerator } = useServices();
   const formatAmount = usePrivateAmountFormatter();
   const commit = useCommit();
+  const deleteEntry = useDeleteEntry();
   const today = useToday();
   const { profile } = account;
   const latestDate = getLatestWithdrawalDate(profile, today);
@@ -62,17 +65,16 @@ export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps
     const note = noteField.value.trim();
     const withdrawal = { id, profileId: profile.id, amount, date, ...(note !== '' && { note }) };
     const isStored = await commit(putRecords('withdrawals', [withdrawal]), {
-      successMessage: t('withdrawals.saved'),
+      successMessage: t('withdrawals.saved', {
+        amount: formatAmount(amount),
+        date: formatDate(date),
+      }),
     });
     if (isStored) leaveForm();
   }
 
-  async function deleteWithdrawal(withdrawal: Withdrawal): Promise<void> {
-    const isStored = await commit(removeRecords('withdrawals', [withdrawal.id]), {
-      successMessage: t('withdrawals.deleted'),
-      undo: putRecords('withdrawals', [withdrawal]),
-    });
-    if (isStored) leaveForm();
+  async function deleteWithdrawal(record: Withdrawal): Promise<void> {
+    if (await deleteEntry({ kind: 'withdrawal', date: record.date, record })) leaveForm();
   }
 
   return (
@@ -104,7 +106,7 @@ export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps
         hint={allowedAmount > 0 ? limitHint : undefined}
       />
       {warnings.length > 0 && (
-        <Notice title={t('withdrawals.warningTitle')} message={warnings.join('\n')} />
+        <Notice title={t('withdrawals.warningTitle')} message={warnings.join(' ')} />
       )}
       {allowedAmount > 0 && (
         <ChipRow isCentered>
@@ -115,6 +117,7 @@ export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps
           />
         </ChipRow>
       )}
+      <ConfirmedBalanceNotice account={account} date={earliestDate} />
       <Card>
         <DateField
           label={t('withdrawals.date')}
@@ -127,7 +130,6 @@ export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps
         />
         <NoteField value={noteField.value} onChangeText={noteField.onChange} />
       </Card>
-      <ConfirmedBalanceNotice account={account} date={earliestDate} />
       <Footnote>{t('withdrawals.footnote')}</Footnote>
       {discardDialog}
     </Screen>

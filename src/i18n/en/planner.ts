@@ -14,8 +14,8 @@ export const planner = {
       notEligible:
         'She turns 18 on <bold>{{date}}</bold>. It opens then, or when she completes 10th standard.',
       tenthPassed:
-        'It is open, because she has completed 10th standard. She turns 18 on <bold>{{date}}</bold>.',
-      adult: 'It is open, because she turned 18 on <bold>{{date}}</bold>.',
+        'She has completed 10th standard, so withdrawals are open. She turns 18 on <bold>{{date}}</bold>.',
+      adult: 'She turned 18 on <bold>{{date}}</bold>, so withdrawals are open.',
     },
     previousBalance: 'Balance, {{date}}',
     half: '50% of that',
@@ -34,7 +34,7 @@ export const planner = {
   projection: {
     keepPaying: 'If you keep paying {{deposit}}',
     pay: 'If you pay {{deposit}}',
-    payIncreasing: 'If you pay {{deposit}}, and {{percent}}% more each year',
+    payIncreasing: 'If you pay {{deposit}}, rising {{percent}}% a year',
     noDeposits: 'With no more deposits',
     sameRate: 'on {{date}}, if the rate stays at {{rate}}%',
     newRate: 'on {{date}}, if the rate becomes {{rate}}%',
@@ -90,20 +90,20 @@ export const planner = {
     },
     past: {
       lastDeposit: 'Deposits ended',
-      marriageClosure: 'Closure for marriage allowed',
+      marriageClosure: 'Can be closed for marriage',
       eighteenthBirthday: 'She turned 18',
       maturity: 'Account matured',
       closure: 'Account closed',
     },
     canTake: '{{date}} · can take up to',
-    marriage: '{{date}} · if she is 18 on the wedding day',
+    marriage: 'From {{date}} · for a wedding at 18+',
   },
   changes: {
     title: 'Try a change',
     scenario: 'Deposits and rate',
     rateOnly: 'Future rate',
     scenarioDetail: '{{deposit}} at {{rate}}%',
-    increasingDetail: '{{deposit}} at {{rate}}%, and {{percent}}% more each year',
+    increasingDetail: '{{deposit}} at {{rate}}%, rising {{percent}}% a year',
     rateDetail: '{{rate}}% a year',
     fromSavedPlan: 'From her saved plan',
     withdrawalPrompt: 'See what it would cost at maturity',
@@ -153,7 +153,7 @@ export const planner = {
     documents: 'What the office will ask for',
     documentsDetail:
       'Form-3 (SB-7C at a post office), with her admission offer or fee slip. The fees shown there cap the amount.',
-    tenthPassed: 'Has she completed 10th standard?',
+    tenthPassed: 'Completed 10th standard?',
     tenthPassedDetail: 'Mark it in her profile',
     record: 'Record a withdrawal',
     recordDetail: 'Money that she has already taken out',

@@ -6,9 +6,8 @@ export const withdrawals = {
   limitHint: 'She can take up to {{limit}} in {{fy}}',
   useLimit: 'The most allowed',
   footnote: 'This only records a withdrawal made at the post office or bank. No money is moved.',
-  saved: 'Withdrawal saved',
+  saved: 'Withdrawal of {{amount}} saved for {{date}}',
   delete: 'Delete withdrawal',
-  deleted: 'Withdrawal deleted',
   dateProblem: {
     beforeOpening: 'The account was opened on {{openDate}}. Choose that day or a later one.',
     afterEnd: 'The account ended on {{endDate}}. Choose an earlier day.',
@@ -20,7 +19,7 @@ export const withdrawals = {
   warning: {
     notEligible:
       'She is under 18 on this date, and her profile does not say 10th standard completed.',
-    aboveLimit: 'This is more than the {{limit}} allowed in {{fy}}.',
+    aboveLimit: 'This is over the {{fy}} limit of {{limit}}.',
     noPreviousBalance:
       'There was no balance in the previous year, so nothing is allowed in {{fy}}.',
     instalmentTaken: 'Another withdrawal is recorded in {{fy}}. Only one is allowed each year.',

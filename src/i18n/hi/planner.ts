@@ -96,7 +96,7 @@ export const planner: Translation<typeof english> = {
       closure: 'खाता बंद हुआ',
     },
     canTake: '{{date}} · निकासी की सीमा',
-    marriage: '{{date}} · अगर शादी के दिन वह 18 की हो',
+    marriage: '{{date}} से · शादी 18+ की उम्र में हो',
   },
   changes: {
     title: 'बदलकर देखें',

@@ -9,9 +9,8 @@ export const withdrawals: Translation<typeof english> = {
   limitHint: '{{fy}} में वह {{limit}} तक निकाल सकती है',
   useLimit: 'पूरी सीमा',
   footnote: 'यहाँ सिर्फ़ डाकघर या बैंक में हुई निकासी दर्ज होती है। कोई लेन-देन नहीं होता।',
-  saved: 'निकासी सेव हो गई',
+  saved: '{{date}} की {{amount}} की निकासी सेव हो गई',
   delete: 'निकासी हटाएँ',
-  deleted: 'निकासी हटा दी गई',
   dateProblem: {
     beforeOpening: 'खाता {{openDate}} को खुला था। वह दिन या उसके बाद की तारीख चुनें।',
     afterEnd: 'खाता {{endDate}} को खत्म हो गया था। उससे पहले की तारीख चुनें।',
