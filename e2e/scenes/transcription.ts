@@ -130,7 +130,7 @@ const LINES_SCENES: Scene[] = [
     data: WITHOUT_RECORDS,
     async prepare(context) {
       await enterDate(context, INVALID_LINES);
-      await pressSave(context, 8);
+      await context.pressButton(context.t('common.save'));
     },
   },
   {
@@ -148,7 +148,7 @@ const LINES_SCENES: Scene[] = [
     data: DEMO_FAMILY,
     async prepare(context) {
       await enterDate(context, '5/1/2027 5000\n8/1/2027 500');
-      await pressSave(context, 2);
+      await context.pressButton(context.t('common.save'));
     },
   },
   {

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../dates';
 import { normalizeDigits } from '../digits';
-import { parseRupees, type Rupees } from '../money';
+import { formatNumber, parseRupees, type Rupees } from '../money';
 import { parseDayFirstDate, type DateTextProblem } from './dayFirstDate';
 
 /** One line of the paper passbook, as typed or pasted. */
@@ -31,9 +31,11 @@ export function parseLine({ dateText, amountText }: LineText): BatchLine {
   return { date, amount: parseRupees(amountText), dateProblem: problem ?? undefined };
 }
 
-/** Keeps two columns, such as deposit `100` and balance `350`, from being read as 100,350. */
-function cleanPastedCell(text: string): string {
-  return text.replace(EDGE_SEPARATOR_PATTERN, '').replace(/(\d)\s+(?=\d)/g, '$1 | ');
+function formatPastedAmount(text: string): string {
+  // The bar keeps two columns, such as deposit `100` and balance `350`, from reading as 100,350.
+  const amountText = text.replace(EDGE_SEPARATOR_PATTERN, '').replace(/(\d)\s+(?=\d)/g, '$1 | ');
+  const amount = parseRupees(amountText);
+  return amount === null ? amountText : formatNumber(amount);
 }
 
 /**
@@ -47,7 +49,7 @@ export function splitPastedLines(text: string): LineText[] {
   for (let index = 0; index < cells.length; index += 2) {
     lines.push({
       dateText: cells[index] ?? '',
-      amountText: cleanPastedCell(cells[index + 1] ?? ''),
+      amountText: formatPastedAmount(cells[index + 1] ?? ''),
     });
   }
   const hasUnreadLine = lines.length > 0 && /\d/.test(leadingText);

@@ -14,7 +14,7 @@ export const transcription = {
       title: "Next, this year's deposits",
       message: 'Add what you paid since {{date}}. Repeat a deposit, or type the lines.',
     },
-    footnote: 'You can combine these ways, and change any entry later.',
+    footnote: 'Combine these ways, and edit any entry later.',
     later: 'Later',
   },
   balance: {
@@ -35,9 +35,9 @@ export const transcription = {
   },
   repeat: {
     title: 'Repeat a deposit',
-    summary: 'The same amount every month or every year',
+    summary: 'The same amount, monthly or yearly',
     amount: 'Amount of each deposit',
-    day: 'Day of the month',
+    day: 'Day',
     month: 'Month',
     shortMonths: 'A shorter month uses its last day.',
     startDate: 'From',
@@ -54,7 +54,7 @@ export const transcription = {
   },
   lines: {
     title: 'Type the lines',
-    summary: 'Each date and amount, on the number pad',
+    summary: 'Each date and amount, one by one',
     emptyTitle: 'Start with the first deposit',
     emptyMessage:
       'Type 03042019 for 3 April 2019, then the amount, then Next. You can also paste many lines into Date.',
@@ -79,7 +79,7 @@ export const transcription = {
   },
   problem: {
     notADate: 'Type the day, month and year, like 03042019.',
-    impossibleDate: 'There is no such date as {{text}}. Put the day first.',
+    impossibleDate: 'There is no such date as {{text}}. Use day, month, year.',
     beforeOpening: 'The account opened later, on {{date}}.',
     inFuture: 'This date is still to come.',
     afterDepositPeriod: 'The last day for deposits was {{date}}.',
@@ -87,7 +87,7 @@ export const transcription = {
     fyFull: '{{fy}} has already reached its ₹1,50,000 limit.',
   },
   duplicate: {
-    recorded: 'Same amount already recorded on {{date}}',
+    recorded: 'Same amount recorded on {{date}}',
     repeated: 'Same date and amount as an earlier line',
     title_one: '{{count}} deposit may be a duplicate',
     title_other: '{{count}} deposits may be duplicates',

@@ -39,7 +39,7 @@ export const transcription: Translation<typeof english> = {
     title: 'एक जमा दोहराएँ',
     summary: 'हर महीने या हर साल एक ही रकम',
     amount: 'हर जमा की रकम',
-    day: 'महीने की तारीख',
+    day: 'दिन',
     month: 'महीना',
     shortMonths: 'छोटे महीने में उसकी आखिरी तारीख ली जाएगी।',
     startDate: 'कब से',
@@ -56,7 +56,7 @@ export const transcription: Translation<typeof english> = {
   },
   lines: {
     title: 'लाइनें टाइप करें',
-    summary: 'हर तारीख और रकम, नंबर पैड से',
+    summary: 'हर तारीख और रकम, एक-एक करके',
     emptyTitle: 'पहली जमा से शुरू करें',
     emptyMessage:
       '3 अप्रैल 2019 के लिए 03042019 लिखें, फिर रकम, फिर "अगली" दबाएँ। तारीख में कई लाइनें पेस्ट भी कर सकते हैं।',
@@ -81,7 +81,7 @@ export const transcription: Translation<typeof english> = {
   },
   problem: {
     notADate: 'दिन, महीना और साल लिखें, जैसे 03042019।',
-    impossibleDate: '{{text}} कोई तारीख नहीं है। पहले दिन लिखें।',
+    impossibleDate: '{{text}} कोई तारीख नहीं है। दिन, महीना, साल लिखें।',
     beforeOpening: 'खाता इसके बाद, {{date}} को खुला था।',
     inFuture: 'यह तारीख अभी आई नहीं है।',
     afterDepositPeriod: 'जमा की आखिरी तारीख {{date}} थी।',

@@ -16,8 +16,8 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
   const today = useToday();
   const editor = useLineEditor(account.profile);
   const { lines, draft, editedKey } = editor.state;
-  const lineCount = lines.length + (isBlankLine(draft) ? 0 : 1);
-  const batch = useBatch(account, lineCount > 0);
+  const hasInput = lines.length > 0 || !isBlankLine(draft);
+  const batch = useBatch(account, hasInput);
   const { baseAccount } = batch;
 
   const rows = useMemo(() => lines.map((line) => ({ ...line, ...parseLine(line) })), [lines]);
@@ -53,10 +53,8 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
         <ButtonRow>
           <Button
             variant="tonal"
-            label={
-              lineCount > 0 ? t('transcription.batch.save', { count: lineCount }) : t('common.save')
-            }
-            disabled={lineCount === 0}
+            label={t('common.save')}
+            disabled={!hasInput}
             onPress={saveLines}
           />
           <Button label={t('transcription.lines.next')} onPress={advance} />

@@ -38,9 +38,11 @@ export const TypedLineList = memo(function TypedLineList(props: TypedLineListPro
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const { describeCheck } = useLineDescriber(account.profile);
+  const editingMessage = { tone: 'neutral', text: t('transcription.lines.editing') } as const;
 
   function renderRow(row: TypedLine & BatchLine, index: number) {
     const { key, date, amount, dateText, amountText } = row;
+    const isEdited = key === editedKey;
     return (
       <BatchRow
         leading={
@@ -50,12 +52,8 @@ export const TypedLineList = memo(function TypedLineList(props: TypedLineListPro
         }
         dateText={date === null ? dateText || t('transcription.lines.noDate') : formatDate(date)}
         amountText={amount === null ? amountText : formatRupees(amount)}
-        message={
-          key === editedKey
-            ? { tone: 'neutral', text: t('transcription.lines.editing') }
-            : describeCheck(checks[index], dateText)
-        }
-        isSelected={key === editedKey}
+        message={describeCheck(checks[index], dateText) ?? (isEdited ? editingMessage : undefined)}
+        isSelected={isEdited}
         onPress={() => onEdit({ key, dateText, amountText })}
       />
     );

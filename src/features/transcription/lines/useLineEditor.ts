@@ -5,7 +5,6 @@ import {
   COPIED_AMOUNT_RANGE,
   findAmountProblem,
   findLineDateProblem,
-  formatAmountInput,
   formatDateInput,
   hasAllDateDigits,
   isBlankLine,
@@ -64,7 +63,7 @@ export function useLineEditor(profile: Profile) {
     const pastedLine = firstLine?.amountText ? firstLine : null;
     const dateText = formatDateInput(pastedLine?.dateText ?? text);
     changeDraft({ dateText });
-    if (pastedLine) changeDraft({ amountText: formatAmountInput(pastedLine.amountText) });
+    if (pastedLine) changeDraft({ amountText: pastedLine.amountText });
     const isValid = !findLineDateProblem(profile, parseLine({ ...draft, dateText }), today);
     if (isValid && (pastedLine || hasAllDateDigits(dateText))) amountRef.current?.focus();
     return null;

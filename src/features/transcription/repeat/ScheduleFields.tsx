@@ -63,20 +63,19 @@ export function ScheduleFields({ profile, schedule, error, onChange }: ScheduleF
           />
         )}
       </FieldRow>
-      <FieldRow>
-        <DateField
-          {...dateFieldProps}
-          label={t('transcription.repeat.startDate')}
-          value={schedule.startDate}
-          onChange={(startDate) => onChange({ ...schedule, startDate })}
-        />
-        <DateField
-          {...dateFieldProps}
-          label={t('transcription.repeat.endDate')}
-          value={schedule.endDate}
-          onChange={(endDate) => onChange({ ...schedule, endDate })}
-        />
-      </FieldRow>
+      <DateField
+        {...dateFieldProps}
+        label={t('transcription.repeat.startDate')}
+        value={schedule.startDate}
+        onChange={(startDate) => onChange({ ...schedule, startDate })}
+      />
+      <DateField
+        {...dateFieldProps}
+        label={t('transcription.repeat.endDate')}
+        value={schedule.endDate}
+        onChange={(endDate) => onChange({ ...schedule, endDate })}
+      />
+
       <FieldMessage
         error={error}
         hint={isDayClamped ? t('transcription.repeat.shortMonths') : undefined}
