@@ -44,7 +44,7 @@ export function AppearanceGroup() {
   return (
     <ListGroup title={t('settings.appearanceHeading')}>
       <ChoiceRow
-        icon="theme-light-dark"
+        icon="palette-outline"
         label={t('settings.theme.title')}
         choices={THEME_SETTINGS.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
         value={theme}

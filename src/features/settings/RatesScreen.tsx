@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FloatingButton, Footnote, Icon, ListGroup, ListRow, Screen, Sheet } from '@/components/ui';
+import { Button, Footnote, Icon, ListGroup, ListRow, Screen, Sheet } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
 import { addDays, getQuarterStart, getRateOn, sortRates, type IsoDate } from '@/domain';
 import { useCollection, useRates, useToday } from '@/stores';
@@ -40,14 +40,15 @@ export function RatesScreen() {
   }
 
   const addButton = (
-    <FloatingButton
+    <Button
+      variant="tonal"
       icon="plus"
       label={t('settings.rates.add')}
       onPress={() => setFormTarget({ quarter: suggestedQuarter })}
     />
   );
   return (
-    <Screen title={t('settings.rates.title')} floatingButton={addButton}>
+    <Screen title={t('settings.rates.title')} footer={addButton}>
       <CurrentRateCard />
       {pastAssumedQuarters.length > 0 && (
         <ListGroup title={t('settings.rates.assumedHeading')}>

@@ -6,7 +6,7 @@ export const settings = {
   rateLabel: 'Interest rate a year',
   defaultRate: {
     title: 'Default rate',
-    subtitle: 'The Calculator starts with it',
+    subtitle: 'For the Calculator',
     explanation:
       'The Calculator starts with this rate. Passbook balances use the rate history instead.',
     hint: "This quarter's rate is {{rate}}%.",

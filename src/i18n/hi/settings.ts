@@ -9,7 +9,7 @@ export const settings: Translation<typeof english> = {
   rateLabel: 'सालाना ब्याज दर',
   defaultRate: {
     title: 'शुरुआती ब्याज दर',
-    subtitle: 'कैलकुलेटर इसी से शुरू होता है',
+    subtitle: 'कैलकुलेटर के लिए',
     explanation: 'कैलकुलेटर इसी दर से शुरू होता है। पासबुक का बैलेंस हर तिमाही की अपनी दर से बनता है।',
     hint: 'इस तिमाही की दर {{rate}}% है।',
     saved: 'शुरुआती ब्याज दर अब {{rate}}% है',

@@ -17,26 +17,36 @@ function hashText(text: string): number {
   return hash >>> 0;
 }
 
-/** Records and lists are immutable, so each is hashed once. */
-function memoizeHash<T extends object>(computeHash: (value: T) => number) {
-  const hashes = new WeakMap<T, number>();
-  return (value: T): number => {
-    const hash = hashes.get(value) ?? computeHash(value);
-    hashes.set(value, hash);
+// Records are immutable, so each is hashed once.
+const recordHashes = new WeakMap<object, number>();
+
+/** Sums the hashes of fields and of records, because a load or an undo reorders them. */
+function hashList(records: readonly object[]): number {
+  // Field names, profile ids, amounts and FYs repeat from record to record.
+  const valueHashes = new Map<unknown, number>();
+
+  function hashValue(value: unknown): number {
+    const cachedHash = valueHashes.get(value);
+    if (cachedHash !== undefined) return cachedHash;
+    const hash = hashText(String(value));
+    valueHashes.set(value, hash);
     return hash;
-  };
+  }
+
+  function hashRecord(record: object): number {
+    let sum = 0;
+    for (const [field, value] of Object.entries(record)) {
+      if (value === undefined || IGNORED_FIELDS.has(field)) continue;
+      // An odd multiplier maps distinct value hashes to distinct products.
+      sum += Math.imul(hashValue(field) | 1, hashValue(value));
+    }
+    const hash = hashText(sum.toString(36));
+    recordHashes.set(record, hash);
+    return hash;
+  }
+
+  return records.reduce((sum, record) => sum + (recordHashes.get(record) ?? hashRecord(record)), 0);
 }
-
-// Fields are sorted because loading reorders them.
-const hashRecord = memoizeHash((record: object) => {
-  const fields = Object.keys(record).filter((field) => !IGNORED_FIELDS.has(field));
-  return hashText(JSON.stringify(record, fields.sort()));
-});
-
-// Hashes are summed because undoing a deletion reorders a list.
-const hashList = memoizeHash((records: readonly object[]) =>
-  records.reduce((sum, record) => sum + hashRecord(record), 0),
-);
 
 /** Identifies the user's records. Settings and notification ids do not affect it. */
 export function computeChecksum(data: AppData): string {
