@@ -2,10 +2,7 @@ import { COLORS } from '@/theme/colors';
 
 const colors = COLORS.light;
 
-/**
- * The print style sheet. iOS lays an A4 page out about 6% smaller than Android does, so a
- * one-page document must leave that much of Chromium's page free.
- */
+/** A one-page document leaves a tenth of its page free, because print engines differ in scale. */
 export const PAGE_STYLES = `
 @page { size: A4; margin: 12mm 14mm; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -16,11 +13,11 @@ header { display: flex; align-items: center; gap: 12px; }
 header svg { flex: none; }
 h1 { font-size: 20px; line-height: 28px; }
 h2 { margin-top: 20px; font-size: 14px; line-height: 22px; break-after: avoid; }
-header p, dt, th, footer { color: ${colors.textSecondary}; }
+header p, dt, th, aside { color: ${colors.textSecondary}; }
 
 dl { display: flex; break-inside: avoid; }
 dd { font-weight: 700; overflow-wrap: anywhere; white-space: pre-wrap; }
-.details { flex-wrap: wrap; gap: 6px 32px; margin: 14px 0; }
+.details { flex-wrap: wrap; gap: 6px 28px; margin: 14px 0; }
 .details dd { font-size: 13px; line-height: 20px; }
 .figures { gap: 16px; padding: 14px 20px; border-radius: 16px; background: ${colors.hero}; }
 .figures div { flex: 1 1 auto; }
@@ -31,21 +28,22 @@ dd { font-weight: 700; overflow-wrap: anywhere; white-space: pre-wrap; }
 table { width: 100%; margin-top: 14px; border-collapse: separate; border-spacing: 0; }
 h2 + table { margin-top: 6px; }
 tr { break-inside: avoid; }
-th, td { padding: 4px 8px; text-align: left; vertical-align: top; }
-th { padding: 6px 8px; background: ${colors.field}; vertical-align: bottom; }
+th, td { padding: 4px 7px; text-align: left; vertical-align: top; }
+th { padding: 6px 7px; background: ${colors.field}; vertical-align: bottom; }
 th:first-child { border-top-left-radius: 8px; }
 th:last-child { border-top-right-radius: 8px; }
 td { border-bottom: 1px solid ${colors.outlineVariant}; white-space: nowrap; }
 td.prose { min-width: 110px; white-space: pre-wrap; overflow-wrap: anywhere; }
 .amount { text-align: right; font-variant-numeric: tabular-nums; }
+.amount + .prose { padding-left: 24px; }
 td.interest { color: ${colors.warning}; }
 td.balance { font-weight: 700; }
 .marker td { border: 0; font-weight: 700; color: ${colors.onPrimaryContainer}; background: ${colors.primaryContainer}; }
 .totals { break-before: avoid; }
-.totals td { padding: 6px 8px; border: 0; font-weight: 700; background: ${colors.field}; }
+.totals td { padding: 6px 7px; border: 0; font-weight: 700; background: ${colors.field}; }
 .totals td:first-child { border-bottom-left-radius: 8px; }
 .totals td:last-child { border-bottom-right-radius: 8px; }
 
-footer { margin-top: 14px; font-size: 10px; line-height: 15px; break-inside: avoid; }
-footer p + p { margin-top: 3px; }
+aside { margin-top: 14px; font-size: 10px; line-height: 15px; break-inside: avoid; }
+aside p + p { margin-top: 3px; }
 `;

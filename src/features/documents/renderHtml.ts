@@ -62,7 +62,7 @@ function renderBody(document: ExportDocument, locale: DocumentLocale): string {
     ({ label, amount, emphasis }) =>
       `<div>${renderText('dt', label)}${renderText('dd', formatRupees(amount), `class="${emphasis ?? ''}"`)}</div>`,
   );
-  const tables = document.tables.map((table) => {
+  const [firstTable, ...otherTables] = document.tables.map((table) => {
     const heading = document.tables.length > 1 ? renderText('h2', table.title) : '';
     return heading + renderTable(table, locale);
   });
@@ -70,8 +70,9 @@ function renderBody(document: ExportDocument, locale: DocumentLocale): string {
   return `<header>${BRAND_MARK}<div>${renderText('h1', document.title)}${renderText('p', t('documents.byline'))}</div></header>
 <dl class="details">${details.join('')}</dl>
 <dl class="figures">${figures.join('')}</dl>
-${tables.join('\n')}
-<footer>${notes.join('')}</footer>`;
+${firstTable}
+<aside>${notes.join('')}</aside>
+${otherTables.join('\n')}`;
 }
 
 /** Returns a self-contained page to print. `loadFontStyles` supplies the fonts for its text. */

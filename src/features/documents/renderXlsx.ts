@@ -6,10 +6,12 @@ import type { DocumentColumn, DocumentLocale, DocumentTable, ExportDocument } fr
 import { createAlignedTextCell, createTextCell, createValueCell } from './xlsxCells';
 
 type SheetRow = (CellObject | null)[];
+type SheetSummary = Pick<ExportDocument, 'title' | 'details' | 'figures' | 'notes'>;
 
 const BLANK_ROW: SheetRow = [];
-const COLUMN_PADDING_CHARACTERS = 2;
-const PAGE_MARGINS_INCHES = { left: 0.4, right: 0.4, top: 0.6, bottom: 0.6 };
+const COLUMN_PADDING_CHARACTERS = 1;
+const MAX_COLUMN_CHARACTERS = 60;
+const PAGE_MARGINS_INCHES = { left: 0.25, right: 0.25, top: 0.6, bottom: 0.6 };
 const SENTENCE_BOUNDARY_PATTERN = /(?<=[.।]) /;
 
 /** Returns the column's total as a formula with its cached value. `firstRow` is 1-based. */
@@ -30,20 +32,34 @@ function buildTableRows(table: DocumentTable, firstRow: number, { t }: DocumentL
   ];
 }
 
-/** Returns the length of the column's longest text, with the summary cells that stand above it. */
-function measureColumn(column: DocumentColumn, summaryTexts: string[], locale: DocumentLocale) {
-  const values = [...column.cells, computeColumnTotal(column)].filter((value) => value !== null);
-  const valueTexts = values.map((value) => formatValue(column.type, value, locale));
-  const texts = [column.title, ...valueTexts, ...summaryTexts];
-  return texts.reduce((maxLength, text) => Math.max(maxLength, text.length), 0);
+function listColumnWidths(table: DocumentTable, summary: SheetSummary, locale: DocumentLocale) {
+  const { details, figures } = summary;
+  const summaryTextsByColumn = [
+    [...details, ...figures].map(({ label }) => label),
+    [
+      ...figures.map(({ amount }) => formatValue('amount', amount, locale)),
+      // Text overflows into the empty cells beside it, but a number or date does not.
+      ...details
+        .filter(({ type }) => type !== 'text')
+        .map(({ type, value }) => formatValue(type, value, locale)),
+    ],
+  ];
+  return table.columns.map((column, index) => {
+    const values = [...column.cells, computeColumnTotal(column)].filter((value) => value !== null);
+    const maxLength = [
+      column.title,
+      ...values.map((value) => formatValue(column.type, value, locale)),
+      ...(summaryTextsByColumn[index] ?? []),
+    ].reduce((length, text) => Math.max(length, text.length), 0);
+    return { wch: Math.min(maxLength, MAX_COLUMN_CHARACTERS) + COLUMN_PADDING_CHARACTERS };
+  });
 }
 
-function buildSheet(document: ExportDocument, table: DocumentTable, locale: DocumentLocale) {
+function buildSheet(table: DocumentTable, summary: SheetSummary, locale: DocumentLocale) {
   const { t } = locale;
-  const { details, figures } =
-    table === document.tables[0] ? document : { details: [], figures: [] };
+  const { title, details, figures, notes } = summary;
   const headingRows = [
-    [createTextCell(t('documents.sheetTitle', { title: document.title }))],
+    [createTextCell(t('documents.sheetTitle', { title }))],
     ...details.map(({ label, type, value }) => [
       createTextCell(label),
       createValueCell(type, value),
@@ -59,7 +75,7 @@ function buildSheet(document: ExportDocument, table: DocumentTable, locale: Docu
       : createValueCell('amount', amount),
   ]);
   // A cell cannot wrap without a style, so each sentence takes its own row.
-  const noteRows = [...document.notes, t('common.notAffiliated')]
+  const noteRows = [...notes, t('common.notAffiliated')]
     .flatMap((note) => note.split(SENTENCE_BOUNDARY_PATTERN))
     .map((sentence) => [createTextCell(sentence)]);
 
@@ -70,20 +86,7 @@ function buildSheet(document: ExportDocument, table: DocumentTable, locale: Docu
     BLANK_ROW,
     ...noteRows,
   ]);
-  const summaryTextsByColumn = [
-    [...details, ...figures].map(({ label }) => label),
-    [
-      ...figures.map(({ amount }) => formatValue('amount', amount, locale)),
-      // Text overflows into the empty cells beside it, but a number or date does not.
-      ...details
-        .filter(({ type }) => type !== 'text')
-        .map(({ type, value }) => formatValue(type, value, locale)),
-    ],
-  ];
-  sheet['!cols'] = table.columns.map((column, index) => ({
-    wch:
-      measureColumn(column, summaryTextsByColumn[index] ?? [], locale) + COLUMN_PADDING_CHARACTERS,
-  }));
+  sheet['!cols'] = listColumnWidths(table, summary, locale);
   sheet['!margins'] = { ...PAGE_MARGINS_INCHES };
   return sheet;
 }
@@ -93,10 +96,11 @@ export function renderXlsx(document: ExportDocument, locale: DocumentLocale): Ui
   const { utils, write } = loadXlsx();
   const workbook = utils.book_new();
   workbook.Props = { Title: document.title, Author: locale.t('common.appName') };
-  for (const table of document.tables) {
-    utils.book_append_sheet(workbook, buildSheet(document, table, locale), table.title);
-  }
-  // Without `bookSST`, text is typed as a formula's result, which Numbers and iOS previews drop.
+  document.tables.forEach((table, index) => {
+    const summary = index === 0 ? document : { ...document, details: [], figures: [], notes: [] };
+    utils.book_append_sheet(workbook, buildSheet(table, summary, locale), table.title);
+  });
+  // Without `bookSST`, text is typed as a formula's result, which some viewers do not show.
   const buffer: ArrayBuffer = write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true });
   return new Uint8Array(buffer);
 }

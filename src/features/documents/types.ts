@@ -51,7 +51,7 @@ export interface ExportDocument {
   figures: readonly DocumentFigure[];
   /** Each has at least one row. */
   tables: readonly DocumentTable[];
-  /** The renderers append the non-affiliation disclaimer. */
+  /** They follow the first table. The renderers append the non-affiliation disclaimer. */
   notes: readonly string[];
 }
 

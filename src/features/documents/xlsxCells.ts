@@ -1,21 +1,24 @@
 import type { CellObject } from 'xlsx';
 
-import { countDaysBetween, toBasisPoints } from '@/domain';
+import { countDaysBetween, formatNumber, toBasisPoints, type Rupees } from '@/domain';
 
 import type { CellValue, ValueType } from './types';
 
 const SERIAL_DATE_EPOCH = '1899-12-30';
 const BASIS_POINTS_PER_UNIT = 10_000;
 
-// A number format groups by thousands only, so lakhs and crores need literal commas. It allows two
-// conditions, so each sign has its own format.
-const POSITIVE_AMOUNT_FORMAT = String.raw`[>=10000000]"₹"##\,##\,##\,##0;[>=100000]"₹"##\,##\,##0;"₹"#,##0`;
-const NEGATIVE_AMOUNT_FORMAT = String.raw`[<=-10000000]\-"₹"##\,##\,##\,##0;[<=-100000]\-"₹"##\,##\,##0;"₹"#,##0`;
+// A number format groups by thousands only, so lakhs and crores need literal commas.
+const AMOUNT_FORMAT = String.raw`[>=10000000]"₹"##\,##\,##\,##0;[>=100000]"₹"##\,##\,##0;"₹"#,##0`;
 
 // SheetJS's community edition writes no cell alignment, so `* ` pads with spaces instead.
 const RIGHT_ALIGNED_TEXT_FORMAT = '* @';
 const LEFT_ALIGNED_INTEGER_FORMAT = '0* ';
 const LEFT_ALIGNED_DATE_FORMAT = 'dd-mm-yyyy* ';
+
+/** Spreadsheets disagree on the sign in a conditional format, so this one spells out each digit. */
+function buildNegativeAmountFormat(amount: Rupees): string {
+  return `"₹"${formatNumber(-amount).replace(/\d/g, '#').replace(/,/g, '\\,').replace(/#$/, '0')}`;
+}
 
 /** A spreadsheet reads `_x0041_` as `A` unless its first underscore is escaped. */
 function escapeCharacterCodes(text: string): string {
@@ -41,7 +44,7 @@ export function createValueCell(type: ValueType, value: CellValue): CellObject |
       : createAlignedTextCell(type, value);
   }
   if (type === 'amount') {
-    return { t: 'n', v: value, z: value < 0 ? NEGATIVE_AMOUNT_FORMAT : POSITIVE_AMOUNT_FORMAT };
+    return { t: 'n', v: value, z: value < 0 ? buildNegativeAmountFormat(value) : AMOUNT_FORMAT };
   }
   return type === 'percent'
     ? { t: 'n', v: toBasisPoints(value) / BASIS_POINTS_PER_UNIT, z: '0.00%* ' }

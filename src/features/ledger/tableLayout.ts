@@ -8,7 +8,9 @@ export type AmountKey = (typeof AMOUNT_KEYS)[number];
 export const ROW_PADDING = SPACING.md;
 
 const BORDER_WIDTH = 1;
-const COLUMN_GAP = 6;
+const COLUMN_GAP_EM = 0.45;
+/** Separates the FY label from the edge of the pinned column. */
+const PINNED_EDGE_PADDING = 6;
 /** Fits an FY label, such as `2026-27`. */
 const YEAR_WIDTH_EM = 4.4;
 /** Fits a column's title. */
@@ -33,20 +35,25 @@ export function computeTableLayout(
 ): TableLayout {
   function measureColumn(key: AmountKey): number {
     const longestText = formatNumber(Math.max(...rows.map((row) => row[key])));
-    return Math.max(getAmountWidthEm(longestText), MIN_AMOUNT_WIDTH_EM) * fontSize + COLUMN_GAP;
+    return (
+      (Math.max(getAmountWidthEm(longestText), MIN_AMOUNT_WIDTH_EM) + COLUMN_GAP_EM) * fontSize
+    );
   }
 
-  const yearWidth = ROW_PADDING + YEAR_WIDTH_EM * fontSize;
-  const minWidth = AMOUNT_KEYS.reduce(
-    (sum, key) => sum + measureColumn(key),
-    yearWidth + ROW_PADDING,
-  );
-  // A table that almost fits narrows the screen's margins instead of scrolling.
-  const freeMargin = (screenWidth - minWidth) / 2 - BORDER_WIDTH;
-  const isScrollable = freeMargin < SPACING.xs;
-  const sideMargin = isScrollable ? SPACING.lg : Math.min(freeMargin, SPACING.lg);
+  function getFreeMargin(width: number): number {
+    return (screenWidth - width) / 2 - BORDER_WIDTH;
+  }
+
+  const minYearWidth = ROW_PADDING + YEAR_WIDTH_EM * fontSize;
+  const minAmountsWidth = AMOUNT_KEYS.reduce((sum, key) => sum + measureColumn(key), ROW_PADDING);
+  const isScrollable = getFreeMargin(minYearWidth + minAmountsWidth) < SPACING.xs;
+  const yearWidth = minYearWidth + (isScrollable ? PINNED_EDGE_PADDING : 0);
+  const minWidth = yearWidth + minAmountsWidth;
+  // The screen's margins narrow to show the whole table or, failing that, its widest amount.
+  const visibleWidth = isScrollable ? yearWidth + measureColumn('closing') + ROW_PADDING : minWidth;
+  const sideMargin = Math.max(SPACING.xs, Math.min(getFreeMargin(visibleWidth), SPACING.lg));
   const viewportWidth = screenWidth - 2 * (sideMargin + BORDER_WIDTH);
-  const contentWidth = isScrollable ? minWidth : viewportWidth;
+  const contentWidth = Math.max(minWidth, viewportWidth);
   const extraWidth = (contentWidth - minWidth) / AMOUNT_KEYS.length;
   const amountWidths = {
     opening: measureColumn('opening') + extraWidth,

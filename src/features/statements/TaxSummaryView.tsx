@@ -24,7 +24,7 @@ function DeductionCard({ summary }: { summary: TaxSummary }) {
   const isAboveLimit = deposited > TAX_DEDUCTION_LIMIT;
   return (
     <HeroCard>
-      <View accessible>
+      <View accessible testID="tax-deduction">
         <AppText variant="caption" color="onHeroSecondary">
           {t(`statements.tax.deductibleUnder.${section}`)}
         </AppText>
@@ -38,8 +38,8 @@ function DeductionCard({ summary }: { summary: TaxSummary }) {
         />
         <Metric
           surface="hero"
-          label={t(isAboveLimit ? 'statements.tax.aboveLimit' : 'statements.tax.limitLeft')}
-          value={formatAmount(Math.abs(TAX_DEDUCTION_LIMIT - deposited))}
+          label={t(isAboveLimit ? 'statements.tax.aboveLimit' : 'statements.tax.limit')}
+          value={formatAmount(isAboveLimit ? deposited - TAX_DEDUCTION_LIMIT : TAX_DEDUCTION_LIMIT)}
         />
       </MetricRow>
     </HeroCard>

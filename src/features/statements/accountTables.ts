@@ -21,18 +21,22 @@ export function buildYearTable(t: TFunction, account: AccountSummary): DocumentT
   const { standings } = account;
   const { rows } = account.ledger;
 
-  function getAmountCell(key: AmountKey, row: AccountRow, rowIndex: number) {
-    const isNotRecorded = standings[rowIndex]?.status === 'notRecorded';
-    const isInterestPending =
-      key === 'interest' && row === rows.at(-1) && !hasAccountEnded(account);
-    return row[key] === 0 && (isNotRecorded || isInterestPending) ? NO_AMOUNT : row[key];
+  /** Tells whether the ledger's 0 stands for a figure that is unknown or not yet credited. */
+  function isZeroUnknown(key: AmountKey, rowIndex: number): boolean {
+    if (key === 'deposit') return standings[rowIndex]?.status === 'notRecorded';
+    if (key === 'interest' && rowIndex === rows.length - 1 && !hasAccountEnded(account))
+      return true;
+    // Without an earlier year's deposits, the balances and their interest are unknown too.
+    return standings.slice(0, rowIndex + 1).some(({ status }) => status === 'notRecorded');
   }
 
   function buildAmountColumn(
     key: AmountKey,
     options: Partial<DocumentColumn> = {},
   ): DocumentColumn {
-    const cells = rows.map((row, rowIndex) => getAmountCell(key, row, rowIndex));
+    const cells = rows.map((row, rowIndex) =>
+      row[key] === 0 && isZeroUnknown(key, rowIndex) ? NO_AMOUNT : row[key],
+    );
     return { title: t(`statements.columns.${key}`), type: 'amount', cells, ...options };
   }
 
@@ -87,11 +91,6 @@ export function buildEntryColumns(
 export function buildEntryTable(t: TFunction, entries: readonly StatementEntry[]): DocumentTable {
   const optionalColumns: DocumentColumn[] = [
     {
-      title: t('statements.columns.note'),
-      type: 'prose',
-      cells: entries.map(({ note }) => note ?? ''),
-    },
-    {
       title: t('statements.columns.deposit'),
       type: 'amount',
       cells: entries.map(({ kind, amount }) => (kind === 'withdrawal' ? '' : amount)),
@@ -102,6 +101,11 @@ export function buildEntryTable(t: TFunction, entries: readonly StatementEntry[]
       type: 'amount',
       cells: entries.map(({ kind, amount }) => (kind === 'withdrawal' ? amount : '')),
       total: 'sum',
+    },
+    {
+      title: t('statements.columns.note'),
+      type: 'prose',
+      cells: entries.map(({ note }) => note ?? ''),
     },
   ];
   return {

@@ -48,7 +48,7 @@ export const statements = {
     accruedInterest:
       "Interest earned in this year's completed months is not in the balance yet. It is credited at the end of the financial year.",
     broughtForward:
-      '“Brought forward” is the paper passbook’s balance less the balance from these entries. It is counted as neither a deposit nor interest.',
+      "“Brought forward” is the paper passbook's balance less the calculated one. It is counted as neither a deposit nor interest.",
     notRecorded: '“Not recorded” means that the deposits of that year were not entered in Tanaya.',
     assumedRate_one: 'The rate for {{firstMonth}} is not confirmed. It is assumed to be {{rate}}%.',
     assumedRate_other:
@@ -75,7 +75,6 @@ export const statements = {
     deductible: 'Deductible',
     limit: 'Deduction limit',
     aboveLimit: 'Above the limit',
-    limitLeft: 'Limit left',
     byDaughter: 'By daughter',
     deposits: 'Deposits',
     depositCount_one: '{{count}} deposit',
@@ -99,7 +98,7 @@ export const statements = {
     },
     emptyYear: {
       title: 'No deposits recorded in {{fy}}',
-      message: 'Choose another year, or add that year’s deposits in the Passbook.',
+      message: "Choose another year, or add this year's deposits in the Passbook.",
       action: 'Go to Passbook',
     },
   },

@@ -76,7 +76,6 @@ export const statements: Translation<typeof english> = {
     deductible: 'छूट की रकम',
     limit: 'छूट की सीमा',
     aboveLimit: 'सीमा से ऊपर',
-    limitLeft: 'बची हुई सीमा',
     byDaughter: 'हर बेटी की जमा',
     deposits: 'जमा',
     depositCount_one: '{{count}} बार जमा',
