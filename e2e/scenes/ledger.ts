@@ -29,7 +29,8 @@ export const LEDGER_SCENES: Scene[] = [
     name: 'ledger-crores-scrolled',
     url: '/ledger?amount=150000&mode=yearly&startFy=2026-27&rate=20',
     async prepare({ page }) {
-      await page.getByTestId('ledger-row-17').getByText(/\d/).last().scrollIntoViewIfNeeded();
+      await page.getByTestId('ledger-row-17').hover();
+      await page.mouse.wheel(1_000, 0);
     },
   },
   { name: 'ledger-invalid-link', url: '/ledger?amount=13000&mode=monthly' },
@@ -46,6 +47,15 @@ export const LEDGER_SCENES: Scene[] = [
       await pressButton(t('ledger.export.action'));
       await pressButton(t('documents.xlsx.title'));
       await page.getByText(t('documents.writeFailed')).waitFor();
+    },
+  },
+  {
+    name: 'statement-export-menu',
+    url: `/profile/${ASHA.id}`,
+    data: FAMILY_ABOVE_LIMIT,
+    async prepare({ t, pressButton }) {
+      await pressButton(t('common.moreOptions'));
+      await pressButton(t('passbook.menu.statement'));
     },
   },
   { name: 'tax-filled', url: TAX_URL },

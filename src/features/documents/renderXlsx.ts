@@ -10,7 +10,6 @@ type SheetSummary = Pick<ExportDocument, 'title' | 'details' | 'figures' | 'note
 
 const BLANK_ROW: SheetRow = [];
 const COLUMN_PADDING_CHARACTERS = 1;
-const MAX_COLUMN_CHARACTERS = 60;
 const PAGE_MARGINS_INCHES = { left: 0.25, right: 0.25, top: 0.6, bottom: 0.6 };
 const SENTENCE_BOUNDARY_PATTERN = /(?<=[.।]) /;
 
@@ -32,6 +31,11 @@ function buildTableRows(table: DocumentTable, firstRow: number, { t }: DocumentL
   ];
 }
 
+/** Skips the marks above and below a Devanagari letter, which take no width. */
+function countSpacingCharacters(text: string): number {
+  return text.replace(/\p{Mn}/gu, '').length;
+}
+
 function listColumnWidths(table: DocumentTable, summary: SheetSummary, locale: DocumentLocale) {
   const { details, figures } = summary;
   const summaryTextsByColumn = [
@@ -50,8 +54,8 @@ function listColumnWidths(table: DocumentTable, summary: SheetSummary, locale: D
       column.title,
       ...values.map((value) => formatValue(column.type, value, locale)),
       ...(summaryTextsByColumn[index] ?? []),
-    ].reduce((length, text) => Math.max(length, text.length), 0);
-    return { wch: Math.min(maxLength, MAX_COLUMN_CHARACTERS) + COLUMN_PADDING_CHARACTERS };
+    ].reduce((length, text) => Math.max(length, countSpacingCharacters(text)), 0);
+    return { wch: maxLength + COLUMN_PADDING_CHARACTERS };
   });
 }
 

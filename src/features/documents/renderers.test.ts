@@ -62,7 +62,7 @@ describe('renderXlsx', () => {
     expect(sheet['!cols'][1].width).toBeGreaterThan('₹1,80,000'.length);
   });
 
-  it.each(['=1+1', '+91', '@SUM(A1)', '<b>', 'A & B', '../x', '0042', 'आशा 🌸', 'a\nb'])(
+  it.each(['=1+1', '+91', '@SUM(A1)', '<b>', 'A & B', '../x', '0042', '_x0041_', 'आशा 🌸', 'a\nb'])(
     'keeps %j as text',
     (text) => {
       const { t, v, f } = renderSheet({ type: 'prose', cells: [text] }).B4;
@@ -70,6 +70,10 @@ describe('renderXlsx', () => {
       expect({ t, v, f }).toEqual({ t: 's', v: text, f: undefined });
     },
   );
+
+  it.each(['a\uD83Db', 'a\uFFFFb'])('replaces the character that XML forbids in %j', (text) => {
+    expect(renderSheet({ type: 'prose', cells: [text] }).B4.v).toBe('a\uFFFDb');
+  });
 
   it('writes text to the shared string table', () => {
     const content = renderXlsx(buildDocument({ type: 'text', cells: ['Asha'] }), locale);

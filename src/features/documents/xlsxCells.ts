@@ -15,19 +15,23 @@ const RIGHT_ALIGNED_TEXT_FORMAT = '* @';
 const LEFT_ALIGNED_INTEGER_FORMAT = '0* ';
 const LEFT_ALIGNED_DATE_FORMAT = 'dd-mm-yyyy* ';
 
+/** One such character, like half of a truncated emoji, makes the whole workbook unreadable. */
+const INVALID_XML_PATTERN = /[\uD800-\uDFFF\uFFFE\uFFFF]/gu;
+/** A spreadsheet reads `_x0041_` as `A` unless its first underscore is escaped. */
+const CHARACTER_CODE_PATTERN = /_(?=x[\da-f]{4}_)/gi;
+
 /** Spreadsheets disagree on the sign in a conditional format, so this one spells out each digit. */
 function buildNegativeAmountFormat(amount: Rupees): string {
   return `"₹"${formatNumber(-amount).replace(/\d/g, '#').replace(/,/g, '\\,').replace(/#$/, '0')}`;
 }
 
-/** A spreadsheet reads `_x0041_` as `A` unless its first underscore is escaped. */
-function escapeCharacterCodes(text: string): string {
-  return text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+function toCellText(text: string): string {
+  return text.replace(INVALID_XML_PATTERN, '\uFFFD').replace(CHARACTER_CODE_PATTERN, '_x005F_');
 }
 
 /** The text format keeps a value such as `=1+1` from becoming a formula when it is edited. */
 export function createTextCell(text: string): CellObject {
-  return { t: 's', v: escapeCharacterCodes(text), z: '@' };
+  return { t: 's', v: toCellText(text), z: '@' };
 }
 
 /** Returns a text cell that lines up with the values of a column of `type`. */
