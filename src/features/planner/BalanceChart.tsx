@@ -59,15 +59,16 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
         <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS} fill={colors.onHero} />
       </Svg>
       {hasProjection && (
-        <AppText
-          variant="tabLabel"
-          color="onHero"
-          align="center"
-          maxFontSizeMultiplier={TODAY_LABEL_MAX_SCALE}
-          style={[styles.todayLabel, labelPosition]}
-        >
-          {t('planner.chart.today')}
-        </AppText>
+        <View style={[styles.todayLabel, labelPosition]}>
+          <AppText
+            variant="tabLabel"
+            color="onHero"
+            align="center"
+            maxFontSizeMultiplier={TODAY_LABEL_MAX_SCALE}
+          >
+            {t('planner.chart.today')}
+          </AppText>
+        </View>
       )}
     </>
   );

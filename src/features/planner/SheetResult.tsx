@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, FittedAmount, useIsLargeText } from '@/components/ui';
+import { AppText, FittedAmount, IconButton, useIsLargeText } from '@/components/ui';
 import type { Rupees } from '@/domain';
 import { usePrivateAmountFormatter } from '@/stores';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
@@ -15,35 +15,44 @@ interface SheetResultProps {
   onApply: () => unknown;
 }
 
-/** A sheet's footer, which keeps the live result and Apply above the keyboard. */
+/**
+ * A sheet's footer, which keeps the live result and Apply above the keyboard. At large text sizes
+ * Apply is an icon, so that the footer leaves room for the fields.
+ */
 export function SheetResult({ label, amount, onApply }: SheetResultProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatAmount = usePrivateAmountFormatter();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const applyProps = { label: t('planner.editor.apply'), onPress: onApply };
   return (
-    <View style={[styles.bar, !isStacked && styles.row]}>
-      <View accessible aria-live="polite" style={!isStacked && styles.result}>
+    <View style={styles.bar}>
+      <View accessible aria-live="polite" style={styles.result}>
         <AppText variant="caption" color="onHeroSecondary">
           {label}
         </AppText>
-        <FittedAmount variant={isStacked ? 'amount' : 'amountTitle'} color="onHero">
+        <FittedAmount variant={isLargeText ? 'amount' : 'amountTitle'} color="onHero">
           {amount === undefined ? '—' : formatAmount(amount)}
         </FittedAmount>
       </View>
-      <HeroButton label={t('planner.editor.apply')} onPress={onApply} />
+      {isLargeText ? (
+        <IconButton {...applyProps} icon="check-bold" color="onHero" />
+      ) : (
+        <HeroButton {...applyProps} />
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
     backgroundColor: colors.hero,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
   result: { flex: 1 },
 }));

@@ -7,7 +7,6 @@ import {
   findWithdrawalOverdraft,
   getAccountEndDate,
   getFyOfDate,
-  isEligibleToWithdraw,
   listWithdrawalWarnings,
   type AccountSummary,
   type Rupees,
@@ -21,7 +20,7 @@ interface WithdrawalReview {
   dateError?: string;
   /** The scheme rules that the withdrawal breaks. They do not prevent saving. */
   warnings: string[];
-  /** What the rules allow on the date, after eligibility. */
+  /** The limit on the date, or 0 when withdrawing it would raise a warning. */
   allowedAmount: Rupees;
 }
 
@@ -49,7 +48,9 @@ export function useWithdrawalReview(
     }
 
     const { limit } = computeDraftAllowance(account, draft);
-    const allowedAmount = isEligibleToWithdraw(profile, date) ? limit : 0;
+    const isLimitAllowed =
+      listWithdrawalWarnings(account, { id, date, amount: limit }).length === 0;
+    const allowedAmount = isLimitAllowed ? limit : 0;
     if (missingAmountError) return { amountError: missingAmountError, warnings: [], allowedAmount };
 
     const overdraft = findWithdrawalOverdraft(account, draft);

@@ -57,6 +57,13 @@ describe('recording a withdrawal', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹4,61,702');
   });
 
+  it('offers no limit before another withdrawal of the same FY', async () => {
+    await openNewForm({ withdrawals: [SAVED_WITHDRAWAL] });
+    await chooseDate('Date withdrawn', '2026-10-01');
+
+    expect(screen.queryByText('The most allowed')).toBeNull();
+  });
+
   it('keeps the amount when the write fails', async () => {
     const { device } = await openNewForm();
     device.storage.beforeWrite = failWrite;
@@ -80,7 +87,7 @@ describe('recording a withdrawal', () => {
     await openNewForm({ confirmedBalances });
     await chooseDate('Date withdrawn', '2025-12-01');
 
-    expect(screen.getByText(/2025-26/)).toBeOnTheScreen();
+    expect(screen.getByText('Her balance will not change')).toBeOnTheScreen();
   });
 });
 
