@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, ListRow } from '@/components/ui';
 import { computePlanMaturity, type Plan, type Rupees } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useServices } from '@/services';
 import { putRecords, removeRecords } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -16,6 +17,7 @@ export interface PlanRowProps {
 
 export function PlanRow({ plan, formatAmount }: PlanRowProps) {
   const { t } = useTranslation();
+  const { idGenerator } = useServices();
   const commit = useCommit();
   const maturity = computePlanMaturity(plan);
   const title = t(`common.amountPerPeriod.${plan.mode}`, { amount: formatAmount(plan.amount) });
@@ -36,7 +38,9 @@ export function PlanRow({ plan, formatAmount }: PlanRowProps) {
           subtitle={t('plans.terms', { rate: plan.rate, fy: plan.startFy })}
           accessibilityHint={t('plans.openHint')}
           trailing={null}
-          onPress={() => openPlanInCalculator(plan)}
+          onPress={() =>
+            openPlanInCalculator({ planId: plan.id, requestId: idGenerator.createId() })
+          }
         >
           <AppText variant="label" color="primary">
             {t('plans.growsTo', { amount: formatAmount(maturity) })}
