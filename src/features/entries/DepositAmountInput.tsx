@@ -28,13 +28,14 @@ interface DepositAmountInputProps {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus: boolean;
+  hasQuickAmounts: boolean;
   /** Before a submit only the cap is reported, since a half-typed amount breaks the other rules. */
   isSubmitted: boolean;
 }
 
 /** The amount, the room that it leaves in its FY, and the quick amounts that fit. */
 export function DepositAmountInput(props: DepositAmountInputProps) {
-  const { account, check, isSubmitted, ...inputProps } = props;
+  const { account, check, hasQuickAmounts, isSubmitted, ...inputProps } = props;
   const { t } = useTranslation();
   const formatAmount = usePrivateAmountFormatter();
   const { fy, room, minimum } = check;
@@ -60,7 +61,7 @@ export function DepositAmountInput(props: DepositAmountInputProps) {
         isCentered
         label={t('passbook.depositForm.amount')}
         error={isSubmitted || check.exceedsRoom ? check.amountError : undefined}
-        hint={roomHint}
+        hint={check.dateError ? undefined : roomHint}
       />
       {isSubmitted && check.needsCopying && !check.exceedsRoom && (
         <Button
@@ -69,16 +70,18 @@ export function DepositAmountInput(props: DepositAmountInputProps) {
           onPress={() => router.navigate(getProfileScreenHref(account.profile.id, 'copy'))}
         />
       )}
-      <ChipRow isCentered>
-        {quickAmounts.map((choice) => (
-          <Chip
-            key={choice.label}
-            label={choice.label}
-            isSelected={choice.amount === amount}
-            onPress={() => props.onChangeText(formatNumber(choice.amount))}
-          />
-        ))}
-      </ChipRow>
+      {hasQuickAmounts && !check.dateError && (
+        <ChipRow isCentered>
+          {quickAmounts.map((choice) => (
+            <Chip
+              key={choice.label}
+              label={choice.label}
+              isSelected={choice.amount === amount}
+              onPress={() => props.onChangeText(formatNumber(choice.amount))}
+            />
+          ))}
+        </ChipRow>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { DateField, NoteField, PaymentMethodControl, useDiscardGuard } from '@/components/forms';
 import { Button, ButtonRow, Card, IconButton, Screen } from '@/components/ui';
@@ -46,11 +47,15 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
   const earliestDate = storedDeposit && storedDeposit.date < date ? storedDeposit.date : date;
 
   async function storeDeposit({ method, note }: DepositFormValues): Promise<boolean> {
+    if (check.dateError) {
+      // On a small screen the keyboard covers the date field.
+      Keyboard.dismiss();
+      return false;
+    }
     if (amount === null || check.amountError) {
       setFocus('amountText');
       return false;
     }
-    if (check.dateError) return false;
     const { createdAt = clock.getNow().toISOString(), revivedFys } = storedDeposit ?? {};
     const fields = { id, profileId: profile.id, amount, date, method, note, revivedFys, createdAt };
     return commit(putRecords('deposits', [toDeposit(fields)]), {
@@ -117,6 +122,7 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
             onChangeText={onChange}
             account={account}
             check={check}
+            hasQuickAmounts={!storedDeposit}
             isSubmitted={isSubmitted}
             autoFocus={!storedDeposit && account.phase === 'depositing'}
           />

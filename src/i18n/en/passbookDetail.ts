@@ -27,7 +27,7 @@ export const passbookDetail = {
   },
   thisYear: {
     title: 'This year · {{fy}}',
-    total: '<total>{{amount}}</total> of {{maximum}}',
+    ofMaximum: 'of {{maximum}}',
     paid: '{{amount}} minimum paid',
     due: '{{amount}} minimum due',
     advice: {
@@ -35,6 +35,8 @@ export const passbookDetail = {
       due_one: '{{count}} day left. Deposit {{amount}} by {{date}}, or this year counts as missed.',
       due_other:
         '{{count}} days left. Deposit {{amount}} by {{date}}, or this year counts as missed.',
+      dueAfterArrears:
+        "Arrears do not count toward this year's minimum. Deposit {{amount}} by {{date}}.",
       dueToday: 'Deposit {{amount}} today, or this year counts as missed.',
       lastDay: 'Today is the last day to deposit this year.',
       lastDays_one: '{{count}} day left. The last day to deposit this year is {{date}}.',
@@ -70,7 +72,7 @@ export const passbookDetail = {
     markMissed: 'This year was missed',
     markMissedHint: 'Turn on if her paper passbook shows no deposit in this year.',
     match: 'Match this year',
-    matchHint: 'Compare with the balance in her paper passbook',
+    matchHint: 'Compare with her paper passbook',
     monthsTitle: 'Interest, month by month',
     columns: {
       month: 'Month',
@@ -91,7 +93,7 @@ export const passbookDetail = {
       "{{count}} months use the latest known rate. Confirm each quarter's rate once it is announced.",
     openRates: 'Rates',
     rounding:
-      'Before any rounding, the months add up to {{exact}}. That is rounded once, 50 paise up, to {{rounded}}.',
+      'Before any rounding, the months add up to {{exact}}. That is rounded once, to the nearest rupee: {{rounded}}.',
     rule: 'Each month earns a twelfth of the rate on its lowest balance from the close of the {{day}}th to the end of the month.',
     ruleWithChange:
       'Each month earns a twelfth of the rate on its lowest balance from the close of the {{day}}th (the {{laterDay}}th from January) to the end of the month.',

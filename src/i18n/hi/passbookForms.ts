@@ -9,7 +9,7 @@ export const passbookForms: Translation<typeof english> = {
     accountOpenDate: 'खाता खुलने की तारीख',
     accountOpenDateHint: 'उसकी कागज़ी पासबुक में छपी तारीख चुनें।',
     accountSuffix: 'आखिरी 4 अंक (ज़रूरी नहीं)',
-    accountSuffixHint: 'खाता नंबर के, ताकि खाता पहचान में आए।',
+    accountSuffixHint: 'खाता नंबर के सिर्फ़ आखिरी 4 अंक लिखें।',
     branchName: 'शाखा का नाम (ज़रूरी नहीं)',
     tenthPassed: '10वीं पास',
     tenthPassedHint: 'इससे 18 साल से पहले 50% निकासी हो सकती है',

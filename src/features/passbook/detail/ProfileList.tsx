@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ import { useEntryDeletion } from './useEntryDeletion';
 const SCROLL_ANCHORING = { disabled: true };
 
 /** The profile screen's one scrolling list: the overview, then the chosen view's rows. */
-export function ProfileList({ account }: AccountScreenProps) {
+export const ProfileList = memo(function ProfileList({ account }: AccountScreenProps) {
   const { t } = useTranslation();
   const today = useToday();
   const formatAmount = usePrivateAmountFormatter();
@@ -97,7 +97,7 @@ export function ProfileList({ account }: AccountScreenProps) {
       {deletionDialog}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

@@ -1,9 +1,11 @@
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, SplitRow, StatusChip } from '@/components/ui';
 import { formatRupees, FY_MAXIMUM, getMonthIndex, type FyProgress } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
+import { SPACING } from '@/theme';
 
 import { FyProgressBar } from '../FyProgressBar';
 
@@ -27,6 +29,8 @@ function useAdvice(progress: FyProgress): string {
   if (room === 0) return t('passbook.thisYear.advice.limitReached');
   if (amountDue > 0) {
     const values = { count, amount: formatRupees(amountDue), date: formatDayMonth(lastDate) };
+    const hasPaidArrears = progress.paidTowardMinimum < progress.deposited;
+    if (hasPaidArrears) return t('passbook.thisYear.advice.dueAfterArrears', values);
     return t(`passbook.thisYear.advice.${count === 0 ? 'dueToday' : 'due'}`, values);
   }
   if (count === 0) return t('passbook.thisYear.advice.lastDay');
@@ -44,6 +48,8 @@ export function ThisYearCard({ progress }: { progress: FyProgress }) {
   const { t } = useTranslation();
   const formatAmount = usePrivateAmountFormatter();
   const advice = useAdvice(progress);
+  const total = formatAmount(progress.deposited);
+  const ofMaximum = t('passbook.thisYear.ofMaximum', { maximum: formatRupees(FY_MAXIMUM) });
   return (
     <Card>
       <SplitRow>
@@ -52,14 +58,12 @@ export function ThisYearCard({ progress }: { progress: FyProgress }) {
         </AppText>
         <MinimumChip progress={progress} />
       </SplitRow>
-      <AppText variant="caption" color="textSecondary">
-        <Trans
-          t={t}
-          i18nKey="passbook.thisYear.total"
-          values={{ amount: formatAmount(progress.deposited), maximum: formatRupees(FY_MAXIMUM) }}
-          components={{ total: <AppText variant="amountTitle" /> }}
-        />
-      </AppText>
+      <View accessible accessibilityLabel={`${total} ${ofMaximum}`} style={styles.total}>
+        <AppText variant="amountTitle">{total}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {ofMaximum}
+        </AppText>
+      </View>
       <FyProgressBar deposited={progress.deposited} />
       <AppText variant="caption" color="textSecondary">
         {advice}
@@ -67,3 +71,7 @@ export function ThisYearCard({ progress }: { progress: FyProgress }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
+});

@@ -6,8 +6,8 @@ import { Button, EmptyState, FloatingButton, Screen } from '@/components/ui';
 import { HREFS } from '@/features/navigation';
 import { useAccounts } from '@/stores';
 
-import { HideAmountsButton } from '../HideAmountsButton';
 import { FamilyTotalCard } from './FamilyTotalCard';
+import { HideAmountsButton } from './HideAmountsButton';
 import { ProfileCard } from './ProfileCard';
 
 export function PassbookScreen() {

@@ -50,6 +50,11 @@ export function InterestWorking({ profile, year }: { profile: Profile; year: Pas
           }}
         />
       )}
+      <Footnote>
+        {laterDay === day
+          ? t('passbook.year.rule', { day })
+          : t('passbook.year.ruleWithChange', { day, laterDay })}
+      </Footnote>
       {year.months.length > 0 && !amountsHidden && (
         <Footnote>
           {t('passbook.year.rounding', {
@@ -58,11 +63,6 @@ export function InterestWorking({ profile, year }: { profile: Profile; year: Pas
           })}
         </Footnote>
       )}
-      <Footnote>
-        {laterDay === day
-          ? t('passbook.year.rule', { day })
-          : t('passbook.year.ruleWithChange', { day, laterDay })}
-      </Footnote>
     </>
   );
 }
