@@ -201,7 +201,7 @@ describe('type the lines', () => {
     await enterText('Date', '3/4/2019 500\n4/5/2019 500');
     await pressButton('3 Apr 2019, ₹500');
     await enterText('Amount', '750');
-    await pressButton('Update line');
+    await pressButton('Done');
     await pressButton('Save');
 
     expect(await readDeposits()).toEqual([
@@ -223,7 +223,7 @@ describe('type the lines', () => {
     const { readDeposits } = await openScreen('copy-lines');
     await enterText('Date', '3/4/2019 500\n4/5/2019 500');
     await pressButton('3 Apr 2019, ₹500');
-    await pressButton('Remove line');
+    await pressButton('Remove');
     await pressButton('Save');
 
     expect(await readDeposits()).toEqual([['2019-05-04', 500]]);

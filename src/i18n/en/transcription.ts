@@ -62,8 +62,7 @@ export const transcription = {
     datePlaceholder: 'DD/MM/YYYY',
     noDate: 'No date',
     next: 'Next',
-    update: 'Update line',
-    remove: 'Remove line',
+    remove: 'Remove',
     editing: 'Changing this line',
   },
   batch: {

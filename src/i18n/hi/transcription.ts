@@ -64,8 +64,7 @@ export const transcription: Translation<typeof english> = {
     datePlaceholder: 'दिन/माह/साल',
     noDate: 'तारीख नहीं',
     next: 'अगली',
-    update: 'लाइन बदलें',
-    remove: 'लाइन हटाएँ',
+    remove: 'हटाएँ',
     editing: 'यह लाइन बदली जा रही है',
   },
   batch: {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   COPIED_AMOUNT_RANGE,
+  formatRupees,
   getLastDepositDate,
   type LineCheck,
   type LineDuplicate,
@@ -9,7 +10,6 @@ import {
   type Profile,
 } from '@/domain';
 import { describeAmountProblem, useDateFormatter } from '@/i18n';
-import { usePrivateAmountFormatter } from '@/stores';
 
 export interface LineMessage {
   text: string;
@@ -20,7 +20,6 @@ export interface LineMessage {
 export function useLineDescriber(profile: Profile) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
-  const formatAmount = usePrivateAmountFormatter();
 
   function describeProblem(problem: LineProblem, dateText = ''): string {
     switch (problem.kind) {
@@ -29,7 +28,8 @@ export function useLineDescriber(profile: Profile) {
       case 'aboveFyMaximum':
         return t(`transcription.problem.${problem.room === 0 ? 'fyFull' : 'aboveFyMaximum'}`, {
           fy: problem.fy,
-          room: formatAmount(problem.room),
+          // The room is not masked, because the user needs it to correct the amount.
+          room: formatRupees(problem.room),
         });
       case 'impossibleDate':
         return t('transcription.problem.impossibleDate', { text: dateText.trim() });

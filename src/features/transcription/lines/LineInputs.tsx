@@ -1,12 +1,16 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AmountField, FieldMessage, TextField } from '@/components/forms';
 import type { LineText } from '@/domain';
 import { SPACING } from '@/theme';
 
 import { FieldRow } from '../batch/FieldRow';
+
+/** At large text sizes the inputs scroll within this share of the height above the keyboard. */
+const MAX_HEIGHT_RATIO = 0.45;
 
 interface LineInputsProps {
   draft: LineText;
@@ -28,11 +32,18 @@ export function LineInputs(props: LineInputsProps) {
   const { draft, dateRef, amountRef, dateError, amountError, batchError } = props;
   const { onChangeDate, onChangeAmount, onSubmit } = props;
   const { t } = useTranslation();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_HEIGHT_RATIO;
   // `returnKeyType` is not set: iOS would add a toolbar of its own above the number pad.
   const submitProps = { submitBehavior: 'submit', onSubmitEditing: onSubmit } as const;
 
   return (
-    <View style={styles.inputs}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="always"
+      style={[styles.frame, { maxHeight }]}
+      contentContainerStyle={styles.inputs}
+    >
       <FieldMessage error={dateError ?? amountError ?? batchError} />
       <FieldRow>
         <TextField
@@ -55,8 +66,8 @@ export function LineInputs(props: LineInputsProps) {
           onChangeText={onChangeAmount}
         />
       </FieldRow>
-    </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ inputs: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ frame: { flexGrow: 0 }, inputs: { gap: SPACING.sm } });

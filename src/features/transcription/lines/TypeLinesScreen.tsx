@@ -66,7 +66,7 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
             label={t('transcription.lines.remove')}
             onPress={editor.removeEditedLine}
           />
-          <Button label={t('transcription.lines.update')} onPress={advance} />
+          <Button label={t('common.done')} onPress={advance} />
         </ButtonRow>
       )}
     </>
