@@ -24,7 +24,7 @@ export const BRANCHES_SCENES: Scene[] = [
   { name: 'branches-invalid', url, prepare: (context) => searchPin(context, '12345') },
   { name: 'branches-results', url, prepare: (context) => searchPin(context, '400 001') },
   { name: 'branches-banks', url, prepare: (context) => filterByBank(context, '400001') },
-  { name: 'branches-empty-filter', url, prepare: (context) => filterByBank(context, '175140') },
+  { name: 'branches-empty-filter', url, prepare: (context) => filterByBank(context, '175133') },
   { name: 'branches-nearby', url, prepare: (context) => searchPin(context, '560999') },
   { name: 'branches-no-match', url, prepare: (context) => searchPin(context, '999999') },
   { name: 'branches-map', url, prepare: (context) => openFirstResult(context, '400001') },
@@ -39,7 +39,7 @@ export const BRANCHES_SCENES: Scene[] = [
     url,
     prepare: async (context) => {
       await filterByBank(context, '400001');
-      await context.pressButton('· 400001');
+      await context.pressButton('Bank of Baroda, Sir P.M. Road');
     },
   },
   { name: 'branches-map-no-point', url, prepare: (context) => openFirstResult(context, '682555') },

@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Button, Footnote, Notice, Sheet, showToast } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Footnote,
+  Notice,
+  Sheet,
+  showToast,
+  useIsLargeText,
+} from '@/components/ui';
 import { useServices } from '@/services';
 
 import { formatBranchRegion, formatBranchTitle } from './branchLabels';
@@ -13,6 +21,9 @@ export function BranchSheet({ branch, onClose }: { branch: Branch; onClose: () =
   const { t } = useTranslation();
   const { links } = useServices();
   const kindLabel = t(`branches.kind.${branch.officeKind ?? 'bank'}`);
+  const details = `${kindLabel} · ${formatBranchRegion(branch)} · ${branch.pin}`;
+  // The sheet's header does not scroll, so large text moves `details` into its content.
+  const isLargeText = useIsLargeText();
 
   async function openDirections(): Promise<void> {
     try {
@@ -27,12 +38,17 @@ export function BranchSheet({ branch, onClose }: { branch: Branch; onClose: () =
   return (
     <Sheet
       title={formatBranchTitle(branch)}
-      subtitle={`${kindLabel} · ${formatBranchRegion(branch)} · ${branch.pin}`}
+      subtitle={isLargeText ? undefined : details}
       onClose={onClose}
       footer={
         <Button icon="directions" label={t('branches.directions')} onPress={openDirections} />
       }
     >
+      {isLargeText && (
+        <AppText variant="caption" color="textSecondary">
+          {details}
+        </AppText>
+      )}
       <BranchMap branch={branch} />
       {branch.isApproximate && (
         <Notice

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { FieldMessage, TextField } from '@/components/forms';
+import { TextField } from '@/components/forms';
 import { Button, useIsLargeText } from '@/components/ui';
 import { SPACING } from '@/theme';
 
@@ -15,7 +15,6 @@ export function PinSearchBar({ onSearch }: { onSearch: (pin: string | null) => v
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const pin = parsePin(text);
-  const error = isSubmitted && pin === null ? t('branches.invalidPin') : undefined;
 
   function handleChange(nextText: string): void {
     setText(nextText);
@@ -29,36 +28,33 @@ export function PinSearchBar({ onSearch }: { onSearch: (pin: string | null) => v
   }
 
   return (
-    <View style={styles.container}>
-      <View style={isLargeText ? styles.column : styles.row}>
-        <TextField
-          label={t('branches.pinLabel')}
-          value={text}
-          isInvalid={error !== undefined}
-          accessibilityHint={error}
-          inputMode="numeric"
-          enterKeyHint="search"
-          autoComplete="postal-code"
-          submitBehavior="submit"
-          onChangeText={handleChange}
-          onSubmitEditing={handleSubmit}
-          style={!isLargeText && styles.field}
-        />
-        <Button label={t('branches.search')} onPress={handleSubmit} />
-      </View>
-      {error !== undefined && (
-        <View style={styles.message}>
-          <FieldMessage error={error} />
-        </View>
-      )}
+    <View style={isLargeText ? styles.column : styles.row}>
+      <TextField
+        label={t('branches.pinLabel')}
+        placeholder={t('branches.pinPlaceholder')}
+        value={text}
+        error={isSubmitted && pin === null ? t('branches.invalidPin') : undefined}
+        inputMode="numeric"
+        enterKeyHint="search"
+        autoComplete="postal-code"
+        submitBehavior="submit"
+        onChangeText={handleChange}
+        onSubmitEditing={handleSubmit}
+        style={!isLargeText && styles.rowField}
+      />
+      <Button
+        label={t('branches.search')}
+        onPress={handleSubmit}
+        style={!isLargeText && styles.rowButton}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   column: { gap: SPACING.sm },
-  field: { flex: 1 },
-  message: { paddingHorizontal: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  rowField: { flex: 1 },
+  // Centres the button on the field's box, whether or not an error stands under it.
+  rowButton: { marginTop: SPACING.xs + 1 },
 });

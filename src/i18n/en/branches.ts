@@ -1,6 +1,7 @@
 export const branches = {
   title: 'Branch Finder',
   pinLabel: 'PIN code',
+  pinPlaceholder: '6 digits',
   search: 'Search',
   invalidPin: 'Enter a valid 6-digit PIN',
   prefixNote: 'No branch at this PIN; showing nearby district',

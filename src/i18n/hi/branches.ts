@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const branches: Translation<typeof english> = {
   title: 'शाखा खोजें',
   pinLabel: 'पिन कोड',
+  pinPlaceholder: '6 अंक',
   search: 'खोजें',
   invalidPin: '6 अंकों का सही पिन कोड लिखें',
   prefixNote: 'इस पिन पर कोई शाखा नहीं; पास के ज़िले की शाखाएँ दिखा रहे हैं',
