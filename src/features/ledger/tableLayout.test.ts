@@ -23,6 +23,12 @@ it.each([
   expect(layout.isScrollable).toBe(expected);
 });
 
+it('ends its scroll at the edge of a column', () => {
+  const layout = computeTableLayout(computeRows(20), 390, FONT_SIZE);
+
+  expect(layout.contentWidth - layout.viewportWidth).toBeCloseTo(layout.amountWidths.opening);
+});
+
 it('fits every amount in its column and beside the pinned column', () => {
   const rateArbitrary = fc.integer({ min: 1, max: 20 });
   const widthArbitrary = fc.integer({ min: 320, max: 640 });

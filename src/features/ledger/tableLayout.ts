@@ -27,6 +27,19 @@ export interface TableLayout {
   amountWidths: Record<AmountKey, number>;
 }
 
+/**
+ * Returns the nearest column edge at or after `offset`, else `offset`. Scrolling ends there,
+ * because an amount whose first digits are under the pinned column reads as a smaller amount.
+ */
+function roundUpToColumnEdge(offset: number, columnWidths: readonly number[]): number {
+  let leftEdge = 0;
+  for (const width of columnWidths) {
+    if (leftEdge >= offset) return leftEdge;
+    leftEdge += width;
+  }
+  return offset;
+}
+
 /** Sizes each column to its longest amount. `fontSize` includes the system's text scale. */
 export function computeTableLayout(
   rows: readonly LedgerRow[],
@@ -45,7 +58,8 @@ export function computeTableLayout(
   }
 
   const minYearWidth = ROW_PADDING + YEAR_WIDTH_EM * fontSize;
-  const minAmountsWidth = AMOUNT_KEYS.reduce((sum, key) => sum + measureColumn(key), ROW_PADDING);
+  const columnWidths = AMOUNT_KEYS.map(measureColumn);
+  const minAmountsWidth = columnWidths.reduce((sum, width) => sum + width, ROW_PADDING);
   const isScrollable = getFreeMargin(minYearWidth + minAmountsWidth) < SPACING.xs;
   const yearWidth = minYearWidth + (isScrollable ? PINNED_EDGE_PADDING : 0);
   const minWidth = yearWidth + minAmountsWidth;
@@ -53,8 +67,9 @@ export function computeTableLayout(
   const visibleWidth = isScrollable ? yearWidth + measureColumn('closing') + ROW_PADDING : minWidth;
   const sideMargin = Math.max(SPACING.xs, Math.min(getFreeMargin(visibleWidth), SPACING.lg));
   const viewportWidth = screenWidth - 2 * (sideMargin + BORDER_WIDTH);
-  const contentWidth = Math.max(minWidth, viewportWidth);
-  const extraWidth = (contentWidth - minWidth) / AMOUNT_KEYS.length;
+  const overflowWidth = isScrollable ? minWidth - viewportWidth : 0;
+  const contentWidth = viewportWidth + roundUpToColumnEdge(overflowWidth, columnWidths);
+  const extraWidth = Math.max(0, viewportWidth - minWidth) / AMOUNT_KEYS.length;
   const amountWidths = {
     opening: measureColumn('opening') + extraWidth,
     deposit: measureColumn('deposit') + extraWidth,
