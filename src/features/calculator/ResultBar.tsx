@@ -1,26 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText, Button, FittedAmount } from '@/components/ui';
+import { AppText, Button, FittedAmount, useIsLargeText } from '@/components/ui';
 import type { Rupees } from '@/domain';
 import { SPACING } from '@/theme';
 
 import { formatResult } from './formatResult';
 
-/** Leaves room for the focused field between the header and the keyboard on a small phone. */
-const MAX_LABEL_SCALE = 1.25;
-
 /** Repeats the maturity amount above the keyboard, which can push the result card out of view. */
 export function ResultBar({ maturity }: { maturity: Rupees | undefined }) {
   const { t } = useTranslation();
+  const hasRoomForLabel = !useIsLargeText();
+  const label = t('calculator.result.maturity');
+  const amountText = formatResult(maturity);
   return (
     <View testID="result-bar" style={styles.bar}>
-      <View accessible style={styles.result}>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-          {t('calculator.result.maturity')}
-        </AppText>
+      <View accessible aria-label={`${label}, ${amountText}`} style={styles.result}>
+        {hasRoomForLabel && (
+          <AppText variant="caption" color="textSecondary">
+            {label}
+          </AppText>
+        )}
         <FittedAmount variant="amountTitle" color="primary">
-          {formatResult(maturity)}
+          {amountText}
         </FittedAmount>
       </View>
       <Button variant="tonal" label={t('common.done')} onPress={() => Keyboard.dismiss()} />

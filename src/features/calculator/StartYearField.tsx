@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PressableField } from '@/components/forms';
-import { AppText, Chip, Sheet, useIsLargeText } from '@/components/ui';
+import { AppText, Chip, Sheet } from '@/components/ui';
 import { addFys, getFyOfDate, getFyStartYear, SCHEME_START_DATE, type Fy } from '@/domain';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
@@ -17,7 +17,6 @@ interface StartYearProps {
 
 function StartYearSheet({ value, onChange, onClose }: StartYearProps & { onClose: () => void }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const currentFy = getFyOfDate(useToday());
   const pastFyCount = getFyStartYear(currentFy) - getFyStartYear(getFyOfDate(SCHEME_START_DATE));
   const groups = [
@@ -44,7 +43,7 @@ function StartYearSheet({ value, onChange, onClose }: StartYearProps & { onClose
           </AppText>
           <View role="radiogroup" aria-label={label} style={styles.grid}>
             {fys.map((fy) => (
-              <View key={fy} style={[styles.cell, isLargeText && styles.wideCell]}>
+              <View key={fy} style={styles.cell}>
                 <Chip
                   role="radio"
                   label={fy}
@@ -84,6 +83,6 @@ export function StartYearField({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
-  cell: { minWidth: '33.3%', paddingHorizontal: SPACING.xs },
-  wideCell: { minWidth: '50%' },
+  // Over a quarter of the row, so that at most three share it.
+  cell: { flexGrow: 1, minWidth: '26%', paddingHorizontal: SPACING.xs },
 });

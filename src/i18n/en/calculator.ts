@@ -8,7 +8,7 @@ export const calculator = {
     interest: 'Total interest',
     investedSoFar: 'Invested so far',
     interestSoFar: 'Interest so far',
-    invalid: 'Correct the marked field to see the result.',
+    invalid: 'Correct the marked field below.',
   },
   chart: {
     label: 'Chart of the amount invested and the interest, year by year',

@@ -11,7 +11,7 @@ export const calculator: Translation<typeof english> = {
     interest: 'कुल ब्याज',
     investedSoFar: 'तब तक जमा',
     interestSoFar: 'तब तक ब्याज',
-    invalid: 'नतीजा देखने के लिए नीचे की गलती ठीक करें।',
+    invalid: 'नीचे बताई गई गलती ठीक करें।',
   },
   chart: {
     label: 'साल दर साल जमा और ब्याज का चार्ट',

@@ -1,9 +1,9 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText, Button } from '@/components/ui';
+import { AppText, Button, useIsLargeText } from '@/components/ui';
 import {
   accumulatePlanLedger,
   computePlanLedger,
@@ -41,9 +41,9 @@ interface GrowthChartProps {
 export function GrowthChart({ years, selectedYear, onSelectYear }: GrowthChartProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [width, setWidth] = useState(0);
-  const currentBars = useMemo(() => computeBarHeights(years ?? PLACEHOLDER_YEARS), [years]);
-  const bars = useDeferredValue(currentBars);
+  const bars = useMemo(() => computeBarHeights(years ?? PLACEHOLDER_YEARS), [years]);
   const totals = years?.[selectedYear - 1];
   const pitch = getBarPitch(width);
 
@@ -98,7 +98,7 @@ export function GrowthChart({ years, selectedYear, onSelectYear }: GrowthChartPr
           color="onHero"
           icon="arrow-u-left-top"
           label={t('calculator.chart.showMaturity')}
-          style={styles.resetButton}
+          style={!isLargeText && styles.resetButton}
           onPress={() => onSelectYear(MATURITY_YEAR_COUNT)}
         />
       )}
@@ -116,5 +116,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   placeholder: { opacity: 0.12 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.hero, opacity: 0.6 },
   resetButton: { position: 'absolute', top: 0, left: -SPACING.md },
-  message: { position: 'absolute', top: SPACING.sm, left: 0, right: SPACING.xxl },
+  message: { position: 'absolute', top: SPACING.sm, left: 0, right: 0 },
 }));

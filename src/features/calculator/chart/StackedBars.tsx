@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { useTheme } from '@/theme';
@@ -26,7 +26,7 @@ function arePropsEqual(previous: StackedBarsProps, next: StackedBarsProps): bool
  * Renders only when a height changes. The bars' proportions depend on the rate and the mode, so
  * typing or sliding an amount normally skips this, the Calculator's costliest component.
  */
-export const StackedBars = memo(function StackedBars({ bars, width }: StackedBarsProps) {
+const MemoizedBars = memo(function MemoizedBars({ bars, width }: StackedBarsProps) {
   const { colors } = useTheme();
   const stackData = bars.map(({ invested, interest }) => ({
     stacks: [
@@ -56,3 +56,8 @@ export const StackedBars = memo(function StackedBars({ bars, width }: StackedBar
     />
   );
 }, arePropsEqual);
+
+/** Draws `bars` at a lower priority than the keystroke that changed them. */
+export function StackedBars({ bars, width }: StackedBarsProps) {
+  return <MemoizedBars bars={useDeferredValue(bars)} width={width} />;
+}
