@@ -14,13 +14,15 @@ interface ReplaceSheetProps {
   /** The heading of the summary of `incomingData`. */
   incomingTitle: string;
   incomingData: AppData;
+  /** Whether `replaceData` displaces the records that an earlier import replaced. */
+  discardsPreviousData?: boolean;
   replaceData: () => Promise<void>;
   onClose: () => void;
 }
 
 /** Shows what comes in and what it replaces, and runs `replaceData` once the user confirms. */
 export function ReplaceSheet(props: ReplaceSheetProps) {
-  const { incomingTitle, incomingData, replaceData, ...sheetProps } = props;
+  const { incomingTitle, incomingData, discardsPreviousData, replaceData, ...sheetProps } = props;
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { dataStore } = useStores();
@@ -62,6 +64,7 @@ export function ReplaceSheet(props: ReplaceSheetProps) {
           tone="warning"
         />
       )}
+      {isUndoable && discardsPreviousData && <Notice message={t('backup.replace.discardNote')} />}
       {isUnreadable ? (
         <Notice message={t('backup.replace.unreadableNote')} />
       ) : (

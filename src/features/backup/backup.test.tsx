@@ -148,6 +148,25 @@ describe('import', () => {
     expect(await readStoredData()).toEqual(DEMO_FAMILY);
   });
 
+  it('warns that a second import discards the records that the first replaced', async () => {
+    await pickFile();
+    expect(screen.queryByText(/gone for good/)).toBeNull();
+    await pressButton('Replace my records');
+    await pressButton(/^Import a backup/);
+
+    expect(screen.getByText(/gone for good/)).toBeOnTheScreen();
+  });
+
+  it("schedules the file's reminders on this phone", async () => {
+    const { device } = await pickFile();
+    device.notifications.permission = 'granted';
+    await pressButton('Replace my records');
+
+    expect([...device.notifications.scheduled.values()]).toContainEqual(
+      expect.objectContaining({ profileId: 'profile-1' }),
+    );
+  });
+
   it('changes nothing, and says so, when a write fails midway', async () => {
     const { device, readStoredData } = await pickFile();
     device.storage.beforeWrite = (key) => key.endsWith('/plans') && failWrite(key);

@@ -5,7 +5,13 @@ import { ConfirmDialog, Footnote } from '@/components/ui';
 import { toIsoDate } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { useServices } from '@/services';
-import { readBackupFile, toRestoredData, useStores, type BackupResult } from '@/stores';
+import {
+  readBackupFile,
+  toRestoredData,
+  useDataState,
+  useStores,
+  type BackupResult,
+} from '@/stores';
 
 import { describeBackupProblem } from './describeBackupProblem';
 import { ReplaceSheet } from './ReplaceSheet';
@@ -16,6 +22,7 @@ export function useBackupImport() {
   const dateFormatter = useDateFormatter();
   const { fileSystem } = useServices();
   const { dataStore } = useStores();
+  const hasPreviousData = useDataState((state) => state.hasPreviousData);
   const [result, setResult] = useState<BackupResult | null>(null);
   const closeOverlay = () => setResult(null);
 
@@ -51,6 +58,7 @@ export function useBackupImport() {
         subtitle={t('backup.import.madeOn', { date })}
         incomingTitle={t('backup.import.incomingTitle')}
         incomingData={backup.data}
+        discardsPreviousData={hasPreviousData}
         replaceData={() => dataStore.getState().replaceAll(toRestoredData(backup))}
         onClose={closeOverlay}
       />

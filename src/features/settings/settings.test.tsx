@@ -2,13 +2,13 @@ import {
   DEMO_FAMILY,
   enterText,
   failWrite,
+  fireEvent,
+  flushUpdates,
   pressButton,
   pressControl,
   renderApp,
   screen,
   within,
-  fireEvent,
-  flushUpdates,
 } from '../../../tests/support';
 
 const RATE_LABEL = 'Interest rate a year';
@@ -121,6 +121,22 @@ describe('rate history', () => {
 
     expect(screen.getByText(/^You already have a rate for this quarter/)).toBeOnTheScreen();
     expect(await readEntries()).toEqual([ENTRY]);
+  });
+
+  it.each([
+    ['an addition', 'Add rate', 'Save'],
+    ['an edit', /^Jan to Mar 2027/, 'Save'],
+    ['a deletion', /^Jan to Mar 2027/, 'Delete'],
+  ])('keeps the form and shows a toast when %s fails', async (_name, openLabel, submitLabel) => {
+    const data = { ...DEMO_FAMILY, rateEntries: [ENTRY] };
+    const { device } = await renderApp({ url: '/settings/rates', data });
+    device.storage.beforeWrite = failWrite;
+    await pressButton(openLabel);
+    await enterText(RATE_LABEL, '8');
+    await pressButton(submitLabel);
+
+    expect(screen.getByText(/^Could not save, so nothing was changed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(RATE_LABEL)).toHaveDisplayValue('8');
   });
 
   it('undoes an edit', async () => {

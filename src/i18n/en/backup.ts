@@ -68,6 +68,8 @@ export const backup = {
     outgoingTitle: 'It replaces what is on this phone',
     undoableNote:
       'Settings are replaced too. You can bring everything back from this screen, until your next restore.',
+    discardNote:
+      'The records kept from before your last restore will be gone for good. If you need them, bring them back and export them first.',
     emptyNote: 'This phone has no records, so only its settings are replaced.',
     unreadableNote:
       'This replaces the records that could not be opened, for good. Share the raw data first to keep a copy.',
