@@ -3,8 +3,8 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { DateField, NoteField, PaymentMethodControl, useDiscardGuard } from '@/components/forms';
-import { Button, ButtonRow, Card, IconButton, Screen } from '@/components/ui';
+import { useDiscardGuard } from '@/components/forms';
+import { Button, ButtonRow, IconButton, Screen, useIsLargeText } from '@/components/ui';
 import { parseRupees, type AccountSummary, type Deposit } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { useDateFormatter } from '@/i18n';
@@ -13,6 +13,7 @@ import { putRecords, usePrivateAmountFormatter, useToday } from '@/stores';
 
 import { ConfirmedBalanceNotice } from './ConfirmedBalanceNotice';
 import { DepositAmountInput } from './DepositAmountInput';
+import { DepositDetailsCard } from './DepositDetailsCard';
 import { toDeposit, toDepositFormValues, type DepositFormValues } from './depositFormValues';
 import { ArrearsNotice, DepositsEndedNotice, EarningFootnote } from './depositNotices';
 import { useDeleteEntry } from './useDeleteEntry';
@@ -30,6 +31,7 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
   const formatAmount = usePrivateAmountFormatter();
   const { clock, idGenerator } = useServices();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const commit = useCommit();
   const deleteEntry = useDeleteEntry();
   const { profile } = account;
@@ -81,6 +83,15 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
     if (await deleteEntry({ kind: 'deposit', date: record.date, record })) leaveForm();
   }
 
+  // At large text sizes it scrolls with the form, since a two-row footer would cover the amount.
+  const addAnotherButton = !storedDeposit && (
+    <Button
+      variant="tonal"
+      label={t('passbook.depositForm.saveAndAdd')}
+      onPress={saveAndAddAnother}
+    />
+  );
+
   return (
     <Screen
       kind="form"
@@ -100,13 +111,7 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
       }
       footer={
         <ButtonRow>
-          {!storedDeposit && (
-            <Button
-              variant="tonal"
-              label={t('passbook.depositForm.saveAndAdd')}
-              onPress={saveAndAddAnother}
-            />
-          )}
+          {!isLargeText && addAnotherButton}
           <Button label={t('common.save')} onPress={saveAndClose} />
         </ButtonRow>
       }
@@ -129,39 +134,14 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
         )}
       />
       <ConfirmedBalanceNotice account={account} date={earliestDate} />
-      <Card>
-        <Controller
-          control={control}
-          name="chosenDate"
-          render={({ field: { onChange } }) => (
-            <DateField
-              label={t('passbook.depositForm.date')}
-              value={date}
-              onChange={onChange}
-              today={today}
-              minimumDate={profile.accountOpenDate}
-              maximumDate={today}
-              error={isSubmitted || chosenDate !== null ? check.dateError : undefined}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="method"
-          render={({ field: { value, onChange } }) => (
-            <PaymentMethodControl value={value} onChange={onChange} />
-          )}
-        />
-        <Controller
-          control={control}
-          name="note"
-          render={({ field: { value, onChange } }) => (
-            <NoteField value={value} onChangeText={onChange} />
-          )}
-        />
-      </Card>
+      <DepositDetailsCard
+        control={control}
+        minimumDate={profile.accountOpenDate}
+        dateError={isSubmitted || chosenDate !== null ? check.dateError : undefined}
+      />
       {!check.dateError && <EarningFootnote date={date} />}
       {storedDeposit && <ArrearsNotice deposit={storedDeposit} draft={draft} />}
+      {isLargeText && addAnotherButton}
       {discardDialog}
     </Screen>
   );

@@ -291,6 +291,13 @@ describe('year screen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows each month as a sentence when larger text leaves no room for columns', async () => {
+    const data = buildAshaData({ deposits: [DEPOSIT] });
+    await renderApp({ url: '/profile/asha/year?fy=2025-26', data, fontScale: 1.3 });
+
+    expect(screen.getByText('Lowest balance ₹5,000 at 8.2% earns ₹34.17')).toBeOnTheScreen();
+  });
+
   it('says how the sum is rounded', async () => {
     const deposits = [buildDeposit(ASHA.id, '2026-01-03', 5_000)];
     await openYear('2025-26', { deposits });

@@ -20,7 +20,7 @@ export const passbookDetail: Translation<typeof english> = {
     },
   },
   menu: {
-    copy: 'कागज़ी पासबुक से उतारें',
+    copy: 'कागज़ी पासबुक उतारें',
     match: 'कागज़ी पासबुक से मिलान करें',
     earlierDeposit: 'पहले की जमा जोड़ें',
     withdrawal: 'निकासी दर्ज करें',
@@ -30,7 +30,7 @@ export const passbookDetail: Translation<typeof english> = {
   },
   thisYear: {
     title: 'इस साल · {{fy}}',
-    ofMaximum: '{{maximum}} में से',
+    ofMaximum: '(सीमा {{maximum}})',
     paid: 'न्यूनतम {{amount}} जमा',
     due: 'न्यूनतम {{amount}} बाकी',
     advice: {
@@ -66,7 +66,7 @@ export const passbookDetail: Translation<typeof english> = {
     defaulted: 'डिफ़ॉल्ट – फिर चालू कराने के नियम देखें',
     notRecorded: 'दर्ज नहीं',
     revived: 'फिर चालू',
-    confirmed: 'पक्का किया',
+    confirmed: 'मिलान पक्का',
     noFigures: 'इस साल की जमा यहाँ दर्ज नहीं है। आगे लाए गए बैलेंस में वह जमा और उसका ब्याज पहले से शामिल है।',
     markMissed: 'यह साल छूट गया था',
     markMissedHint: 'कागज़ी पासबुक में इस साल कोई जमा न हो, तो इसे चालू करें।',

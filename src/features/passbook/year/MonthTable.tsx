@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { AppText, Card, useIsLargeText } from '@/components/ui';
+import { AppText, Card } from '@/components/ui';
 import { formatPaise, getMonthInterestPaise, type MonthIndex, type PassbookMonth } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter, useSetting } from '@/stores';
@@ -9,18 +9,26 @@ import { createStylesHook, SPACING } from '@/theme';
 
 const COLUMNS = ['month', 'lowestBalance', 'rate', 'interest'] as const;
 
-function MonthRow({ month, isAssumed }: { month: PassbookMonth; isAssumed: boolean }) {
+/** The window width, at the default text size, below which the largest balance would wrap. */
+const TABLE_MIN_WIDTH = 315;
+
+interface MonthRowProps {
+  month: PassbookMonth;
+  isAssumed: boolean;
+  isStacked: boolean;
+}
+
+function MonthRow({ month, isAssumed, isStacked }: MonthRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMonthYear, formatShortMonthName } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const amountsHidden = useSetting('amountsHidden');
-  const isLargeText = useIsLargeText();
   const monthYear = formatMonthYear(month.monthIndex);
-  const rowStyle = [styles.row, styles.divider, !isLargeText && styles.columns];
+  const rowStyle = [styles.row, styles.divider, !isStacked && styles.columns];
   const monthName = (
-    <AppText variant="captionStrong" style={!isLargeText && styles.month}>
-      {isLargeText ? monthYear : formatShortMonthName(month.monthIndex)}
+    <AppText variant="captionStrong" style={!isStacked && styles.month}>
+      {isStacked ? monthYear : formatShortMonthName(month.monthIndex)}
     </AppText>
   );
 
@@ -45,7 +53,7 @@ function MonthRow({ month, isAssumed }: { month: PassbookMonth; isAssumed: boole
   return (
     <View accessible accessibilityLabel={`${monthYear}. ${sentence}`} style={rowStyle}>
       {monthName}
-      {isLargeText ? (
+      {isStacked ? (
         <AppText variant="caption">{sentence}</AppText>
       ) : (
         <>
@@ -69,13 +77,15 @@ interface MonthTableProps {
   assumedMonths: readonly MonthIndex[];
 }
 
-/** A table of an FY's months. At large text sizes each month is a sentence instead. */
+/** A table of an FY's months. When its columns do not fit, each month is a sentence instead. */
 export function MonthTable({ months, assumedMonths }: MonthTableProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < TABLE_MIN_WIDTH * fontScale;
   return (
     <Card holdsRows style={styles.card}>
-      {!useIsLargeText() && (
+      {!isStacked && (
         <View aria-hidden style={[styles.row, styles.columns, styles.header]}>
           {COLUMNS.map((column) => (
             <AppText key={column} variant="tabLabel" color="textSecondary" style={styles[column]}>
@@ -88,6 +98,7 @@ export function MonthTable({ months, assumedMonths }: MonthTableProps) {
         <MonthRow
           key={month.monthIndex}
           month={month}
+          isStacked={isStacked}
           isAssumed={assumedMonths.includes(month.monthIndex)}
         />
       ))}
