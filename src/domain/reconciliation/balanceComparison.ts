@@ -1,4 +1,4 @@
-import { computeAccountLedger } from '../accountLedger';
+import { computeAccountLedger, type AccountRow } from '../accountLedger';
 import { summarizeAccount, type AccountSummary } from '../accountSummary';
 import type { IsoDate } from '../dates';
 import { addFys, getFyEndDate, getFyOfDate, getFyStartDate, type Fy } from '../financialYear';
@@ -31,6 +31,11 @@ export function getClosingBalanceDate(account: AccountDates, fy: Fy): IsoDate {
   const fyEndDate = getFyEndDate(fy);
   const accountEndDate = getAccountEndDate(account);
   return accountEndDate < fyEndDate ? accountEndDate : fyEndDate;
+}
+
+/** Returns the row's closing without its own confirmed balance. */
+export function getComputedClosing(row: AccountRow): Rupees {
+  return row.closing - row.adjustment;
 }
 
 /** Compares a printed balance with the computed closing of `fy`, one of `listMatchableFys`. */

@@ -6,6 +6,8 @@ import type { Deposit } from '../records';
 import { getFirstEarningMonth } from '../scheme';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
+/** Covers 15 years of monthly deposits, and bounds the work on a far longer history. */
+const MAX_RECOMPUTATION_COUNT = 200;
 
 /** A ledger up to the end of one FY, and the distance of a printed balance from its closing. */
 export interface Discrepancy {
@@ -57,6 +59,7 @@ function mapGrowthByMonth(rows: readonly AccountRow[]): Map<MonthIndex, Growth> 
 export function createChangeVerifier(discrepancy: Discrepancy): ChangeVerifier {
   const { input, rows, closingRow, difference } = discrepancy;
   const growthByMonth = mapGrowthByMonth(rows);
+  let recomputationCount = 0;
 
   function estimateClosingValue(entry: DatedAmount | undefined) {
     const growth = (entry && growthByMonth.get(getFirstEarningMonth(entry.date))) ?? NO_GROWTH;
@@ -68,6 +71,8 @@ export function createChangeVerifier(discrepancy: Discrepancy): ChangeVerifier {
     const gain = estimateClosingValue(added);
     const estimateError = Math.abs(gain.value - loss.value - difference);
     if (estimateError > Math.max(gain.tolerance, loss.tolerance)) return false;
+    recomputationCount += 1;
+    if (recomputationCount > MAX_RECOMPUTATION_COUNT) return false;
 
     const keptDeposits = input.deposits.filter((deposit) => deposit !== removed);
     const deposits = added ? [...keptDeposits, added] : keptDeposits;

@@ -47,11 +47,11 @@ function getFirstUnconfirmedDate({ input }: Discrepancy): IsoDate {
 function isLostMonth(deposit: Deposit, verifyChange: ChangeVerifier): boolean {
   const monthIndex = getFirstEarningMonth(deposit.date);
   const cutoffDay = getCutoffDay(monthIndex);
+  const isNearCutoff =
+    getMonthIndex(deposit.date) === monthIndex ||
+    countDaysBetween(deposit.date, getDateInMonth(monthIndex, cutoffDay)) <= NEAR_CUTOFF_DAY_COUNT;
   const added = { amount: deposit.amount, date: getDateInMonth(monthIndex, cutoffDay + 1) };
-  return (
-    verifyChange({ removed: deposit, added }) &&
-    countDaysBetween(deposit.date, getDateInMonth(monthIndex, cutoffDay)) <= NEAR_CUTOFF_DAY_COUNT
-  );
+  return isNearCutoff && verifyChange({ removed: deposit, added });
 }
 
 function isGainedMonth(deposit: Deposit, verifyChange: ChangeVerifier): boolean {

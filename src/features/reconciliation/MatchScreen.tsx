@@ -13,7 +13,10 @@ function NoPastYearScreen({ account: { profile } }: AccountScreenProps) {
   const { formatDate } = useDateFormatter();
   const firstMatchDate = getFyStartDate(addFys(getFyOfDate(profile.accountOpenDate), 1));
   return (
-    <Screen title={t('reconciliation.title')}>
+    <Screen
+      title={t('reconciliation.title')}
+      footer={<Button label={t('common.done')} onPress={goBack} />}
+    >
       <EmptyState
         icon="book-clock-outline"
         title={t('reconciliation.noPastYear.title')}
@@ -21,9 +24,7 @@ function NoPastYearScreen({ account: { profile } }: AccountScreenProps) {
           name: profile.name,
           date: formatDate(firstMatchDate),
         })}
-      >
-        <Button variant="tonal" label={t('common.done')} onPress={goBack} />
-      </EmptyState>
+      />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import {
   getClosingBalanceDate,
+  getComputedClosing,
   type AccountSummary,
   type BalanceComparison,
   type Fy,
@@ -39,7 +40,7 @@ export function ComputedBalanceHero({ account, fy }: { account: AccountSummary; 
             date: formatDate(getClosingBalanceDate(profile, fy)),
           })}
         </AppText>
-        <FittedAmount color="onHero">{formatAmount(row.closing - row.adjustment)}</FittedAmount>
+        <FittedAmount color="onHero">{formatAmount(getComputedClosing(row))}</FittedAmount>
       </View>
       <MetricRow>
         <Metric

@@ -2,6 +2,7 @@ import {
   ASHA,
   buildAppData,
   buildDeposit,
+  chooseDate,
   DEMO_FAMILY,
   enterText,
   failWrite,
@@ -124,6 +125,30 @@ describe('checking a printed balance', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('after the suspected entry is fixed', () => {
+  async function fixDepositDate() {
+    await checkBalance('161275');
+    await pressButton(/^Fix the 2 Apr 2025 entry/);
+    await chooseDate('Date credited', '2025-04-08');
+    await pressButton('Save');
+  }
+
+  it('the typed balance is checked again', async () => {
+    await renderApp({ url: URL, data: ONE_DEPOSIT_DATA });
+    await fixDepositDate();
+
+    expect(screen.getByText('The passbook and your entries agree to the rupee.')).toBeOnTheScreen();
+  });
+
+  it('the year can be confirmed', async () => {
+    const { readStoredData } = await renderApp({ url: URL, data: ONE_DEPOSIT_DATA });
+    await fixDepositDate();
+    await pressButton('Mark this year as confirmed');
+
+    expect((await readStoredData()).confirmedBalances).toMatchObject([{ amount: 161_275 }]);
   });
 });
 

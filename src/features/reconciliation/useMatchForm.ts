@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import {
   compareBalance,
+  getComputedClosing,
   parseRupees,
   type AccountSummary,
   type BalanceComparison,
@@ -61,8 +62,10 @@ export function useMatchForm(account: AccountSummary, fy: Fy) {
     if (balance === null) return;
     Keyboard.dismiss();
     setCheckedBalance(balance);
-    const result = compareBalance(account, fy, balance);
-    if (result.difference === 0) await confirmBalance(result);
+    const isMatch = account.ledger.rows.some(
+      (row) => row.fy === fy && getComputedClosing(row) === balance,
+    );
+    if (isMatch) await confirmBalance(compareBalance(account, fy, balance));
   });
 
   return {

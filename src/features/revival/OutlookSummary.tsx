@@ -69,6 +69,7 @@ export function OutlookSummary({ account, outlook }: OutlookSummaryProps) {
           <Card>
             <QuoteLines quote={outlook.quote} />
           </Card>
+          <Footnote>{t('revival.quote.mayRise')}</Footnote>
         </>
       )}
       <Footnote>{t('revival.stillEarns')}</Footnote>

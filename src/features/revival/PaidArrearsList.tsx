@@ -23,9 +23,8 @@ export function PaidArrearsList({ account }: { account: Account }) {
             key={deposit.id}
             icon="check"
             tone="success"
-            title={date}
+            title={`${date} · ${formatAmount(deposit.amount)}`}
             subtitle={t('revival.paidArrears.detail', {
-              amount: formatAmount(deposit.amount),
               fys: (deposit.revivedFys ?? []).join(', '),
             })}
             trailing={

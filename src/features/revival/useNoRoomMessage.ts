@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { findNextRevivalDate, getFyOfDate, type AccountSummary, type RevivalQuote } from '@/domain';
+import {
+  findNextRevivalDate,
+  getFyOfDate,
+  getLastDepositDate,
+  type AccountSummary,
+  type RevivalQuote,
+} from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
@@ -15,12 +21,10 @@ export function useNoRoomMessage(
   if (quote === null || quote.fitsFyRoom) return undefined;
 
   const nextDate = findNextRevivalDate(account, quote.date);
-  const values = {
+  return t(`revival.noRoom.${nextDate === null ? 'tooLate' : 'nextApril'}`, {
     amount: formatAmount(quote.depositTotal),
     room: formatAmount(quote.fyRoom),
     fy: getFyOfDate(quote.date),
-  };
-  return nextDate === null
-    ? t('revival.noRoom.tooLate', values)
-    : t('revival.noRoom.nextApril', { ...values, date: formatDate(nextDate) });
+    date: formatDate(nextDate ?? getLastDepositDate(account.profile)),
+  });
 }

@@ -21,9 +21,9 @@ export const reconciliation = {
     change: 'Change the figure',
   },
   summary: {
-    computedOn: "By {{name}}'s entries here, on {{date}}",
-    deposited: 'Deposited that year',
-    interest: 'Interest that year',
+    computedOn: "{{name}}'s estimated balance, {{date}}",
+    deposited: "Year's deposits",
+    interest: "Year's interest",
     closing: 'End of {{fy}}',
     difference: 'Difference, {{fy}}',
     confirmed: 'Confirmed',
@@ -60,7 +60,7 @@ export const reconciliation = {
   },
   advice: {
     lostMonth_one:
-      "A cheque may have cleared, or the office may have credited it, too late for that month's interest. Check its date in the passbook.",
+      "It may have been credited too late for that month's interest, as when a cheque clears late. Check its date in the passbook.",
     lostMonth_other:
       "Any one of these may have been credited too late for its month's interest, as when a cheque clears late. Check their dates in the passbook.",
     gainedMonth_one:
@@ -84,10 +84,10 @@ export const reconciliation = {
   adjustment: {
     offer: 'Or go by the passbook',
     preview:
-      'The difference then shows as "Brought forward", and later years build on the passbook\'s figure. You can remove it at any time.',
-    clearsDefaults: '{{fys}} will then show as "Not recorded" instead of missed.',
+      "The difference then shows as “Brought forward”, and later years build on the passbook's figure. You can remove it at any time.",
+    clearsDefaults: '{{fys}} will then show as “Not recorded” instead of missed.',
     title: "The passbook's figure is in use",
-    message: 'The difference shows as "Brought forward", apart from deposits and interest.',
+    message: 'The difference shows as “Brought forward”, apart from deposits and interest.',
     remove: 'Remove the adjustment',
   },
   confirmedYears: {

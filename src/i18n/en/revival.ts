@@ -2,13 +2,14 @@ export const revival = {
   title: 'Revive the account',
   stillEarns: 'A defaulted account still earns the full rate of interest.',
   unrecordedYears:
-    'Years shown as "Not recorded" are not counted here. If one was missed, mark it under Year by year.',
+    'Years shown as “Not recorded” are not counted here. If one was missed, mark it under Year by year.',
   clears: 'Clears {{fys}}',
   quote: {
     today: 'Take to the counter',
     fromDate: 'Take to the counter from {{date}}',
     balanceIncrease: "{{amount}} of it goes into {{name}}'s balance",
     lastDate: 'Last date to revive: {{date}}',
+    mayRise: 'Each further missed year adds to this amount.',
     arrears: 'Arrears',
     arrearsDetail_one: 'The minimum for {{count}} missed year',
     arrearsDetail_other: 'The minimum for {{count}} missed years',
@@ -26,9 +27,9 @@ export const revival = {
   noRoom: {
     title: "The arrears do not fit this year's limit",
     nextApril:
-      'Only {{room}} of the limit for {{fy}} is left, and {{amount}} is needed. It can be paid from {{date}}.',
+      'The limit for {{fy}} has {{room}} left, and {{amount}} is needed. It can be paid from {{date}}.',
     tooLate:
-      'Only {{room}} of the limit for {{fy}} is left, and {{amount}} is needed. The last date to revive comes before the next 1 April.',
+      'The limit for {{fy}} has {{room}} left, and {{amount}} is needed. The last date to revive, {{date}}, comes before the next 1 April.',
   },
   notDefaulted: {
     title: 'Nothing to revive',
@@ -69,7 +70,7 @@ export const revival = {
   },
   paidArrears: {
     title: 'Arrears paid',
-    detail: '{{amount}} deposit, clearing {{fys}}',
+    detail: 'For {{fys}}',
     unmark: 'Unmark',
     unmarkDeposit: 'Unmark the deposit of {{date}}',
   },

@@ -22,7 +22,7 @@ export const reconciliation: Translation<typeof english> = {
     change: 'रकम बदलें',
   },
   summary: {
-    computedOn: '{{name}} की एंट्री के हिसाब से, {{date}} को',
+    computedOn: '{{name}} का अनुमानित बैलेंस, {{date}}',
     deposited: 'उस साल की जमा',
     interest: 'उस साल का ब्याज',
     closing: '{{fy}} के अंत में',
@@ -80,10 +80,10 @@ export const reconciliation: Translation<typeof english> = {
   adjustment: {
     offer: 'या पासबुक के हिसाब से चलें',
     preview:
-      'मान लेने पर अंतर "आगे लाया गया" नाम से दिखेगा और आगे के साल पासबुक की रकम से चलेंगे। इसे कभी भी हटा सकते हैं।',
-    clearsDefaults: 'तब {{fys}} के आगे डिफ़ॉल्ट की जगह "दर्ज नहीं" दिखेगा।',
+      'मान लेने पर अंतर “आगे लाया गया” नाम से दिखेगा और आगे के साल पासबुक की रकम से चलेंगे। इसे कभी भी हटा सकते हैं।',
+    clearsDefaults: 'तब {{fys}} के आगे डिफ़ॉल्ट की जगह “दर्ज नहीं” दिखेगा।',
     title: 'पासबुक की रकम लागू है',
-    message: 'अंतर, जमा और ब्याज से अलग, "आगे लाया गया" नाम से दिखता है।',
+    message: 'अंतर, जमा और ब्याज से अलग, “आगे लाया गया” नाम से दिखता है।',
     remove: 'यह अंतर हटाएँ',
   },
   confirmedYears: {

@@ -5,13 +5,14 @@ export const revival: Translation<typeof english> = {
   title: 'खाता फिर चालू कराएँ',
   stillEarns: 'डिफ़ॉल्ट खाते पर भी पूरी दर से ब्याज मिलता रहता है।',
   unrecordedYears:
-    '"दर्ज नहीं" वाले साल यहाँ नहीं गिने गए हैं। उनमें से कोई साल छूटा हो तो सालवार सूची में उसे छूटा हुआ बताएँ।',
+    '“दर्ज नहीं” वाले साल यहाँ नहीं गिने गए हैं। उनमें से कोई साल छूटा हो तो “साल-दर-साल” में उसे छूटा हुआ बताएँ।',
   clears: '{{fys}} का बकाया चुकता होगा',
   quote: {
     today: 'काउंटर पर ले जाएँ',
     fromDate: '{{date}} से काउंटर पर ले जाएँ',
     balanceIncrease: 'इसमें से {{amount}} {{name}} के बैलेंस में जुड़ेंगे',
     lastDate: 'आखिरी तारीख: {{date}}',
+    mayRise: 'आगे कोई साल छूटा तो यह रकम बढ़ जाएगी।',
     arrears: 'बकाया',
     arrearsDetail_one: '{{count}} छूटे साल की न्यूनतम जमा',
     arrearsDetail_other: '{{count}} छूटे सालों की न्यूनतम जमा',
@@ -28,10 +29,9 @@ export const revival: Translation<typeof english> = {
   },
   noRoom: {
     title: 'बकाया इस साल की सीमा में नहीं आता',
-    nextApril:
-      '{{fy}} की सीमा में सिर्फ़ {{room}} बचे हैं और {{amount}} चाहिए। यह {{date}} से जमा हो सकता है।',
+    nextApril: '{{fy}} की सीमा में {{room}} बचे हैं और {{amount}} चाहिए। यह {{date}} से जमा हो सकता है।',
     tooLate:
-      '{{fy}} की सीमा में सिर्फ़ {{room}} बचे हैं और {{amount}} चाहिए। खाता फिर चालू कराने की आखिरी तारीख अगली 1 अप्रैल से पहले है।',
+      '{{fy}} की सीमा में {{room}} बचे हैं और {{amount}} चाहिए। खाता फिर चालू कराने की आखिरी तारीख, {{date}}, अगली 1 अप्रैल से पहले है।',
   },
   notDefaulted: {
     title: 'कोई बकाया नहीं है',
@@ -72,7 +72,7 @@ export const revival: Translation<typeof english> = {
   },
   paidArrears: {
     title: 'चुकाया गया बकाया',
-    detail: '{{amount}} की जमा से {{fys}} चुकता',
+    detail: '{{fys}} के लिए',
     unmark: 'निशान हटाएँ',
     unmarkDeposit: '{{date}} की जमा से बकाया का निशान हटाएँ',
   },
