@@ -21,14 +21,15 @@ export function ConfirmedYearList({ account }: { account: AccountSummary }) {
         const { id, fy, amount } = confirmation;
         const adjustment = account.ledger.rows.find((row) => row.fy === fy)?.adjustment ?? 0;
         const isMatch = adjustment === 0;
+        const direction = adjustment < 0 ? 'less' : 'more';
         return (
           <ListRow
             key={id}
             icon={isMatch ? 'check-decagram-outline' : 'scale-balance'}
             tone={isMatch ? 'success' : 'primary'}
             title={`${fy} · ${formatAmount(amount)}`}
-            subtitle={t(`reconciliation.confirmedYears.${isMatch ? 'matched' : 'adjusted'}`, {
-              amount: formatAmount(adjustment),
+            subtitle={t(`reconciliation.confirmedYears.${isMatch ? 'matched' : direction}`, {
+              amount: formatAmount(Math.abs(adjustment)),
             })}
             trailing={
               <IconButton

@@ -158,7 +158,7 @@ describe("accepting the passbook's figure", () => {
     await checkBalance('161275');
     await pressButton("Accept the passbook's figure");
 
-    expect(screen.getByText('Brought forward: −₹1,025')).toBeOnTheScreen();
+    expect(screen.getByText('Adjusted down by ₹1,025')).toBeOnTheScreen();
   });
 
   it('says first which missed years would become not recorded', async () => {
@@ -170,7 +170,7 @@ describe("accepting the passbook's figure", () => {
 
   it("replaces the year's earlier figure", async () => {
     const { readStoredData } = await renderApp({ url: URL, data: ADJUSTED_DATA });
-    await pressButton('Change the figure');
+    await pressButton('Change figure');
     await checkBalance('161000');
     await pressButton("Accept the passbook's figure");
 
@@ -181,7 +181,7 @@ describe("accepting the passbook's figure", () => {
 
   it('restores the earlier figure on Undo', async () => {
     const { readStoredData } = await renderApp({ url: URL, data: ADJUSTED_DATA });
-    await pressButton('Change the figure');
+    await pressButton('Change figure');
     await checkBalance('162300');
     await pressButton('Undo');
 
@@ -203,6 +203,6 @@ it('shows no figure while amounts are hidden', async () => {
   const settings = { ...ADJUSTED_DATA.settings, amountsHidden: true };
   await renderApp({ url: URL, data: { ...ADJUSTED_DATA, settings } });
 
-  expect(screen.getByText('Brought forward: ₹••••')).toBeOnTheScreen();
+  expect(screen.getByText('Adjusted down by ₹••••')).toBeOnTheScreen();
   expect(screen.queryByText(/₹\d/)).toBeNull();
 });

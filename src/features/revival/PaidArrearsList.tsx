@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, ListGroup, ListRow } from '@/components/ui';
 import { compareByDate, type Account } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
+import { SPACING } from '@/theme';
 
 import { useArrearsMarks } from './useArrearsMarks';
 
@@ -19,25 +21,31 @@ export function PaidArrearsList({ account }: { account: Account }) {
       {deposits.sort(compareByDate).map((deposit) => {
         const date = formatDate(deposit.date);
         return (
-          <ListRow
-            key={deposit.id}
-            icon="check"
-            tone="success"
-            title={`${date} · ${formatAmount(deposit.amount)}`}
-            subtitle={t('revival.paidArrears.detail', {
-              fys: (deposit.revivedFys ?? []).join(', '),
-            })}
-            trailing={
-              <Button
-                variant="text"
-                label={t('revival.paidArrears.unmark')}
-                aria-label={t('revival.paidArrears.unmarkDeposit', { date })}
-                onPress={() => unmarkArrears(deposit)}
-              />
-            }
-          />
+          <View key={deposit.id}>
+            <ListRow
+              accessible
+              icon="check"
+              tone="success"
+              title={date}
+              subtitle={t('revival.paidArrears.detail', {
+                fys: (deposit.revivedFys ?? []).join(', '),
+              })}
+              value={formatAmount(deposit.amount)}
+            />
+            <Button
+              variant="text"
+              label={t('revival.paidArrears.unmark')}
+              aria-label={t('revival.paidArrears.unmarkDeposit', { date })}
+              style={styles.action}
+              onPress={() => unmarkArrears(deposit)}
+            />
+          </View>
         );
       })}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-end', marginTop: -SPACING.sm, marginRight: SPACING.xs },
+});

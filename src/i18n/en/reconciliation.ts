@@ -18,7 +18,7 @@ export const reconciliation = {
     check: 'Check balance',
     confirm: 'Mark this year as confirmed',
     accept: "Accept the passbook's figure",
-    change: 'Change the figure',
+    change: 'Change figure',
   },
   summary: {
     computedOn: "{{name}}'s estimated balance, {{date}}",
@@ -93,7 +93,8 @@ export const reconciliation = {
   confirmedYears: {
     title: 'Confirmed years',
     matched: 'Matches your entries',
-    adjusted: 'Brought forward: {{amount}}',
+    less: 'Adjusted down by {{amount}}',
+    more: 'Adjusted up by {{amount}}',
     remove: 'Remove the confirmation of {{fy}}',
   },
   toast: {

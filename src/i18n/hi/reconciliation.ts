@@ -89,7 +89,8 @@ export const reconciliation: Translation<typeof english> = {
   confirmedYears: {
     title: 'जिन सालों का मिलान पक्का है',
     matched: 'आपकी एंट्री से मिलता है',
-    adjusted: 'आगे लाया गया: {{amount}}',
+    less: '{{amount}} घटाकर मिलाया',
+    more: '{{amount}} बढ़ाकर मिलाया',
     remove: '{{fy}} का मिलान हटाएँ',
   },
   toast: {
