@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { AppText, useIsLargeText } from '@/components/ui';
@@ -19,7 +19,6 @@ import { SPACING, useTheme } from '@/theme';
 import { CHART_HEIGHT, computeChartGeometry, MARKER_RADIUS } from './chartGeometry';
 
 const TODAY_LABEL_WIDTH = 48;
-const TODAY_LABEL_MAX_SCALE = 1.2;
 const SWATCH_WIDTH = 17;
 
 function useStrokes() {
@@ -42,9 +41,11 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
   const strokes = useStrokes();
   const { recordedLine, projectedLine, area, marker } = computeChartGeometry(curve, width);
   const hasProjection = curve.projected.length > 0;
+  const labelWidth = TODAY_LABEL_WIDTH * useWindowDimensions().fontScale;
   const isLabelAbove = marker.y > CHART_HEIGHT / 3;
-  const labelPosition = {
-    left: Math.min(Math.max(marker.x - TODAY_LABEL_WIDTH / 2, 0), width - TODAY_LABEL_WIDTH),
+  const labelFrame = {
+    width: labelWidth,
+    left: Math.min(Math.max(marker.x - labelWidth / 2, 0), width - labelWidth),
     ...(isLabelAbove
       ? { bottom: CHART_HEIGHT - marker.y + SPACING.sm }
       : { top: marker.y + SPACING.sm }),
@@ -59,13 +60,8 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
         <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS} fill={colors.onHero} />
       </Svg>
       {hasProjection && (
-        <View style={[styles.todayLabel, labelPosition]}>
-          <AppText
-            variant="tabLabel"
-            color="onHero"
-            align="center"
-            maxFontSizeMultiplier={TODAY_LABEL_MAX_SCALE}
-          >
+        <View style={[styles.todayLabel, labelFrame]}>
+          <AppText variant="tabLabel" color="onHero" align="center">
             {t('planner.chart.today')}
           </AppText>
         </View>
@@ -137,7 +133,7 @@ export function BalanceChart({ account, finalLedger }: BalanceChartProps) {
 
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT, marginTop: -SPACING.sm },
-  todayLabel: { position: 'absolute', width: TODAY_LABEL_WIDTH },
+  todayLabel: { position: 'absolute' },
   axis: { flexDirection: 'row', marginBottom: -SPACING.xs },
   legend: {
     flex: 1,

@@ -2,7 +2,7 @@ import type { withdrawals as english } from '../en/withdrawals';
 import type { Translation } from '../translation';
 
 export const withdrawals: Translation<typeof english> = {
-  addTitle: '{{name}} के लिए निकासी',
+  addTitle: 'निकासी: {{name}}',
   editTitle: 'निकासी बदलें',
   amount: 'रकम',
   date: 'निकासी की तारीख',
