@@ -3,6 +3,5 @@ export { DataError, type DataProblem } from './DataError';
 export type { DataUpdate } from './dataStore';
 export { hasRecords } from './emptyData';
 export * from './hooks';
-export { MAX_DATA_BYTES } from './storageFormat';
 export { StoresProvider, useStores } from './StoresProvider';
 export * from './updates';

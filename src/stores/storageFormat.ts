@@ -5,7 +5,7 @@ import { COLLECTION_NAMES, type AppData, type CollectionName } from '@/domain';
 export const SCHEMA_VERSION = 1;
 
 /** Android cannot read back a value over about 2 MB, and holds 6 MB: three snapshots of this. */
-export const MAX_DATA_BYTES = 1_500_000;
+const MAX_DATA_BYTES = 1_500_000;
 
 export const KEY_PREFIX = 'tanaya/';
 export const POINTER_KEY = `${KEY_PREFIX}pointer`;

@@ -1,4 +1,4 @@
-export { MAX_BACKUP_BYTES, serializeBackup, type Backup } from './backupFormat';
+export { serializeBackup, type Backup } from './backupFormat';
 export type { BackupProblem, RecordLocation } from './backupProblem';
 export { computeChecksum, getBackupStatus, type BackupStatus } from './backupStatus';
 export { parseBackup, readBackupFile, type BackupResult } from './parseBackup';
