@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/services';
 import { DataError, wrapFailure } from './DataError';
 import { createEmptyData, hasRecords } from './emptyData';
 import { createRepository } from './repository';
-import { validateChange } from './validateChange';
+import { validateChange, validateRecords } from './validateChange';
 
 /** A pure change. It reuses each collection and record that it leaves as it is. */
 export type DataUpdate = (data: AppData) => AppData;
@@ -75,7 +75,7 @@ export function createDataStore(storage: KeyValueStorage, clearDeviceData = asyn
 
     async function replaceAll(data: AppData): Promise<void> {
       assertLoadFinished();
-      validateChange(createEmptyData(), data);
+      validateRecords(createEmptyData(), data);
       await awaitWrite(repository.replace(data, { keepsCurrent: hasRecords(get().data) }));
       publish(data);
     }

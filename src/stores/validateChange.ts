@@ -16,12 +16,16 @@ function listNewRecords(current: readonly object[], next: readonly object[]): ob
   return next.filter((record) => !currentRecords.has(record));
 }
 
-export function listDataOverdrafts(data: AppData) {
+function hasChangedLists(currentData: AppData, nextData: AppData): boolean {
+  return LIST_NAMES.some((name) => nextData[name] !== currentData[name]);
+}
+
+function listDataOverdrafts(data: AppData) {
   return listOverdrafts(data, mergeRates(OFFICIAL_RATES, data.rateEntries));
 }
 
-/** Throws a `DataError` unless `nextData` would load again and overdraws no further account. */
-export function validateChange(currentData: AppData, nextData: AppData): void {
+/** Throws a `DataError` unless `nextData` would load again. It trusts the records of `currentData`. */
+export function validateRecords(currentData: AppData, nextData: AppData): void {
   const newRecords = LIST_NAMES.map((name) => [
     name,
     listNewRecords(currentData[name], nextData[name]),
@@ -31,10 +35,16 @@ export function validateChange(currentData: AppData, nextData: AppData): void {
     settings: nextData.settings,
   });
   if (!result.success) throw new DataError({ kind: 'invalidRecord' }, { cause: result.error });
-  if (LIST_NAMES.every((name) => nextData[name] === currentData[name])) return;
+  if (!hasChangedLists(currentData, nextData)) return;
 
   const problem = findIntegrityProblem(nextData);
   if (problem) throw new DataError(problem);
+}
+
+/** Also throws when the change overdraws an account. */
+export function validateChange(currentData: AppData, nextData: AppData): void {
+  validateRecords(currentData, nextData);
+  if (!hasChangedLists(currentData, nextData)) return;
 
   // A release's corrected rates can overdraw stored data, which must then stay editable.
   const newOverdraft = listDataOverdrafts(nextData).find(

@@ -1,9 +1,12 @@
 import * as z from 'zod';
 
+import { OFFICIAL_RATES } from '@/data/rates';
 import {
   COLLECTION_NAMES,
   findIntegrityProblem,
+  listOverdrafts,
   NAME_MAX_LENGTH,
+  SCHEME_START_DATE,
   type AppData,
   type CollectionName,
   type IntegrityProblem,
@@ -12,7 +15,6 @@ import {
 } from '@/domain';
 
 import { exceedsDataLimit } from '../storageFormat';
-import { listDataOverdrafts } from '../validateChange';
 
 /** A record of a backup, with whichever of its name and date is readable. */
 export interface RecordLocation {
@@ -82,10 +84,20 @@ function locateReferenceProblem(data: AppData, problem: ReferenceProblem): Recor
   return locateRecord(listName, lowIndex, data[listName][lowIndex]);
 }
 
+/**
+ * A later release's rates can overdraw a genuine backup, which must still import. The release that
+ * exported it assumed no rate above the highest known one, so the check uses that rate.
+ */
+function findCertainOverdraft(data: AppData) {
+  const knownRates = [...OFFICIAL_RATES.rates, ...data.rateEntries];
+  const ratePercent = Math.max(...knownRates.map((rate) => rate.ratePercent));
+  return listOverdrafts(data, [{ effectiveFrom: SCHEME_START_DATE, ratePercent }])[0];
+}
+
 /** Checks the rules that span records. Each record of `data` must already match its schema. */
 export function findDataProblem(data: AppData): BackupProblem | null {
   if (exceedsDataLimit(data)) return { kind: 'dataTooLarge' };
-  const problem = findIntegrityProblem(data) ?? listDataOverdrafts(data)[0];
+  const problem = findIntegrityProblem(data) ?? findCertainOverdraft(data);
   if (!problem) return null;
   if (!('listName' in problem)) return problem;
   return { kind: problem.kind, record: locateReferenceProblem(data, problem) };

@@ -5,12 +5,14 @@ import { BRANCH_DATA_VERSION } from '@/data/branches/version';
 import { addDays, getQuarterStart, PAYMENT_METHODS, THEME_SETTINGS } from '@/domain';
 
 import { buildAppData, buildDeposit, buildProfile } from '../../../dev/demoFamily';
+import { createFakeStorage } from '../../../dev/fakes/fakeStorage';
 import {
   BACKUP_V1,
   buildLargeData,
   createTestDevice,
   FULL_DATA,
 } from '../../../tests/support/storeFixtures';
+import { createDataStore } from '../dataStore';
 import { changeSettings } from '../updates';
 import { getBackupStatus, parseBackup, readBackupFile, serializeBackup, toRestoredData } from '.';
 
@@ -191,6 +193,24 @@ describe('a backup with a bad record', () => {
     [{ kind: 'overdrawn', fy: '2026-27' }, ({ data }) => (data.withdrawals[0].amount = 900_000)],
   ])('reports %j', (problem, editBackup) => {
     expect(parseEditedFixture(editBackup).problem).toMatchObject(problem);
+  });
+
+  it('imports when only a lower rate than at its export overdraws it', async () => {
+    const profile = buildProfile({
+      id: 'p',
+      name: 'P',
+      dob: '2020-01-01',
+      accountOpenDate: '2024-04-01',
+    });
+    const deposits = [buildDeposit('p', '2024-04-01', 100_000)];
+    const withdrawals = [{ id: 'w', profileId: 'p', date: '2025-04-01', amount: 108_500 }];
+    const data = buildAppData({ profiles: [profile], deposits, withdrawals });
+    const store = createDataStore(createFakeStorage());
+    await store.getState().load();
+
+    await store.getState().replaceAll(parseBackup(serializeBackup(data, CREATED_AT)).backup.data);
+
+    expect(store.getState().data.withdrawals).toEqual(withdrawals);
   });
 
   it('is refused or storable, whichever field takes whichever value', async () => {
