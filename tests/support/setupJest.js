@@ -1,6 +1,7 @@
 /* global jest */
 // Replaces the native halves of third-party libraries. The app's own modules are never mocked.
 
+require('react-native-gesture-handler/jestSetup');
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

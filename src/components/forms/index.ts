@@ -1,6 +1,7 @@
 export { AmountField, LargeAmountField } from './AmountField';
 export { DateField } from './DateField';
 export { FieldMessage } from './FieldMessage';
+export { FieldRow } from './FieldRow';
 export { NoteField } from './NoteField';
 export { PressableField } from './PressableField';
 export { DepositModeControl, PaymentMethodControl } from './schemeControls';

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   largeTitleHeader: { paddingLeft: SPACING.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -1,7 +1,13 @@
 import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, DepositModeControl, FieldMessage, TextField } from '@/components/forms';
+import {
+  AmountField,
+  DepositModeControl,
+  FieldMessage,
+  FieldRow,
+  TextField,
+} from '@/components/forms';
 import { AppText, Sheet } from '@/components/ui';
 import {
   convertScenarioAmount,
@@ -15,7 +21,6 @@ import {
 } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 
-import { FieldRow } from './FieldRow';
 import { parseScenarioForm, toScenarioFormValues, type ScenarioFormValues } from './scenarioForm';
 import { SheetResult } from './SheetResult';
 import { computeFinalBalance } from './usePlannerResult';

@@ -1,7 +1,7 @@
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, SelectField } from '@/components/forms';
+import { AmountField, FieldRow, SelectField } from '@/components/forms';
 import { Button, Chip, ChipRow, Footnote, Sheet } from '@/components/ui';
 import {
   applyWithdrawalPlan,
@@ -12,7 +12,6 @@ import {
 } from '@/domain';
 import { usePrivateAmountFormatter } from '@/stores';
 
-import { FieldRow } from './FieldRow';
 import { SheetResult } from './SheetResult';
 import type { PlannerResult } from './usePlannerResult';
 

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { AmountField, FieldMessage, TextField } from '@/components/forms';
+import { AmountField, FieldMessage, FieldRow, TextField } from '@/components/forms';
 import type { LineText } from '@/domain';
 import { SPACING } from '@/theme';
-
-import { FieldRow } from '../batch/FieldRow';
 
 /** At large text sizes the inputs scroll within this share of the height above the keyboard. */
 const MAX_HEIGHT_RATIO = 0.45;

@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { DateField, DepositModeControl, FieldMessage, SelectField } from '@/components/forms';
+import {
+  DateField,
+  DepositModeControl,
+  FieldMessage,
+  FieldRow,
+  SelectField,
+} from '@/components/forms';
 import {
   getLatestCopyDate,
   MONTHS_PER_YEAR,
@@ -10,8 +16,6 @@ import {
 } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { useToday } from '@/stores';
-
-import { FieldRow } from '../batch/FieldRow';
 
 const DAY_CHOICES = Array.from({ length: 31 }, (_, index) => ({
   value: index + 1,
