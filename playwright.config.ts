@@ -24,6 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'benchmark', testMatch: 'benchmark.ts', fullyParallel: false, timeout: 300_000 },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: previewUrl

@@ -25,9 +25,11 @@ export function TextField(props: TextFieldProps) {
   const fieldStyles = useFieldStyles();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = typography.bodyStrong;
+  const { fontFamily, fontSize, lineHeight } = typography.bodyStrong;
   // The input extends under its label, so that the whole box is its touch target.
   const labelHeight = typography.caption.lineHeight * fontScale + SPACING.xs + 2;
+  // A single-line input takes no `lineHeight`, so this matches the height of a `PressableField`.
+  const minHeight = labelHeight + lineHeight * fontScale + SPACING.sm;
 
   return (
     <FieldFrame error={error} warning={warning} hint={hint} style={style}>
@@ -38,7 +40,7 @@ export function TextField(props: TextFieldProps) {
           (isInvalid || Boolean(error)) && fieldStyles.invalidBox,
         ]}
       >
-        <View style={fieldStyles.content}>
+        <View style={[fieldStyles.content, { minHeight }]}>
           <AppText aria-hidden variant="caption" color="textSecondary" style={fieldStyles.label}>
             {label}
           </AppText>
@@ -72,5 +74,5 @@ export function TextField(props: TextFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 54, paddingHorizontal: 0, paddingBottom: SPACING.xs + 2 },
+  input: { flexGrow: 1, minHeight: 54, paddingHorizontal: 0, paddingBottom: SPACING.xs + 2 },
 });

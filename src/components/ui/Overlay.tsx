@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import {
   createContext,
   useContext,
@@ -54,12 +55,19 @@ export function Overlay({ label, placement, onClose, children }: PropsWithChildr
   const setOpenIds = useContext(SetOpenIdsContext);
   const openIds = useContext(OpenIdsContext);
   const isCovered = openIds.includes(id) && openIds.at(-1) !== id;
-  const handleBack = useEffectEvent(onClose);
+  const pathname = usePathname();
+  const [ownerPathname] = useState(pathname);
+  const requestClose = useEffectEvent(onClose);
+
+  // A notification or a link can open another screen, which the overlay would otherwise cover.
+  useEffect(() => {
+    if (pathname !== ownerPathname) requestClose();
+  }, [pathname, ownerPathname]);
 
   useEffect(() => {
     Keyboard.dismiss();
     setOpenIds?.((ids) => [...ids, id]);
-    const unsubscribe = backButton.subscribe(() => handleBack());
+    const unsubscribe = backButton.subscribe(() => requestClose());
     return () => {
       unsubscribe();
       setOpenIds?.((ids) => ids.filter((openId) => openId !== id));

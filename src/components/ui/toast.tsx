@@ -8,6 +8,7 @@ import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_TARGET } fr
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
+import { useIsLargeText } from './useIsLargeText';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;
@@ -21,10 +22,13 @@ interface ToastOptions {
 
 function Snackbar({ message, isError, action }: ToastOptions & { message: string }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.frame}>
       <View style={styles.snackbar}>
-        {isError && <Icon name="alert-circle-outline" size={20} color="onInverseSurface" />}
+        {isError && !isLargeText && (
+          <Icon name="alert-circle-outline" size={20} color="onInverseSurface" />
+        )}
         <AppText variant="bodySmall" color="onInverseSurface" style={styles.message}>
           {message}
         </AppText>
