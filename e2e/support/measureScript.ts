@@ -1,33 +1,23 @@
 import type { CDPSession, Page } from '@playwright/test';
 
 /** Long enough for deferred renders and writes to finish. */
-const SETTLE_DELAY_MS = 900;
-const NON_SCRIPT_NODES = ['(idle)', '(program)', '(root)'];
+const SETTLE_DELAY_MS = 500;
+
+async function readDurations(session: CDPSession) {
+  const { metrics } = await session.send('Performance.getMetrics');
+  const readMs = (name) => metrics.find((metric) => metric.name === name).value * 1000;
+  return { scriptMs: readMs('ScriptDuration'), taskMs: readMs('TaskDuration') };
+}
 
 /**
- * Profiles `action`, which must use only the raw mouse or keyboard: a locator runs script in the
- * page. Returns the time in JavaScript: in total, and in the longest uninterrupted run.
+ * Returns the main thread's time from `action` until the page settles: in script, and in all.
+ * `action` must use only the raw mouse or keyboard, because a locator runs script in the page.
  */
 export async function measureScript(page: Page, session: CDPSession, action: () => Promise<void>) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  await session.send('Profiler.start');
-  // Starting the profiler is itself sampled as script.
-  await page.waitForTimeout(100);
+  const before = await readDurations(session);
   await action();
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  const { profile } = await session.send('Profiler.stop');
-
-  const nonScriptIds = profile.nodes
-    .filter(({ callFrame }) => NON_SCRIPT_NODES.includes(callFrame.functionName))
-    .map(({ id }) => id);
-  let totalMs = 0;
-  let runMs = 0;
-  let longestMs = 0;
-  profile.samples.slice(1).forEach((nodeId, index) => {
-    const sampleMs = nonScriptIds.includes(nodeId) ? 0 : profile.timeDeltas[index + 1] / 1000;
-    runMs = sampleMs === 0 ? 0 : runMs + sampleMs;
-    totalMs += sampleMs;
-    longestMs = Math.max(longestMs, runMs);
-  });
-  return { totalMs, longestMs };
+  const after = await readDurations(session);
+  return { scriptMs: after.scriptMs - before.scriptMs, taskMs: after.taskMs - before.taskMs };
 }
