@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -6,12 +6,19 @@ import { TextField } from '@/components/forms';
 import { Button, Sheet } from '@/components/ui';
 import type { DatePickerProps } from '@/services';
 
-function DateEntry({ value, minimumDate, maximumDate, onConfirm }: DatePickerProps) {
+/** The system's pickers cannot return a date outside their range, and neither can the fakes. */
+export function isDateInRange(
+  date: string,
+  { minimumDate, maximumDate }: DatePickerProps,
+): boolean {
+  return date >= (minimumDate ?? date) && date <= (maximumDate ?? date);
+}
+
+function DateEntry(props: DatePickerProps) {
+  const { value, minimumDate, maximumDate, onConfirm } = props;
   const { t } = useTranslation();
   const [text, setText] = useState(value);
-  // The system's pickers cannot return a date outside their range, and neither can this one.
-  const isInRange = text >= (minimumDate ?? text) && text <= (maximumDate ?? text);
-  const isValid = z.iso.date().safeParse(text).success && isInRange;
+  const isValid = z.iso.date().safeParse(text).success && isDateInRange(text, props);
   return (
     <>
       <TextField
@@ -26,9 +33,10 @@ function DateEntry({ value, minimumDate, maximumDate, onConfirm }: DatePickerPro
   );
 }
 
-export function FakeDatePicker(props: DatePickerProps) {
+export function FakeDatePicker({ children, ...props }: PropsWithChildren<DatePickerProps>) {
   return (
     <Sheet title={props.title} onClose={props.onCancel}>
+      {children}
       <DateEntry {...props} />
     </Sheet>
   );

@@ -18,6 +18,15 @@ export function FakeMapView({ latitude, longitude, isApproximate, onLoaded }: Ma
   );
 }
 
+/** A map whose tiles never arrive. */
+export function SlowMapView() {
+  return null;
+}
+
+export function CrashingMapView(): never {
+  throw new Error('Simulated render failure in MapView.');
+}
+
 const useStyles = createStylesHook(({ colors }) => ({
   map: {
     flex: 1,

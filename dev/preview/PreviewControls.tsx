@@ -4,11 +4,17 @@ import { KEY_PREFIX, POINTER_KEY } from '@/stores/storageFormat';
 
 import { DEMO_FAMILY, DEMO_TODAY } from '../demoFamily';
 import { buildStorageItems, type StorageItems } from '../fakes/fakeStorage';
-import { applyPreviewSettings, readPreviewSettings } from './previewSettings';
+import {
+  applyPreviewSettings,
+  MAP_STATES,
+  readPreviewSettings,
+  type MapState,
+} from './previewSettings';
 
 const SWITCHES = [
   { key: 'isOffline', label: 'Offline' },
   { key: 'isPermissionDenied', label: 'Notifications denied' },
+  { key: 'isSchedulingFailing', label: 'Scheduling fails' },
   { key: 'areWritesFailing', label: 'Writes fail' },
 ] as const;
 
@@ -16,7 +22,7 @@ function restartWithItems(items: StorageItems, today = ''): void {
   const appKeys = Object.keys(localStorage).filter((key) => key.startsWith(KEY_PREFIX));
   appKeys.forEach((key) => localStorage.removeItem(key));
   Object.entries(items).forEach(([key, value]) => localStorage.setItem(key, value));
-  applyPreviewSettings({ today });
+  applyPreviewSettings({ today, isPermissionGranted: false });
 }
 
 async function loadDemoFamily(): Promise<void> {
@@ -40,6 +46,17 @@ export function PreviewControls() {
             defaultValue={settings.today}
             onBlur={(event) => applyPreviewSettings({ today: event.target.value })}
           />
+        </label>
+        <label>
+          Map{' '}
+          <select
+            value={settings.mapState}
+            onChange={(event) => applyPreviewSettings({ mapState: event.target.value as MapState })}
+          >
+            {MAP_STATES.map((state) => (
+              <option key={state}>{state}</option>
+            ))}
+          </select>
         </label>
         {SWITCHES.map(({ key, label }) => (
           <label key={key}>

@@ -19,6 +19,8 @@ async function openFirstResult(context: Context, pin: string) {
   await context.pressButton(`· ${pin}`);
 }
 
+const openMumbaiGpo = (context: Context) => openFirstResult(context, '400001');
+
 export const BRANCHES_SCENES: Scene[] = [
   { name: 'branches-first-use', url },
   { name: 'branches-invalid', url, prepare: (context) => searchPin(context, '12345') },
@@ -27,13 +29,10 @@ export const BRANCHES_SCENES: Scene[] = [
   { name: 'branches-empty-filter', url, prepare: (context) => filterByBank(context, '175133') },
   { name: 'branches-nearby', url, prepare: (context) => searchPin(context, '560999') },
   { name: 'branches-no-match', url, prepare: (context) => searchPin(context, '999999') },
-  { name: 'branches-map', url, prepare: (context) => openFirstResult(context, '400001') },
-  {
-    name: 'branches-map-offline',
-    url,
-    isOffline: true,
-    prepare: (context) => openFirstResult(context, '400001'),
-  },
+  { name: 'branches-map', url, prepare: openMumbaiGpo },
+  { name: 'branches-map-offline', url, isOffline: true, prepare: openMumbaiGpo },
+  { name: 'branches-map-loading', url, mapState: 'slow', prepare: openMumbaiGpo },
+  { name: 'branches-map-missing', url, mapState: 'missing', prepare: openMumbaiGpo },
   {
     name: 'branches-map-approximate',
     url,

@@ -12,6 +12,7 @@ const reminders: Reminder[] = [
   { ...ENABLED, id: 'meera-annual', profileId: MEERA.id, kind: 'annual', leadDays: 30 },
 ];
 const data = { ...DEMO_FAMILY, reminders };
+const GRANTED = { url, isPermissionGranted: true };
 
 const enableAnnualReminder: Scene['prepare'] = ({ t, pressControl }) =>
   pressControl('switch', t('reminders.annual.title'));
@@ -19,10 +20,11 @@ const enableAnnualReminder: Scene['prepare'] = ({ t, pressControl }) =>
 export const REMINDERS_SCENES: Scene[] = [
   { name: 'reminders-empty', url, data: buildAppData() },
   { name: 'reminders-first-use', url },
-  { name: 'reminders-filled', url, data },
+  { name: 'reminders-permission', url, prepare: enableAnnualReminder },
+  { name: 'reminders-filled', ...GRANTED, data },
   {
     name: 'reminders-long-name',
-    url,
+    ...GRANTED,
     data: {
       ...data,
       profiles: [{ ...ASHA, name: 'Venkatalakshmi Annapoorneshwari Subbarao' }, MEERA],
@@ -30,7 +32,20 @@ export const REMINDERS_SCENES: Scene[] = [
   },
   { name: 'reminders-denied', url, isPermissionDenied: true, prepare: enableAnnualReminder },
   { name: 'reminders-revoked', url, data, isPermissionDenied: true },
-  { name: 'reminders-failed-write', url, areWritesFailing: true, prepare: enableAnnualReminder },
-  { name: 'reminders-last-year', url, data, today: '2033-05-10' },
-  { name: 'reminders-matured', url, data, today: '2036-06-01' },
+  { name: 'reminders-not-asked', url, data },
+  {
+    name: 'reminders-failed-scheduling',
+    ...GRANTED,
+    isSchedulingFailing: true,
+    prepare: enableAnnualReminder,
+  },
+  {
+    name: 'reminders-failed-write',
+    ...GRANTED,
+    areWritesFailing: true,
+    prepare: enableAnnualReminder,
+  },
+  { name: 'reminders-last-year', ...GRANTED, data, today: '2033-05-10' },
+  { name: 'reminders-matured', ...GRANTED, data, today: '2036-06-01' },
+  { name: 'more-next-reminder', ...GRANTED, url: '/more', data },
 ];

@@ -8,5 +8,21 @@ export const SHELL_SCENES: Scene[] = [
     areWritesFailing: true,
     prepare: ({ t, pressButton }) => pressButton(t('shell.disclaimer.accept')),
   },
+  {
+    name: 'shell-crash',
+    url: '/branches',
+    mapState: 'crashing',
+    async prepare({ page, t, enterText, pressButton }) {
+      await enterText(t('branches.pinLabel'), '400001');
+      await pressButton(t('branches.search'));
+      await pressButton('· 400001');
+      await page.getByText(t('shell.crash.title')).waitFor();
+    },
+  },
+  {
+    name: 'shell-date-picker',
+    url: '/profile/asha/deposit',
+    prepare: ({ pressButton }) => pressButton(/, 10 .* 2027/),
+  },
   { name: 'shell-not-found', url: '/no-such-page' },
 ];
