@@ -14,8 +14,22 @@ import {
 } from '@/components/ui';
 import { getGuideSectionHref } from '@/features/navigation';
 
+import type { GuideSection } from './buildGuideSection';
 import { FormList } from './OfficialLinks';
 import { useGuideSearch } from './useGuideSearch';
+
+const SectionRow = memo(function SectionRow(props: { section: GuideSection; excerpt: string }) {
+  const { id, icon, tone, title } = props.section;
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={title}
+      subtitle={props.excerpt}
+      onPress={() => router.navigate(getGuideSectionHref(id))}
+    />
+  );
+});
 
 const GuideResults = memo(function GuideResults({ query }: { query: string }) {
   const { t } = useTranslation();
@@ -34,14 +48,7 @@ const GuideResults = memo(function GuideResults({ query }: { query: string }) {
       {sectionResults.length > 0 && (
         <ListGroup title={t('guide.rulesHeading')}>
           {sectionResults.map(({ section, excerpt }) => (
-            <ListRow
-              key={section.id}
-              icon={section.icon}
-              tone={section.tone}
-              title={section.title}
-              subtitle={excerpt}
-              onPress={() => router.navigate(getGuideSectionHref(section.id))}
-            />
+            <SectionRow key={section.id} section={section} excerpt={excerpt} />
           ))}
         </ListGroup>
       )}
@@ -51,12 +58,13 @@ const GuideResults = memo(function GuideResults({ query }: { query: string }) {
   );
 });
 
-export function GuideScreen() {
+/** Holds the query, so that a keystroke does not render the `Screen` around it. */
+function GuideSearch() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   return (
-    <Screen title={t('guide.title')}>
+    <>
       <TextField
         label={t('guide.search')}
         placeholder={t('guide.searchExample')}
@@ -74,6 +82,15 @@ export function GuideScreen() {
         }
       />
       <GuideResults query={deferredQuery} />
+    </>
+  );
+}
+
+export function GuideScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('guide.title')}>
+      <GuideSearch />
     </Screen>
   );
 }

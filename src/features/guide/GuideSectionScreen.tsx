@@ -2,25 +2,16 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  AppText,
-  Button,
-  Card,
-  Footnote,
-  HeroCard,
-  Icon,
-  ListGroup,
-  ListRow,
-  Screen,
-} from '@/components/ui';
+import { AppText, Button, Card, Footnote, HeroCard, Icon, Screen } from '@/components/ui';
 import { FORMS } from '@/data/forms';
-import { OFFICIAL_RATES } from '@/data/rates';
-import { HREFS } from '@/features/navigation';
+import { HREFS, type GuideSectionId } from '@/features/navigation';
+import { OfficialRateList } from '@/features/settings';
 import { useDateFormatter } from '@/i18n';
 import { createStylesHook, SPACING } from '@/theme';
 
+import { buildGuideSection, type GuidePoint } from './buildGuideSection';
 import { FormList, OfficialPageList } from './OfficialLinks';
-import { useGuideSections, type GuidePoint } from './useGuideSections';
+import { isSectionId } from './sectionLayouts';
 
 function PointList({ points }: { points: readonly GuidePoint[] }) {
   const styles = useStyles();
@@ -40,37 +31,10 @@ function PointList({ points }: { points: readonly GuidePoint[] }) {
   );
 }
 
-function OfficialRateList() {
-  const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
-  return (
-    <>
-      <Button
-        variant="tonal"
-        label={t('guide.editRates')}
-        onPress={() => router.navigate(HREFS.rates)}
-      />
-      <ListGroup>
-        {[...OFFICIAL_RATES.rates].reverse().map(({ effectiveFrom, ratePercent }) => (
-          <ListRow
-            key={effectiveFrom}
-            title={t('guide.rateFrom', { date: formatDate(effectiveFrom) })}
-            value={`${ratePercent}%`}
-            valueColor="warning"
-          />
-        ))}
-      </ListGroup>
-    </>
-  );
-}
-
-export function GuideSectionScreen() {
+function SectionPage({ sectionId }: { sectionId: GuideSectionId }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { sectionId } = useLocalSearchParams<{ sectionId: string }>();
-  const section = useGuideSections().find(({ id }) => id === sectionId);
-  if (!section) return <Redirect href={HREFS.guide} />;
-
+  const section = buildGuideSection(t, useDateFormatter(), sectionId);
   return (
     <Screen title={section.title}>
       <HeroCard>
@@ -85,7 +49,16 @@ export function GuideSectionScreen() {
         </AppText>
       </HeroCard>
       <PointList points={section.points} />
-      {section.id === 'rateHistory' && <OfficialRateList />}
+      {sectionId === 'rateHistory' && (
+        <>
+          <Button
+            variant="tonal"
+            label={t('guide.editRates')}
+            onPress={() => router.navigate(HREFS.rates)}
+          />
+          <OfficialRateList />
+        </>
+      )}
       <Footnote>{t('guide.source', { source: section.source })}</Footnote>
       {section.linksToBranches && (
         <Button
@@ -98,6 +71,15 @@ export function GuideSectionScreen() {
       <FormList forms={FORMS.filter(({ id }) => section.formIds?.includes(id))} />
       {section.pageIds && <OfficialPageList pageIds={section.pageIds} />}
     </Screen>
+  );
+}
+
+export function GuideSectionScreen() {
+  const { sectionId } = useLocalSearchParams<{ sectionId: string }>();
+  return isSectionId(sectionId) ? (
+    <SectionPage sectionId={sectionId} />
+  ) : (
+    <Redirect href={HREFS.guide} />
   );
 }
 

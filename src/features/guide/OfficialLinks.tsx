@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Icon, ListGroup, ListRow, showToast, type ListRowProps } from '@/components/ui';
@@ -37,29 +38,33 @@ function OfficialPageRow({ page, children, ...rowProps }: ListRowProps & { page:
   );
 }
 
+const FormRow = memo(function FormRow({ form }: { form: FormRef }) {
+  const { t } = useTranslation();
+  const { id, schemeNumber, postOfficeNumber } = form;
+  return (
+    <OfficialPageRow
+      page={form}
+      icon="file-document-edit-outline"
+      title={t(`guide.forms.${id}.title`)}
+      subtitle={t(`guide.forms.${id}.purpose`)}
+    >
+      <AppText variant="captionStrong" color="primary">
+        {schemeNumber
+          ? t('guide.formNumbers', { schemeNumber, postOfficeNumber })
+          : t('guide.postOfficeFormNumber', { postOfficeNumber })}
+      </AppText>
+    </OfficialPageRow>
+  );
+});
+
 export function FormList({ forms }: { forms: readonly FormRef[] }) {
   const { t } = useTranslation();
   if (forms.length === 0) return null;
   return (
     <ListGroup title={t('guide.formsHeading')}>
-      {forms.map((form) => {
-        const { id, schemeNumber, postOfficeNumber } = form;
-        return (
-          <OfficialPageRow
-            key={id}
-            page={form}
-            icon="file-document-edit-outline"
-            title={t(`guide.forms.${id}.title`)}
-            subtitle={t(`guide.forms.${id}.purpose`)}
-          >
-            <AppText variant="captionStrong" color="primary">
-              {schemeNumber
-                ? t('guide.formNumbers', { schemeNumber, postOfficeNumber })
-                : t('guide.postOfficeFormNumber', { postOfficeNumber })}
-            </AppText>
-          </OfficialPageRow>
-        );
-      })}
+      {forms.map((form) => (
+        <FormRow key={form.id} form={form} />
+      ))}
     </ListGroup>
   );
 }

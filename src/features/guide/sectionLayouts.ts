@@ -38,3 +38,5 @@ export const SECTION_LAYOUTS: Record<GuideSectionId, SectionLayout> = {
 export function isSectionId(value: string): value is GuideSectionId {
   return Object.hasOwn(SECTION_LAYOUTS, value);
 }
+
+export const SECTION_IDS = Object.keys(SECTION_LAYOUTS).filter(isSectionId);

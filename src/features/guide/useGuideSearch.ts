@@ -1,10 +1,13 @@
+import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FORMS } from '@/data/forms';
+import { FORMS, type FormRef } from '@/data/forms';
+import { useDateFormatter } from '@/i18n';
 
+import { buildGuideSection, type GuideSection } from './buildGuideSection';
 import { includesEveryTerm, normalizeSearchText, splitSearchTerms } from './searchText';
-import { useGuideSections, type GuideSection } from './useGuideSections';
+import { SECTION_IDS } from './sectionLayouts';
 
 function indexSection(section: GuideSection) {
   const passages = [
@@ -14,11 +17,21 @@ function indexSection(section: GuideSection) {
   return { section, passages, searchText: passages.map((item) => item.searchText).join(' ') };
 }
 
+function indexForm(t: TFunction, form: FormRef) {
+  const { title, purpose } = t(`guide.forms.${form.id}`, { returnObjects: true });
+  const words = [t('guide.formsHeading'), title, purpose, form.schemeNumber, form.postOfficeNumber];
+  return { form, searchText: normalizeSearchText(words.join(' ')) };
+}
+
 /** Returns the sections and forms that hold every word of `query`: all of them when it is empty. */
 export function useGuideSearch(query: string) {
   const { t } = useTranslation();
-  const sections = useGuideSections();
-  const sectionIndex = useMemo(() => sections.map(indexSection), [sections]);
+  const dateFormatter = useDateFormatter();
+  const sectionIndex = useMemo(
+    () => SECTION_IDS.map((id) => indexSection(buildGuideSection(t, dateFormatter, id))),
+    [t, dateFormatter],
+  );
+  const formIndex = useMemo(() => FORMS.map((form) => indexForm(t, form)), [t]);
   const terms = splitSearchTerms(query);
 
   const sectionResults = sectionIndex
@@ -28,13 +41,9 @@ export function useGuideSearch(query: string) {
       return { section, excerpt: passage?.excerpt ?? section.answer };
     });
 
-  const forms = FORMS.filter(({ id, schemeNumber = '', postOfficeNumber }) => {
-    const { title, purpose } = t(`guide.forms.${id}`, { returnObjects: true });
-    const text = [t('guide.formsHeading'), title, purpose, schemeNumber, postOfficeNumber].join(
-      ' ',
-    );
-    return includesEveryTerm(normalizeSearchText(text), terms);
-  });
+  const forms = formIndex
+    .filter(({ searchText }) => includesEveryTerm(searchText, terms))
+    .map(({ form }) => form);
 
   return { sectionResults, forms };
 }

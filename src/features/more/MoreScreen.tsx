@@ -19,9 +19,21 @@ const APP_LINKS = [
 
 type Link = (typeof TOOL_LINKS | typeof APP_LINKS)[number];
 
+/** A component of its own, so that a change of permission or hour renders only this row. */
+function RemindersRow() {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="bell-outline"
+      title={t('more.reminders')}
+      subtitle={useNextReminderSummary()}
+      onPress={() => router.navigate(HREFS.reminders)}
+    />
+  );
+}
+
 export function MoreScreen() {
   const { t } = useTranslation();
-  const reminderSummary = useNextReminderSummary();
 
   function renderLink({ key, icon, tone }: Link) {
     return (
@@ -39,12 +51,7 @@ export function MoreScreen() {
   return (
     <Screen kind="tab" title={t('shell.tabs.more')}>
       <ListGroup title={t('more.toolsHeading')}>
-        <ListRow
-          icon="bell-outline"
-          title={t('more.reminders')}
-          subtitle={reminderSummary}
-          onPress={() => router.navigate(HREFS.reminders)}
-        />
+        <RemindersRow />
         {TOOL_LINKS.map(renderLink)}
       </ListGroup>
       <ListGroup title={t('more.appHeading')}>{APP_LINKS.map(renderLink)}</ListGroup>

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 
+import type { MissingPermission } from './useMissingPermission';
 import { usePermissionActions } from './usePermissionActions';
 
 /** `undetermined` with enabled reminders follows a backup's import on another phone. */
-export function PermissionNotice({ permission }: { permission: 'denied' | 'undetermined' }) {
+export function PermissionNotice({ permission }: { permission: MissingPermission }) {
   const { t } = useTranslation();
   const { openSettings, requestPermission } = usePermissionActions();
   const action =

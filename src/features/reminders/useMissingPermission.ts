@@ -3,18 +3,23 @@ import { useEffect, useState } from 'react';
 import { useServices, type NotificationPermission } from '@/services';
 import { useCollection } from '@/stores';
 
+export type MissingPermission = Exclude<NotificationPermission, 'granted'>;
+
 /**
  * Returns the notification permission unless it is granted or unknown. It is read again after a
  * reminder changes and on each return to the foreground, as when the system's prompt closes.
  */
-export function useMissingPermission(): Exclude<NotificationPermission, 'granted'> | null {
+export function useMissingPermission(): MissingPermission | null {
   const { notifications, lifecycle } = useServices();
   const reminders = useCollection('reminders');
-  const [permission, setPermission] = useState<NotificationPermission | null>(null);
+  const [missingPermission, setMissingPermission] = useState<MissingPermission | null>(null);
 
   useEffect(() => {
     function readPermission(): void {
-      notifications.getPermission().then(setPermission, () => setPermission(null));
+      notifications.getPermission().then(
+        (permission) => setMissingPermission(permission === 'granted' ? null : permission),
+        () => setMissingPermission(null),
+      );
     }
 
     readPermission();
@@ -23,5 +28,5 @@ export function useMissingPermission(): Exclude<NotificationPermission, 'granted
     });
   }, [notifications, lifecycle, reminders]);
 
-  return permission === 'granted' ? null : permission;
+  return missingPermission;
 }

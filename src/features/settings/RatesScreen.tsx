@@ -3,27 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Footnote, Icon, ListGroup, ListRow, Screen, Sheet } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
-import { addDays, getQuarterStart, getRateOn, sortRates, type IsoDate } from '@/domain';
+import { getQuarterStart, getRateOn, sortRates, type IsoDate } from '@/domain';
 import { useCollection, useRates, useToday } from '@/stores';
 
 import { CurrentRateCard } from './CurrentRateCard';
+import { OfficialRateList } from './OfficialRateList';
 import { listAssumedQuarters } from './quarters';
 import { RateEntryForm, type RateEntryTarget } from './RateEntryForm';
 import { useRateLabels } from './useRateLabels';
 
 const EDIT_ICON = <Icon name="pencil-outline" size={20} color="textSecondary" />;
 
-const OFFICIAL_PERIODS = OFFICIAL_RATES.rates
-  .map((rate, index) => {
-    const nextDate = OFFICIAL_RATES.rates[index + 1]?.effectiveFrom;
-    const lastDate = nextDate ? addDays(nextDate, -1) : OFFICIAL_RATES.confirmedThrough;
-    return { ...rate, lastDate };
-  })
-  .reverse();
-
 export function RatesScreen() {
   const { t } = useTranslation();
-  const { formatPeriod, formatQuarter } = useRateLabels();
+  const { formatQuarter } = useRateLabels();
   const today = useToday();
   const rates = useRates();
   const entries = sortRates(useCollection('rateEntries')).reverse();
@@ -78,16 +71,7 @@ export function RatesScreen() {
           ))}
         </ListGroup>
       )}
-      <ListGroup title={t('settings.rates.officialHeading')}>
-        {OFFICIAL_PERIODS.map(({ effectiveFrom, lastDate, ratePercent }) => (
-          <ListRow
-            key={effectiveFrom}
-            accessible
-            title={formatPeriod(effectiveFrom, lastDate)}
-            value={`${ratePercent}%`}
-          />
-        ))}
-      </ListGroup>
+      <OfficialRateList />
       <Footnote>{t('settings.rates.source')}</Footnote>
       {formTarget && (
         <Sheet

@@ -1,2 +1,3 @@
+export { OfficialRateList } from './OfficialRateList';
 export { RatesScreen } from './RatesScreen';
 export { SettingsScreen } from './SettingsScreen';

@@ -19,7 +19,6 @@ export const guide = {
   postOfficeFormNumber: 'At a post office, {{postOfficeNumber}}',
   verifiedOn: 'Link last verified {{date}}',
   offline: 'Connect to open official page',
-  rateFrom: 'From {{date}}',
   editRates: 'Add or confirm a rate',
   findBranch: 'Find a branch',
   forms: {

@@ -21,7 +21,7 @@ export const guideSections = {
         text: 'Since 1 October 2024, an account opened by a grandparent who is not the legal guardian must pass to a parent or legal guardian.',
       },
       earlyAccounts: {
-        title: 'Older girls, at the start',
+        title: 'Older girls, when the scheme began',
         text: 'Under the 2016 Rules, girls born from 2 December 2003 could open an account until 2 December 2015.',
       },
       nationalisedBanks: {
@@ -79,11 +79,11 @@ export const guideSections = {
       },
       timing: {
         title: 'After the 5th',
-        text: 'A later deposit earns from the next month. A withdrawal on any day lowers that month.',
+        text: 'A later deposit earns from the next month. A withdrawal on any day lowers that month’s interest.',
       },
       crediting: {
         title: 'Added once a year',
-        text: "The year's interest is added at the end of 31 March, and then earns interest itself. It is rounded once, 50 paise up.",
+        text: "The year's interest is added at the end of 31 March, and then earns interest itself. It is rounded once to the rupee: 50 paise or more counts as ₹1.",
       },
       earlierCutoff: {
         title: 'Older deposits',
@@ -148,7 +148,7 @@ export const guideSections = {
   },
   revival: {
     title: 'Default and revival',
-    answer: "Pay ₹50 and that year's minimum for each missed year.",
+    answer: "For each missed year, pay a ₹50 penalty and that year's minimum.",
     points: {
       default: {
         title: 'What a default is',
@@ -197,7 +197,7 @@ export const guideSections = {
         text: 'The deduction applies only in the old tax regime. Interest and payout are exempt in both regimes.',
       },
       limit: {
-        title: 'One limit for you',
+        title: 'One limit for all your savings',
         text: 'The ₹1.5 lakh limit is for each taxpayer. All your daughters and your other savings share it.',
       },
     },
@@ -245,7 +245,7 @@ export const guideSections = {
     points: {
       calculator: {
         title: 'The Calculator',
-        text: 'It assumes an account opened on 1 April, one rate for 21 years, and payment by 5 April or by each 5th.',
+        text: 'It assumes an account opened on 1 April, one rate for 21 years, and 15 years of payments, each by 5 April or by the 5th of the month.',
       },
       rounding: {
         title: 'Why other sites differ',
@@ -254,6 +254,10 @@ export const guideSections = {
       passbook: {
         title: 'The Passbook',
         text: "It uses your real dates and each quarter's real rate. A balance that you confirm from the paper passbook replaces ours for that year, and later years build on it.",
+      },
+      notRecorded: {
+        title: 'Years that you have not copied',
+        text: 'When a paper balance brings money forward, earlier years without deposits show as “Not recorded”, not as defaulted. You can mark one as missed.',
       },
       maturity: {
         title: 'Our rule: the last year',
@@ -277,7 +281,7 @@ export const guideSections = {
       },
       scenario: {
         title: "Our rule: the Planner's start",
-        text: 'It starts from her newest saved plan. Without one it repeats her latest year: monthly if that had six deposits or more, otherwise yearly.',
+        text: 'It starts from her newest saved plan. Without one it repeats her latest year with deposits: her last amount each month if that year had six or more, otherwise its total each year.',
       },
       plannedDeposits: {
         title: 'Our rule: future deposits',

@@ -18,7 +18,6 @@ export const guide: Translation<typeof english> = {
   postOfficeFormNumber: 'डाकघर में {{postOfficeNumber}}',
   verifiedOn: 'लिंक आखिरी बार {{date}} को जाँचा गया',
   offline: 'सरकारी पेज खोलने के लिए इंटरनेट से जुड़ें',
-  rateFrom: '{{date}} से',
   editRates: 'दर जोड़ें या पक्की करें',
   findBranch: 'शाखा खोजें',
   forms: {
