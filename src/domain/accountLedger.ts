@@ -1,4 +1,4 @@
-import { getDayOfMonth, getMonthIndex, type IsoDate, type MonthIndex } from './dates';
+import { getDayOfMonth, getLaterDate, getMonthIndex, type IsoDate, type MonthIndex } from './dates';
 import { formatFy, getAprilIndex, getFyStartYearOfMonth, type Fy } from './financialYear';
 import { roundInterest, toBasisPoints } from './interest';
 import type { Rupees } from './money';
@@ -42,11 +42,6 @@ export interface AccountLedger {
   accruedInterest: Rupees;
 }
 
-/** Returns one month's interest for display. The ledger sums unrounded months and rounds once. */
-export function getMonthInterestPaise(month: AccountMonth): number {
-  return roundInterest(month.lowestBalance * month.rateBasisPoints * 100);
-}
-
 /** A rate that applies until the `next` period's `firstMonth`. */
 interface RatePeriod {
   firstMonth: MonthIndex;
@@ -80,7 +75,7 @@ function getFlowRange(firstMonth: MonthIndex, date: IsoDate, isExclusive: boolea
 /** Computes an account's FY rows by the monthly lowest-balance rule, in one pass over its months. */
 export function computeAccountLedger(input: AccountLedgerInput): AccountLedger {
   const { accountOpenDate } = input;
-  const asOfDate = input.asOfDate < accountOpenDate ? accountOpenDate : input.asOfDate;
+  const asOfDate = getLaterDate(input.asOfDate, accountOpenDate);
   const endDate = getAccountEndDate(input);
   const hasEnded = asOfDate >= endDate;
   const stopDate = hasEnded ? endDate : asOfDate;

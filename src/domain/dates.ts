@@ -1,6 +1,5 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 /** A local calendar date, `YYYY-MM-DD`. Two dates compare correctly as strings. */
 export type IsoDate = string;
@@ -10,6 +9,7 @@ export type MonthIndex = number;
 
 export const MONTHS_PER_YEAR = 12;
 
+const MILLISECONDS_PER_DAY = 86_400_000;
 const ZERO_CHAR_CODE = 48;
 
 // Reads char codes because the account ledger parses every entry's date without allocating.
@@ -72,8 +72,21 @@ export function addYears(date: IsoDate, yearCount: number): IsoDate {
   return buildIsoDate(getYear(date) + yearCount, month, day);
 }
 
+/** Returns the days since 1 January 1970. */
+export function getDayIndex(date: IsoDate): number {
+  return Date.UTC(getYear(date), getMonth(date) - 1, getDayOfMonth(date)) / MILLISECONDS_PER_DAY;
+}
+
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(toLocalNoon(endDate), toLocalNoon(startDate));
+  return getDayIndex(endDate) - getDayIndex(startDate);
+}
+
+export function getEarlierDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left > right ? left : right;
 }
 
 /** Returns the completed years on `date` of a person born on `dob`. */

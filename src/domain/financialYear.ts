@@ -43,6 +43,10 @@ export function getFyStartDate(fy: Fy): IsoDate {
   return buildIsoDate(getFyStartYear(fy), 4, 1);
 }
 
+export function getNextFyStartDate(fy: Fy): IsoDate {
+  return getFyStartDate(addFys(fy, 1));
+}
+
 export function getFyEndDate(fy: Fy): IsoDate {
   return buildIsoDate(getFyStartYear(fy) + 1, 3, 31);
 }

@@ -27,6 +27,11 @@ export function sumArrears(fys: readonly Fy[]): Rupees {
   return fys.reduce((total, fy) => total + getFyMinimum(fy), 0);
 }
 
+/** Returns the unpaid part of the minimum; 0 unless `status` is `due`. */
+export function getAmountDue({ status, minimum, paidTowardMinimum }: FyStanding): Rupees {
+  return status === 'due' ? minimum - paidTowardMinimum : 0;
+}
+
 function getArrearsPaid(deposit: Deposit): Rupees {
   return Math.min(deposit.amount, sumArrears(deposit.revivedFys ?? []));
 }

@@ -1,11 +1,11 @@
 import { listAccounts, toLedgerInput, type Account } from './account';
-import { addDays, type IsoDate } from './dates';
+import type { IsoDate } from './dates';
 import { sumDepositsByFy } from './depositRules';
 import { getFyOfDate, type Fy } from './financialYear';
 import { findOverdrawnFy } from './overdraft';
 import type { Rate } from './rates';
 import { LIST_NAMES, type AppData, type ListName, type Profile } from './records';
-import { FY_MAXIMUM, getAccountEndDate, getLastDepositDate } from './scheme';
+import { FY_MAXIMUM, getAccountEndDate, getLastDepositDate, getLastEntryDate } from './scheme';
 
 /** A rule that spans records, which no single record's schema can check. */
 export type IntegrityProblem =
@@ -41,7 +41,7 @@ export function findAccountProblem(account: Account): IntegrityProblem | null {
   const { profile, deposits, withdrawals, confirmedBalances } = account;
   const firstDate = profile.accountOpenDate;
   const lastDepositDate = getLastDepositDate(profile);
-  const lastDate = addDays(getAccountEndDate(profile), -1);
+  const lastDate = getLastEntryDate(profile);
 
   const outsideEntry =
     deposits.find(({ date }) => date < firstDate || date > lastDepositDate) ??

@@ -4,7 +4,7 @@ import type { Rupees } from './money';
 export const MAX_RATE_PERCENT = 20;
 
 /** One rupee for one month at one basis point a year earns 1/120,000 of a rupee. */
-const INTEREST_UNITS_PER_RUPEE = 120_000;
+export const INTEREST_UNITS_PER_RUPEE = 120_000;
 
 export function toBasisPoints(ratePercent: number): number {
   return Math.round(ratePercent * 100);

@@ -3,6 +3,7 @@ import { normalizeDigits } from './digits';
 /** Whole rupees. */
 export type Rupees = number;
 
+export const PAISE_PER_RUPEE = 100;
 export const MAX_RUPEES = 99_999_999_999;
 
 const CURRENCY_PREFIX_PATTERN = /^(?:₹|rs\.?|inr|रु\.?|रू\.?)\s*/i;
@@ -24,7 +25,7 @@ export function parseRupees(text: string): Rupees | null {
 }
 
 /** Groups a string of digits the Indian way: `1000000` becomes `10,00,000`. */
-export function groupDigits(digits: string): string {
+function groupDigits(digits: string): string {
   return digits.replace(/(\d)(?=(?:\d\d)*\d{3}$)/g, '$1,');
 }
 
@@ -37,8 +38,15 @@ export function formatRupees(amount: Rupees): string {
   return `${amount < 0 ? '−' : ''}₹${formatNumber(Math.abs(amount))}`;
 }
 
+export function sumColumn<Column extends string>(
+  rows: readonly Record<NoInfer<Column>, Rupees>[],
+  column: Column,
+): Rupees {
+  return rows.reduce((total, row) => total + row[column], 0);
+}
+
 export function sumAmounts(entries: readonly { amount: Rupees }[]): Rupees {
-  return entries.reduce((total, entry) => total + entry.amount, 0);
+  return sumColumn(entries, 'amount');
 }
 
 /**

@@ -1,7 +1,7 @@
 import { MONTHS_PER_YEAR } from './dates';
 import { formatFy, getFyStartYear, type Fy } from './financialYear';
 import { roundInterest, toBasisPoints } from './interest';
-import type { Rupees } from './money';
+import { sumColumn, type Rupees } from './money';
 import { DEPOSIT_YEAR_COUNT, FY_MAXIMUM, MATURITY_YEAR_COUNT } from './scheme';
 
 export const DEPOSIT_MODES = ['monthly', 'yearly'] as const;
@@ -58,7 +58,7 @@ export interface PlanTotals {
 }
 
 export function sumPlanLedger(rows: readonly LedgerRow[]): PlanTotals {
-  const invested = rows.reduce((total, row) => total + row.deposit, 0);
-  const interest = rows.reduce((total, row) => total + row.interest, 0);
+  const invested = sumColumn(rows, 'deposit');
+  const interest = sumColumn(rows, 'interest');
   return { invested, interest, maturity: invested + interest };
 }

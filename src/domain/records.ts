@@ -10,7 +10,7 @@ export const NAME_MAX_LENGTH = 40;
 export const BRANCH_NAME_MAX_LENGTH = 80;
 export const NOTE_MAX_LENGTH = 200;
 export const EARLIEST_DATE = '1990-01-01';
-export const LATEST_DATE = '2199-12-31';
+const LATEST_DATE = '2199-12-31';
 
 export const PAYMENT_METHODS = ['cash', 'cheque', 'online'] as const;
 export const REMINDER_LEAD_DAYS = [30, 15, 7] as const;
@@ -29,7 +29,7 @@ const fySchema = z
 const rateSchema = z.number().refine(isValidRate, 'rate is out of range');
 const noteSchema = z.string().max(NOTE_MAX_LENGTH).optional();
 
-export const profileSchema = z
+const profileSchema = z
   .object({
     id: idSchema,
     name: z.string().max(NAME_MAX_LENGTH).regex(/\S/),
@@ -74,7 +74,7 @@ export const depositSchema = z
     error: 'fy must be the financial year of date',
   });
 
-export const withdrawalSchema = z.object({
+const withdrawalSchema = z.object({
   id: idSchema,
   profileId: idSchema,
   amount: z.int().min(1).max(MAX_RUPEES),
@@ -82,7 +82,7 @@ export const withdrawalSchema = z.object({
   note: noteSchema,
 });
 
-export const confirmedBalanceSchema = z.object({
+const confirmedBalanceSchema = z.object({
   id: idSchema,
   profileId: idSchema,
   fy: fySchema,
@@ -104,7 +104,7 @@ export const planSchema = z
     error: 'amount exceeds the maximum of mode',
   });
 
-export const rateEntrySchema = z.object({
+const rateEntrySchema = z.object({
   id: idSchema,
   effectiveFrom: dateSchema.refine(
     (date) => date === getQuarterStart(date),
@@ -120,7 +120,7 @@ const reminderFields = {
   scheduledIds: z.array(z.string()),
 };
 
-export const reminderSchema = z.discriminatedUnion('kind', [
+const reminderSchema = z.discriminatedUnion('kind', [
   z.object({
     ...reminderFields,
     kind: z.literal('annual'),
@@ -134,7 +134,7 @@ export const reminderSchema = z.discriminatedUnion('kind', [
   z.object({ ...reminderFields, kind: z.literal('fyStart') }),
 ]);
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   disclaimerAccepted: z.boolean(),
   defaultRate: rateSchema,
   theme: z.enum(THEME_SETTINGS),

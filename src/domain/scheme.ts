@@ -2,6 +2,7 @@ import {
   addDays,
   addYears,
   getDayOfMonth,
+  getEarlierDate,
   getMonthIndex,
   type IsoDate,
   type MonthIndex,
@@ -55,13 +56,21 @@ export function getMaturityDate(account: AccountDates): IsoDate {
   return addYears(account.accountOpenDate, MATURITY_YEAR_COUNT);
 }
 
-function capAtCloseDate(date: IsoDate, { accountCloseDate }: AccountDates): IsoDate {
-  return accountCloseDate !== undefined && accountCloseDate < date ? accountCloseDate : date;
+function capAtCloseDate(date: IsoDate, { accountCloseDate = date }: AccountDates): IsoDate {
+  return getEarlierDate(date, accountCloseDate);
 }
 
 /** Returns the maturity date, or an earlier closing date. Every entry is dated before it. */
 export function getAccountEndDate(account: AccountDates): IsoDate {
   return capAtCloseDate(getMaturityDate(account), account);
+}
+
+export function hasAccountEnded(account: AccountDates, date: IsoDate): boolean {
+  return date >= getAccountEndDate(account);
+}
+
+export function getLastEntryDate(account: AccountDates): IsoDate {
+  return addDays(getAccountEndDate(account), -1);
 }
 
 /** Returns the day before the 15th anniversary, or before an earlier closing date. */

@@ -4,7 +4,7 @@ import type { Fy } from '../financialYear';
 import { MATURITY_YEAR_COUNT, OPENING_AGE_LIMIT } from '../scheme';
 import { getPlanAnniversaryMonth } from './planGrowth';
 
-/** An account opened at 9 matures at this age. */
+/** The holder's age at maturity when the account opens at the oldest allowed age. */
 export const MAX_PLAN_AGE = OPENING_AGE_LIMIT - 1 + MATURITY_YEAR_COUNT;
 
 /** Reads a typed age. Returns `null` unless it is whole years from 0 to `MAX_PLAN_AGE`. */

@@ -1,5 +1,5 @@
 import type { AccountSummary } from '../accountSummary';
-import type { Rupees } from '../money';
+import { sumColumn, type Rupees } from '../money';
 
 /** `balance` equals `deposit + interest + adjustment - withdrawal`. */
 export interface FamilyTotals {
@@ -15,17 +15,12 @@ export interface FamilyTotals {
 export function sumFamilyTotals(accounts: readonly AccountSummary[]): FamilyTotals {
   const ledgers = accounts.filter(({ phase }) => phase !== 'closed').map(({ ledger }) => ledger);
   const rows = ledgers.flatMap((ledger) => ledger.rows);
-
-  function sumColumn(column: 'deposit' | 'interest' | 'adjustment' | 'withdrawal'): Rupees {
-    return rows.reduce((total, row) => total + row[column], 0);
-  }
-
   return {
     accountCount: ledgers.length,
-    balance: ledgers.reduce((total, ledger) => total + ledger.balance, 0),
-    deposit: sumColumn('deposit'),
-    interest: sumColumn('interest'),
-    adjustment: sumColumn('adjustment'),
-    withdrawal: sumColumn('withdrawal'),
+    balance: sumColumn(ledgers, 'balance'),
+    deposit: sumColumn(rows, 'deposit'),
+    interest: sumColumn(rows, 'interest'),
+    adjustment: sumColumn(rows, 'adjustment'),
+    withdrawal: sumColumn(rows, 'withdrawal'),
   };
 }

@@ -1,8 +1,8 @@
 import type { AccountSummary } from '../accountSummary';
-import { countDaysBetween, getDateInMonth, type IsoDate } from '../dates';
+import { countDaysBetween, getDateInMonth, getEarlierDate, type IsoDate } from '../dates';
 import { getFyRoom } from '../depositRules';
 import { getFyEndDate } from '../financialYear';
-import type { FyStanding } from '../fyStatus';
+import { getAmountDue, type FyStanding } from '../fyStatus';
 import type { Rupees } from '../money';
 import { FY_MAXIMUM, getCutoffDay, getFirstEarningMonth, getLastDepositDate } from '../scheme';
 
@@ -10,7 +10,6 @@ import { FY_MAXIMUM, getCutoffDay, getFirstEarningMonth, getLastDepositDate } fr
 export interface FyProgress extends FyStanding {
   deposited: Rupees;
   room: Rupees;
-  /** The unpaid part of the minimum; 0 unless `status` is `due`. */
   amountDue: Rupees;
   /** 31 March, or the end of the deposit period when that is earlier. */
   lastDate: IsoDate;
@@ -24,16 +23,14 @@ export function getFyProgress(account: AccountSummary, today: IsoDate): FyProgre
   const standing = account.standings.at(-1);
   if (account.phase !== 'depositing' || !standing) return null;
   const room = getFyRoom(account.deposits, standing.fy);
-  const fyEndDate = getFyEndDate(standing.fy);
-  const lastDepositDate = getLastDepositDate(account.profile);
-  const lastDate = lastDepositDate < fyEndDate ? lastDepositDate : fyEndDate;
+  const lastDate = getEarlierDate(getFyEndDate(standing.fy), getLastDepositDate(account.profile));
   const earningMonth = getFirstEarningMonth(today);
   const cutoffDate = getDateInMonth(earningMonth, getCutoffDay(earningMonth));
   return {
     ...standing,
     deposited: FY_MAXIMUM - room,
     room,
-    amountDue: standing.status === 'due' ? standing.minimum - standing.paidTowardMinimum : 0,
+    amountDue: getAmountDue(standing),
     lastDate,
     remainingDayCount: countDaysBetween(today, lastDate),
     nextCutoffDate: cutoffDate <= lastDate ? cutoffDate : null,

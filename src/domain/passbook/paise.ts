@@ -1,16 +1,21 @@
 import type { AccountMonth } from '../accountLedger';
-import { formatNumber } from '../money';
+import { INTEREST_UNITS_PER_RUPEE } from '../interest';
+import { formatNumber, PAISE_PER_RUPEE } from '../money';
 
-const PAISE_PER_RUPEE = 100;
-/** One rupee for one month at one basis point a year earns 1/1,200 of a paisa. */
-const INTEREST_UNITS_PER_PAISA = 1_200;
+const INTEREST_UNITS_PER_PAISA = INTEREST_UNITS_PER_RUPEE / PAISE_PER_RUPEE;
+
+function getInterestUnits(month: AccountMonth): number {
+  return month.lowestBalance * month.rateBasisPoints;
+}
+
+/** Returns one month's interest for display. The ledger sums unrounded months and rounds once. */
+export function getMonthInterestPaise(month: AccountMonth): number {
+  return Math.round(getInterestUnits(month) / INTEREST_UNITS_PER_PAISA);
+}
 
 /** Sums unrounded monthly interest. It truncates, so the result rounds to the ledger's rupee. */
 export function sumInterestPaise(months: readonly AccountMonth[]): number {
-  const interestUnits = months.reduce(
-    (total, month) => total + month.lowestBalance * month.rateBasisPoints,
-    0,
-  );
+  const interestUnits = months.reduce((total, month) => total + getInterestUnits(month), 0);
   return Math.floor(interestUnits / INTEREST_UNITS_PER_PAISA);
 }
 

@@ -1,10 +1,10 @@
 import type { Account } from '../account';
 import type { AccountSummary } from '../accountSummary';
-import { addDays, compareByDate, type IsoDate } from '../dates';
+import { compareByDate, getEarlierDate, type IsoDate } from '../dates';
 import { getFyEndDate, getFyOfDate, type Fy } from '../financialYear';
 import type { Rupees } from '../money';
 import type { Deposit, Withdrawal } from '../records';
-import { getAccountEndDate } from '../scheme';
+import { getLastEntryDate } from '../scheme';
 
 /** An entry that the user recorded, and can edit or delete. */
 export type RecordedEntry =
@@ -24,11 +24,10 @@ export function hasAccountRecords({ deposits, withdrawals, confirmedBalances }: 
 }
 
 function listAdjustments({ profile, ledger }: AccountSummary): PassbookEntry[] {
-  const lastDate = addDays(getAccountEndDate(profile), -1);
   return ledger.rows
     .filter((row) => row.adjustment !== 0)
     .map(({ fy, adjustment }) => {
-      const date = getFyEndDate(fy) < lastDate ? getFyEndDate(fy) : lastDate;
+      const date = getEarlierDate(getFyEndDate(fy), getLastEntryDate(profile));
       return { kind: 'adjustment', date, amount: adjustment };
     });
 }

@@ -1,7 +1,7 @@
 import type { AccountLedger } from '../accountLedger';
 import type { AccountSummary } from '../accountSummary';
-import { getMonthIndex, type MonthIndex } from '../dates';
-import { getAprilIndex, getFyStartYear } from '../financialYear';
+import { getEarlierDate, getLaterDate, getMonthIndex, type MonthIndex } from '../dates';
+import { getNextFyStartDate } from '../financialYear';
 import type { Rupees } from '../money';
 import { getAccountEndDate } from '../scheme';
 
@@ -26,7 +26,7 @@ export function buildBalanceCurve(
   const endDate = getAccountEndDate(profile);
   const openingPoint = { monthIndex: getMonthIndex(profile.accountOpenDate), balance: 0 };
   const closingPoints = projectedLedger.rows.map(({ fy, closing }) => ({
-    monthIndex: Math.min(getAprilIndex(getFyStartYear(fy) + 1), getMonthIndex(endDate)),
+    monthIndex: getMonthIndex(getEarlierDate(getNextFyStartDate(fy), endDate)),
     balance: closing,
   }));
   if (ledgerInput.asOfDate >= endDate) {
@@ -35,7 +35,7 @@ export function buildBalanceCurve(
 
   const completedFyCount = ledger.rows.length - 1;
   const todayPoint = {
-    monthIndex: Math.max(getMonthIndex(ledgerInput.asOfDate), openingPoint.monthIndex),
+    monthIndex: getMonthIndex(getLaterDate(ledgerInput.asOfDate, profile.accountOpenDate)),
     balance: ledger.balance + ledger.accruedInterest,
   };
   return {

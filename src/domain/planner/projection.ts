@@ -4,10 +4,16 @@ import {
   type AccountLedgerInput,
 } from '../accountLedger';
 import type { AccountSummary } from '../accountSummary';
-import { getDateInMonth, getMonthIndex, MONTHS_PER_YEAR, type IsoDate } from '../dates';
+import {
+  getDateInMonth,
+  getLaterDate,
+  getMonthIndex,
+  MONTHS_PER_YEAR,
+  type IsoDate,
+} from '../dates';
 import { sumDepositsByFy } from '../depositRules';
-import { getAprilIndex, getFyOfDate, getFyStartYear, getQuarterStart } from '../financialYear';
-import type { Rupees } from '../money';
+import { getFyOfDate, getFyStartYear, getNextFyStartDate, getQuarterStart } from '../financialYear';
+import { PAISE_PER_RUPEE, type Rupees } from '../money';
 import type { DatedAmount } from '../monthlyFlows';
 import { getMaximumPlanAmount, type DepositMode } from '../planLedger';
 import { CUTOFF_DAY, FY_MAXIMUM, getAccountEndDate, getLastDepositDate } from '../scheme';
@@ -22,18 +28,14 @@ export interface Projection {
   ledger: AccountLedger;
 }
 
-function getFyStartYearOfDate(date: IsoDate): number {
-  return getFyStartYear(getFyOfDate(date));
-}
-
 /** Lists each 5th from next month, or each 5 April from the next FY, within the deposit period. */
 function listPlannedDates(input: AccountLedgerInput, mode: DepositMode): IsoDate[] {
   const lastDepositDate = getLastDepositDate(input);
-  const today = input.asOfDate < input.accountOpenDate ? input.accountOpenDate : input.asOfDate;
+  const today = getLaterDate(input.asOfDate, input.accountOpenDate);
   const [firstMonth, monthStep] =
     mode === 'monthly'
       ? [getMonthIndex(today) + 1, 1]
-      : [getAprilIndex(getFyStartYearOfDate(today) + 1), MONTHS_PER_YEAR];
+      : [getMonthIndex(getNextFyStartDate(getFyOfDate(today))), MONTHS_PER_YEAR];
   const dates: IsoDate[] = [];
   for (let month = firstMonth; month <= getMonthIndex(lastDepositDate); month += monthStep) {
     dates.push(getDateInMonth(month, CUTOFF_DAY));
@@ -44,12 +46,12 @@ function listPlannedDates(input: AccountLedgerInput, mode: DepositMode): IsoDate
 /** Compounds in whole paise and rounds once, so that a small amount still grows. */
 function getIncreasedAmount(scenario: Scenario, increaseCount: number): Rupees {
   const { amount, mode, yearlyIncreasePercent } = scenario;
-  let paise = amount * 100;
+  let paise = amount * PAISE_PER_RUPEE;
   for (let count = 0; count < increaseCount; count += 1) {
     paise = Math.round((paise * (100 + yearlyIncreasePercent)) / 100);
   }
   const maximum = Math.max(amount, getMaximumPlanAmount(mode));
-  return Math.min(roundToDepositStep(paise / 100), maximum);
+  return Math.min(roundToDepositStep(paise / PAISE_PER_RUPEE), maximum);
 }
 
 /** Lists the scenario's future deposits, each reduced to its FY's remaining room. */
@@ -58,7 +60,7 @@ function listPlannedDeposits(account: AccountSummary, scenario: Scenario): Dated
   const [firstDate] = dates;
   if (firstDate === undefined) return [];
 
-  const firstYear = getFyStartYearOfDate(firstDate);
+  const firstYear = getFyStartYear(getFyOfDate(firstDate));
   const totalsByFy = sumDepositsByFy(account.deposits);
   const plannedDeposits: DatedAmount[] = [];
   for (const date of dates) {

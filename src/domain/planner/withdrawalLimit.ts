@@ -1,11 +1,11 @@
 import { computeAccountLedger, type AccountLedgerInput, type AccountRow } from '../accountLedger';
 import { addYears, type IsoDate } from '../dates';
-import type { Rupees } from '../money';
+import { sumColumn, type Rupees } from '../money';
 import type { Profile } from '../records';
-import { ADULT_AGE, getAccountEndDate } from '../scheme';
+import { ADULT_AGE, hasAccountEnded } from '../scheme';
 
 /** Instalments fall in this many consecutive FYs, counted from the FY of the first withdrawal. */
-export const INSTALMENT_FY_COUNT = 5;
+const INSTALMENT_FY_COUNT = 5;
 
 /** Why the limit is 0. */
 export type ZeroLimitReason =
@@ -47,12 +47,12 @@ export function computeWithdrawalAllowance(input: AccountLedgerInput): Withdrawa
   const firstInstalmentRow = rows.find((row) => row.withdrawal > 0) ?? currentRow;
   const elapsedFyCount = rows.length - 1 - rows.indexOf(firstInstalmentRow);
   const remainingFyCount = Math.max(0, INSTALMENT_FY_COUNT - elapsedFyCount);
-  const withdrawnTotal = rows.reduce((total, row) => total + row.withdrawal, 0);
+  const withdrawnTotal = sumColumn(rows, 'withdrawal');
   const unusedAmount = getHalfOfOpening(firstInstalmentRow) - withdrawnTotal;
   const halfOfPreviousBalance = getHalfOfOpening(currentRow);
 
   const findZeroLimitReason = (): ZeroLimitReason | null => {
-    if (input.asOfDate >= getAccountEndDate(input)) return 'accountEnded';
+    if (hasAccountEnded(input, input.asOfDate)) return 'accountEnded';
     if (remainingFyCount === 0) return 'instalmentPeriodEnded';
     if (currentRow.withdrawal > 0) return 'instalmentTaken';
     if (halfOfPreviousBalance <= 0) return 'noPreviousBalance';

@@ -1,6 +1,6 @@
 import { computeAccountLedger, type AccountLedger } from '../accountLedger';
 import type { AccountSummary } from '../accountSummary';
-import type { IsoDate } from '../dates';
+import { getLaterDate, type IsoDate } from '../dates';
 import { addFys, getFyOfDate, getFyStartDate, type Fy } from '../financialYear';
 import type { Rupees } from '../money';
 import type { DatedAmount } from '../monthlyFlows';
@@ -34,10 +34,6 @@ export interface WithdrawalOutcome {
   /** The fall in the maturity amount: `withdrawnAmount` plus `lostInterest`. */
   maturityCost: Rupees;
   lostInterest: Rupees;
-}
-
-function getLaterDate(left: IsoDate, right: IsoDate): IsoDate {
-  return left > right ? left : right;
 }
 
 /** Lists the FYs, from the current one, in which eligibility and the limit allow a withdrawal. */

@@ -1,11 +1,11 @@
 import { computeAccountLedger } from '../accountLedger';
 import type { AccountSummary } from '../accountSummary';
-import { addDays, type IsoDate } from '../dates';
+import { getEarlierDate, type IsoDate } from '../dates';
 import { getFyOfDate, type Fy } from '../financialYear';
 import type { Rupees } from '../money';
 import { findOverdrawnFy } from '../overdraft';
 import type { Withdrawal } from '../records';
-import { getAccountEndDate, type AccountDates } from '../scheme';
+import { getLastEntryDate, hasAccountEnded, type AccountDates } from '../scheme';
 import {
   computeWithdrawalAllowance,
   isEligibleToWithdraw,
@@ -27,8 +27,7 @@ export type WithdrawalWarning =
 
 /** Returns today, or the last day of an account that has ended. */
 export function getLatestWithdrawalDate(account: AccountDates, today: IsoDate): IsoDate {
-  const endDate = getAccountEndDate(account);
-  return today < endDate ? today : addDays(endDate, -1);
+  return getEarlierDate(today, getLastEntryDate(account));
 }
 
 export function findWithdrawalDateProblem(
@@ -38,7 +37,7 @@ export function findWithdrawalDateProblem(
 ): WithdrawalDateProblem | null {
   if (date < account.accountOpenDate) return 'beforeOpening';
   if (date > today) return 'inFuture';
-  return date >= getAccountEndDate(account) ? 'afterEnd' : null;
+  return hasAccountEnded(account, date) ? 'afterEnd' : null;
 }
 
 function excludeWithdrawal(withdrawals: readonly WithdrawalDraft[], excludedId: string) {

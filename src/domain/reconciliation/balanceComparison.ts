@@ -1,7 +1,7 @@
 import { computeAccountLedger, type AccountRow } from '../accountLedger';
 import { summarizeAccount, type AccountSummary } from '../accountSummary';
-import type { IsoDate } from '../dates';
-import { addFys, getFyEndDate, getFyOfDate, getFyStartDate, type Fy } from '../financialYear';
+import { getEarlierDate, type IsoDate } from '../dates';
+import { getFyEndDate, getFyOfDate, getNextFyStartDate, type Fy } from '../financialYear';
 import type { Rupees } from '../money';
 import type { ConfirmedBalance } from '../records';
 import { getAccountEndDate, type AccountDates } from '../scheme';
@@ -28,9 +28,7 @@ export function listMatchableFys({ ledger, ledgerInput }: AccountSummary): Fy[] 
 
 /** Returns the date of the closing balance of `fy`: 31 March, or the account's earlier end. */
 export function getClosingBalanceDate(account: AccountDates, fy: Fy): IsoDate {
-  const fyEndDate = getFyEndDate(fy);
-  const accountEndDate = getAccountEndDate(account);
-  return accountEndDate < fyEndDate ? accountEndDate : fyEndDate;
+  return getEarlierDate(getFyEndDate(fy), getAccountEndDate(account));
 }
 
 /** Returns the row's closing without its own confirmed balance. */
@@ -46,7 +44,7 @@ export function compareBalance(
 ): BalanceComparison {
   const input = {
     ...account.ledgerInput,
-    asOfDate: getFyStartDate(addFys(fy, 1)),
+    asOfDate: getNextFyStartDate(fy),
     deposits: account.deposits.filter((deposit) => deposit.fy <= fy),
     confirmedBalances: account.confirmedBalances.filter((confirmation) => confirmation.fy < fy),
   };

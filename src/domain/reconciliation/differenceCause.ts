@@ -3,12 +3,14 @@ import {
   countDaysBetween,
   getDateInMonth,
   getDayOfMonth,
+  getEarlierDate,
+  getLaterDate,
   getMonthIndex,
   type IsoDate,
   type MonthIndex,
 } from '../dates';
 import { getFyRoom } from '../depositRules';
-import { addFys, getFyEndDate, getFyOfDate, getFyStartDate } from '../financialYear';
+import { getFyEndDate, getFyOfDate, getNextFyStartDate } from '../financialYear';
 import type { Rupees } from '../money';
 import type { Deposit } from '../records';
 import { getCutoffDay, getFirstEarningMonth, getLastDepositDate } from '../scheme';
@@ -40,8 +42,8 @@ export type DifferenceCause =
 /** Returns the first date whose deposits no earlier confirmed balance absorbs. */
 function getFirstUnconfirmedDate({ input }: Discrepancy): IsoDate {
   return input.confirmedBalances
-    .map(({ fy }) => getFyStartDate(addFys(fy, 1)))
-    .reduce((latest, date) => (date > latest ? date : latest), input.accountOpenDate);
+    .map(({ fy }) => getNextFyStartDate(fy))
+    .reduce(getLaterDate, input.accountOpenDate);
 }
 
 function isLostMonth(deposit: Deposit, verifyChange: ChangeVerifier): boolean {
@@ -71,9 +73,8 @@ function findMissingDeposit(
 ): DifferenceCause | null {
   const { input, closingRow } = discrepancy;
   const firstMonth = getFirstEarningMonth(getFirstUnconfirmedDate(discrepancy));
-  const lastMonth = Math.min(
-    getMonthIndex(getFyEndDate(closingRow.fy)),
-    getMonthIndex(getLastDepositDate(input)),
+  const lastMonth = getMonthIndex(
+    getEarlierDate(getFyEndDate(closingRow.fy), getLastDepositDate(input)),
   );
   const earningMonths = newestFirstDeposits.map(({ date }) => getFirstEarningMonth(date));
 

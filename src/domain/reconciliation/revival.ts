@@ -1,8 +1,8 @@
 import { summarizeAccount, type AccountSummary } from '../accountSummary';
-import { compareByDate, type IsoDate } from '../dates';
+import { compareByDate, getEarlierDate, type IsoDate } from '../dates';
 import { getFyRoom } from '../depositRules';
-import { addFys, getFyOfDate, getFyStartDate, type Fy } from '../financialYear';
-import { sumArrears } from '../fyStatus';
+import { getFyOfDate, getFyStartDate, getNextFyStartDate, type Fy } from '../financialYear';
+import { getAmountDue, sumArrears } from '../fyStatus';
 import type { Rupees } from '../money';
 import type { Deposit } from '../records';
 import { DEPOSIT_YEAR_COUNT, getLastDepositDate } from '../scheme';
@@ -54,7 +54,7 @@ function listDefaultedFysBefore({ standings }: AccountSummary, endFy: Fy): Fy[] 
 
 function getUnpaidMinimum(account: AccountSummary, date: IsoDate): Rupees {
   const standing = summarizeAccount(account, account.ledgerInput.rates, date).standings.at(-1);
-  return standing?.status === 'due' ? standing.minimum - standing.paidTowardMinimum : 0;
+  return standing ? getAmountDue(standing) : 0;
 }
 
 export function quoteRevival(account: AccountSummary, date: IsoDate): RevivalQuote {
@@ -80,7 +80,7 @@ export function quoteRevival(account: AccountSummary, date: IsoDate): RevivalQuo
 
 /** Returns the 1 April after `date`, or `null` if the deposit period ends before it. */
 export function findNextRevivalDate({ profile }: AccountSummary, date: IsoDate): IsoDate | null {
-  const nextApril = getFyStartDate(addFys(getFyOfDate(date), 1));
+  const nextApril = getNextFyStartDate(getFyOfDate(date));
   return nextApril <= getLastDepositDate(profile) ? nextApril : null;
 }
 
@@ -107,8 +107,7 @@ export function findRevivalDateRange(account: AccountSummary): RevivalDateRange 
   const minimumDate = firstDefault && findNextRevivalDate(account, getFyStartDate(firstDefault.fy));
   if (!minimumDate) return null;
   const today = account.ledgerInput.asOfDate;
-  const lastDate = getLastDepositDate(account.profile);
-  return { minimumDate, maximumDate: lastDate < today ? lastDate : today };
+  return { minimumDate, maximumDate: getEarlierDate(today, getLastDepositDate(account.profile)) };
 }
 
 interface RevivalPayment extends Pick<Deposit, 'profileId' | 'method' | 'createdAt'> {

@@ -1,5 +1,5 @@
 import type { Account } from '../account';
-import type { IsoDate } from '../dates';
+import { getDayIndex, type IsoDate } from '../dates';
 import {
   findAmountProblem,
   findDepositDateProblem,
@@ -17,7 +17,6 @@ export const COPIED_AMOUNT_RANGE = { minimum: DEPOSIT_STEP, maximum: FY_MAXIMUM 
 
 /** A passbook prints the day that a deposit was credited, which can follow the day it was paid. */
 const DUPLICATE_DAY_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export type LineProblem =
   | { kind: DateTextProblem | DepositDateProblem }
@@ -42,7 +41,7 @@ export function findLineDateProblem(
 }
 
 function getEntryKey({ date, amount }: DatedAmount, dayOffset = 0): string {
-  return `${Date.parse(date) / MILLISECONDS_PER_DAY + dayOffset}/${amount}`;
+  return `${getDayIndex(date) + dayOffset}/${amount}`;
 }
 
 /** Returns a lookup of the date of a deposit with an entry's amount, at most three days from it. */

@@ -3,13 +3,15 @@ import {
   addDays,
   getDateInMonth,
   getDayOfMonth,
+  getEarlierDate,
+  getLaterDate,
   getMonth,
   getMonthIndex,
   MONTHS_PER_YEAR,
   type IsoDate,
   type MonthIndex,
 } from '../dates';
-import { addFys, getFyStartDate } from '../financialYear';
+import { getNextFyStartDate } from '../financialYear';
 import type { DepositMode } from '../planLedger';
 import { getLastDepositDate, type AccountDates } from '../scheme';
 
@@ -29,7 +31,7 @@ function getClampedDateInMonth(monthIndex: MonthIndex, dayOfMonth: number): IsoD
   const date = getDateInMonth(monthIndex, dayOfMonth);
   if (dayOfMonth <= SHORTEST_MONTH_LENGTH) return date;
   const lastDate = addDays(getDateInMonth(monthIndex + 1, 1), -1);
-  return date < lastDate ? date : lastDate;
+  return getEarlierDate(date, lastDate);
 }
 
 /** Lists the schedule's dates from `startDate` to `endDate`, both included, oldest first. */
@@ -46,8 +48,7 @@ export function listScheduleDates(schedule: DepositSchedule): IsoDate[] {
 
 /** Returns `today`, or the end of the deposit period when that is earlier. */
 export function getLatestCopyDate(account: AccountDates, today: IsoDate): IsoDate {
-  const lastDepositDate = getLastDepositDate(account);
-  return today < lastDepositDate ? today : lastDepositDate;
+  return getEarlierDate(today, getLastDepositDate(account));
 }
 
 /** Repeats monthly on the opening day, from the opening or from the latest confirmed balance. */
@@ -55,8 +56,9 @@ export function getDefaultSchedule(account: Account, today: IsoDate): DepositSch
   const { accountOpenDate } = account.profile;
   const endDate = getLatestCopyDate(account.profile, today);
   const startDate = account.confirmedBalances
-    .map(({ fy }) => getFyStartDate(addFys(fy, 1)))
-    .reduce((latest, date) => (date > latest && date <= endDate ? date : latest), accountOpenDate);
+    .map(({ fy }) => getNextFyStartDate(fy))
+    .filter((date) => date <= endDate)
+    .reduce(getLaterDate, accountOpenDate);
   return {
     mode: 'monthly',
     dayOfMonth: getDayOfMonth(accountOpenDate),

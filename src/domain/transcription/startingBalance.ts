@@ -1,14 +1,13 @@
 import { computeAccountLedger } from '../accountLedger';
-import type { IsoDate } from '../dates';
-import { addFys, getFyOfDate, getFyStartDate, type Fy } from '../financialYear';
+import { getEarlierDate, type IsoDate } from '../dates';
+import { addFys, getFyOfDate, getNextFyStartDate, type Fy } from '../financialYear';
 import type { Rupees } from '../money';
 import type { Rate } from '../rates';
 import { FY_MAXIMUM, getAccountEndDate, getLastDepositDate, type AccountDates } from '../scheme';
 
 /** Returns the account's latest FY that ran to 31 March, or `null` when it has none. */
 export function getStartingBalanceFy(account: AccountDates, today: IsoDate): Fy | null {
-  const endDate = getAccountEndDate(account);
-  const fy = addFys(getFyOfDate(today < endDate ? today : endDate), -1);
+  const fy = addFys(getFyOfDate(getEarlierDate(today, getAccountEndDate(account))), -1);
   return fy >= getFyOfDate(account.accountOpenDate) ? fy : null;
 }
 
@@ -24,11 +23,11 @@ export function computeHighestBalance(
   let date = accountOpenDate;
   while (getFyOfDate(date) <= fy && getFyOfDate(date) <= lastDepositFy) {
     deposits.push({ date, amount: FY_MAXIMUM });
-    date = getFyStartDate(addFys(getFyOfDate(date), 1));
+    date = getNextFyStartDate(getFyOfDate(date));
   }
   return computeAccountLedger({
     accountOpenDate,
-    asOfDate: getFyStartDate(addFys(fy, 1)),
+    asOfDate: getNextFyStartDate(fy),
     deposits,
     withdrawals: [],
     confirmedBalances: [],
