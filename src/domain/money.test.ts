@@ -18,6 +18,13 @@ describe('parseRupees', () => {
     },
   );
 
+  it.each(['500 INR', '500 रु.', 'रु॰ 500', '₨500', 'Rupees 500', '500/- रुपये', '500 Rs/-'])(
+    'reads the currency mark of %j on either side',
+    (text) => {
+      expect(parseRupees(text)).toBe(500);
+    },
+  );
+
   it.each(['500,50', '1.500', '5 00', ',500', '0x10', '+'])('rejects the ambiguous %j', (text) => {
     expect(parseRupees(text)).toBeNull();
   });
@@ -62,6 +69,10 @@ describe('formatAmountInput', () => {
     ['₹', ''],
   ])('regroups %j as %j', (text, expected) => {
     expect(formatAmountInput(text)).toBe(expected);
+  });
+
+  it('takes a digit typed before the rupee sign', () => {
+    expect(formatAmountInput('1₹50,000')).toBe('1,50,000');
   });
 
   it('keeps a decimal point, so that typed paise never become rupees', () => {

@@ -6,8 +6,9 @@ export type Rupees = number;
 export const PAISE_PER_RUPEE = 100;
 export const MAX_RUPEES = 99_999_999_999;
 
-const CURRENCY_PREFIX_PATTERN = /^(?:₹|rs\.?|inr|रु\.?|रू\.?)\s*/i;
-const CURRENCY_SUFFIX_PATTERN = /\s*(?:\/[-=]|₹|rs\.?|rupees|रुपये|रुपए)$/i;
+const CURRENCY_MARK = '(?:₹|₨|inr|rupees|रुपये|रुपए|(?:rs|रु|रू)[.॰]?)';
+const CURRENCY_PREFIX_PATTERN = new RegExp(`^${CURRENCY_MARK}\\s*`, 'i');
+const CURRENCY_SUFFIX_PATTERN = new RegExp(`(?:\\s*(?:/[-=]|${CURRENCY_MARK})){1,2}$`, 'i');
 // A comma followed by one or two final digits ("500,50") could be a decimal comma, so the last
 // group must have three digits.
 const AMOUNT_PATTERN = /^(\d+|\d+(?:[,\s]\d+)*[,\s]\d{3})(?:\.0{0,2})?$/;
@@ -54,7 +55,8 @@ export function sumAmounts(entries: readonly { amount: Rupees }[]): Rupees {
  * decimal point, stays as typed, so that no digit changes its meaning.
  */
 export function formatAmountInput(text: string): string {
-  const normalizedText = normalizeDigits(text).replace(/^₹/, '');
+  // The field's own rupee sign is not first when the caret was placed before it.
+  const normalizedText = normalizeDigits(text).replace('₹', '');
   if (/^[\d,]*$/.test(normalizedText)) return groupDigits(normalizedText.replace(/,/g, ''));
   const amount = /\d\.\d*$/.test(normalizedText) ? null : parseRupees(normalizedText);
   return amount === null ? normalizedText : formatNumber(amount);

@@ -7,15 +7,16 @@ export type ParsedDate =
   { date: IsoDate; problem: null } | { date: null; problem: DateTextProblem };
 
 const DATE_DIGIT_COUNT = 8;
-const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+export const MONTH_ABBREVIATIONS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
-const SEPARATED_PATTERN = /^(\d\d?)[\s/.–-]+(\d\d?|[a-z]{3,9})[\s/.,–-]+(\d\d|\d{4})$/;
+const SEPARATED_PATTERN = /^(\d\d?)[\s/.–-]+(\d\d?)[\s/.,–-]+(\d\d|\d{4})$/;
+const NAMED_MONTH_PATTERN = /^(\d\d?)(?:st|nd|rd|th)?[\s/.–-]*([a-z]{3,9})[\s/.,–-]*(\d\d|\d{4})$/;
 const DIGITS_ONLY_PATTERN = /^(\d\d)(\d\d)(\d\d|\d{4})$/;
 const ISO_PATTERN = /^(\d{4})-(\d\d)-(\d\d)$/;
 
 /** Returns the 1-based month of a number or an English name, and 0 for an unknown name. */
 function parseMonth(text: string): number {
-  return /\d/.test(text) ? Number(text) : MONTH_NAMES.indexOf(text.slice(0, 3)) + 1;
+  return /\d/.test(text) ? Number(text) : MONTH_ABBREVIATIONS.indexOf(text.slice(0, 3)) + 1;
 }
 
 /**
@@ -25,7 +26,10 @@ function parseMonth(text: string): number {
 export function parseDayFirstDate(text: string): ParsedDate {
   const dateText = normalizeDigits(text).trim().toLowerCase().replace(ISO_PATTERN, '$3-$2-$1');
   const [, day, month, year] =
-    SEPARATED_PATTERN.exec(dateText) ?? DIGITS_ONLY_PATTERN.exec(dateText) ?? [];
+    SEPARATED_PATTERN.exec(dateText) ??
+    NAMED_MONTH_PATTERN.exec(dateText) ??
+    DIGITS_ONLY_PATTERN.exec(dateText) ??
+    [];
   if (!day || !month || !year) return { date: null, problem: 'notADate' };
 
   const date = buildIsoDate(Number(year.padStart(4, '20')), parseMonth(month), Number(day));

@@ -16,6 +16,8 @@ describe('splitPastedLines', () => {
     ['blank lines', '\n\n03.04.2019 5000.00\n\n04.05.2019 1,50,000.00\n'],
     ['currency marks', '3 Apr 2019 - Rs. 5,000/-\n04-May-2019: ₹1,50,000'],
     ['Devanagari digits', '३/४/२०१९ ५०००\n४/५/२०१९ १५००००'],
+    ['a word between an amount and the next date', '3/4/19 5000.00 INR 04/05/19 150000.00 INR'],
+    ['written-out dates', '3rd April, 2019 5000\n04MAY2019 150000'],
     ['ISO dates', '2019-04-03;5000\n2019-05-04;150000'],
   ])('reads %s', (_, text) => {
     expect(parsePaste(text)).toEqual([

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../dates';
 import { normalizeDigits } from '../digits';
 import { formatNumber, parseRupees, type Rupees } from '../money';
-import { parseDayFirstDate, type DateTextProblem } from './dayFirstDate';
+import { MONTH_ABBREVIATIONS, parseDayFirstDate, type DateTextProblem } from './dayFirstDate';
 
 /** One line of the paper passbook, as typed or pasted. */
 export interface LineText {
@@ -17,8 +17,15 @@ export interface BatchLine {
   dateProblem?: DateTextProblem;
 }
 
-const DATE_TOKEN_PATTERN =
-  /\b(\d{4}-\d\d-\d\d|\d\d?[/.–-]\d\d?[/.–-](?:\d{4}|\d\d)|\d\d?[ /-][a-z]{3,9}[ /-](?:\d{4}|\d\d)|\d{8})\b/i;
+const YEAR_SOURCE = String.raw`(?:\d{4}|\d\d)`;
+const MONTH_NAME_SOURCE = `(?:${MONTH_ABBREVIATIONS.join('|')})[a-z]*`;
+const DATE_SOURCES = [
+  String.raw`\d{4}-\d\d-\d\d`,
+  String.raw`\d\d?[/.–-]\d\d?[/.–-]${YEAR_SOURCE}`,
+  String.raw`\d\d?(?:st|nd|rd|th)?[ /-]?${MONTH_NAME_SOURCE},?[ /-]?${YEAR_SOURCE}`,
+  String.raw`\d{8}`,
+];
+const DATE_TOKEN_PATTERN = new RegExp(String.raw`\b(${DATE_SOURCES.join('|')})\b`, 'i');
 // A dash is a separator only before a space, so that a negative amount stays negative.
 const EDGE_SEPARATOR_PATTERN = /^(?:[\s,;:|"]|[–-]\s)+|[\s,;|"]+$/g;
 
