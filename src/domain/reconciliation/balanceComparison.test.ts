@@ -216,6 +216,25 @@ describe('for any deposits', () => {
   });
 });
 
+describe('a history of 1,000 deposits', () => {
+  const deposits = Array.from({ length: 1_000 }, (_, index) => ({
+    ...buildDeposit(ASHA.id, addDays(ASHA.accountOpenDate, index * 2), 250),
+    id: `deposit-${index}`,
+  }));
+
+  it('names an early surplus deposit', () => {
+    const { cause } = compareDeposits(ASHA, deposits, deposits.slice(1));
+
+    expect(cause?.kind).toBe('extraDeposit');
+  });
+
+  it('names an early missing deposit', () => {
+    const { cause } = compareDeposits(ASHA, deposits.slice(1), deposits);
+
+    expect(cause?.kind).toBe('missingDeposit');
+  });
+});
+
 describe('listDefaultsClearedBy', () => {
   const account = buildAccount(MEERA, MEERA_DEPOSITS);
 

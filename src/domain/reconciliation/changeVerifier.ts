@@ -6,8 +6,8 @@ import type { Deposit } from '../records';
 import { getFirstEarningMonth } from '../scheme';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
-/** Covers 15 years of monthly deposits, and bounds the work on a far longer history. */
-const MAX_RECOMPUTATION_COUNT = 200;
+/** The deposits that all recomputations together may read: 200 ledgers of 180 deposits. */
+const MAX_DEPOSIT_READ_COUNT = 36_000;
 
 /** A ledger up to the end of one FY, and the distance of a printed balance from its closing. */
 export interface Discrepancy {
@@ -52,6 +52,11 @@ function mapGrowthByMonth(rows: readonly AccountRow[]): Map<MonthIndex, Growth> 
   return growthByMonth;
 }
 
+/** Entries with the same key add the same value to a closing balance. */
+function getEarningKey(entry: DatedAmount | undefined): string {
+  return entry ? `${entry.amount}@${getFirstEarningMonth(entry.date)}` : '';
+}
+
 /**
  * Returns a function that tells whether a change makes the ledger close at the printed balance
  * exactly. An estimate rejects most changes first, so that few ledgers are recomputed.
@@ -59,7 +64,8 @@ function mapGrowthByMonth(rows: readonly AccountRow[]): Map<MonthIndex, Growth> 
 export function createChangeVerifier(discrepancy: Discrepancy): ChangeVerifier {
   const { input, rows, closingRow, difference } = discrepancy;
   const growthByMonth = mapGrowthByMonth(rows);
-  let recomputationCount = 0;
+  const rejectedKeys = new Set<string>();
+  let depositReadCount = 0;
 
   function estimateClosingValue(entry: DatedAmount | undefined) {
     const growth = (entry && growthByMonth.get(getFirstEarningMonth(entry.date))) ?? NO_GROWTH;
@@ -71,12 +77,17 @@ export function createChangeVerifier(discrepancy: Discrepancy): ChangeVerifier {
     const gain = estimateClosingValue(added);
     const estimateError = Math.abs(gain.value - loss.value - difference);
     if (estimateError > Math.max(gain.tolerance, loss.tolerance)) return false;
-    recomputationCount += 1;
-    if (recomputationCount > MAX_RECOMPUTATION_COUNT) return false;
+
+    const changeKey = `${getEarningKey(removed)}/${getEarningKey(added)}`;
+    if (rejectedKeys.has(changeKey)) return false;
+    depositReadCount += input.deposits.length;
+    if (depositReadCount > MAX_DEPOSIT_READ_COUNT) return false;
 
     const keptDeposits = input.deposits.filter((deposit) => deposit !== removed);
     const deposits = added ? [...keptDeposits, added] : keptDeposits;
     const changedRow = computeAccountLedger({ ...input, deposits }).rows[rows.length - 1];
-    return changedRow?.closing === closingRow.closing + difference;
+    const isExact = changedRow?.closing === closingRow.closing + difference;
+    if (!isExact) rejectedKeys.add(changeKey);
+    return isExact;
   };
 }
