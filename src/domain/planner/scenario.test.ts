@@ -31,6 +31,18 @@ describe('getStartingScenario', () => {
     });
   });
 
+  it('does not repeat a payment of arrears as the monthly amount', () => {
+    const arrears = {
+      ...ASHA_DEPOSITS.at(-1),
+      id: 'arrears',
+      amount: 250,
+      revivedFys: ['2020-21'],
+    };
+    const deposits = [...ASHA_DEPOSITS.slice(-6), arrears];
+
+    expect(getStartingScenario(summarizeAsha({ deposits })).amount).toBe(5_000);
+  });
+
   it("is yearly at the latest FY's total after five deposits in it", () => {
     const deposits = ASHA_DEPOSITS.slice(0, -5);
 

@@ -3,6 +3,7 @@ import { compareByDate, MONTHS_PER_YEAR } from '../dates';
 import { getQuarterStart } from '../financialYear';
 import { parsePercent } from '../interest';
 import { sumAmounts, type Rupees } from '../money';
+import { findLatestDeposit } from '../passbook';
 import { getMaximumPlanAmount, type DepositMode } from '../planLedger';
 import { getRateOn } from '../rates';
 import type { Deposit, Plan } from '../records';
@@ -34,8 +35,9 @@ function inferDepositPattern(deposits: readonly Deposit[]): Pick<Scenario, 'amou
   const lastDeposit = [...deposits].sort(compareByDate).at(-1);
   if (!lastDeposit) return { amount: 0, mode: 'monthly' };
   const fyDeposits = deposits.filter((deposit) => deposit.fy === lastDeposit.fy);
+  const lastRegularDeposit = findLatestDeposit(fyDeposits) ?? lastDeposit;
   return fyDeposits.length >= MONTHLY_DEPOSIT_COUNT
-    ? { amount: lastDeposit.amount, mode: 'monthly' }
+    ? { amount: lastRegularDeposit.amount, mode: 'monthly' }
     : { amount: sumAmounts(fyDeposits), mode: 'yearly' };
 }
 
