@@ -53,8 +53,16 @@ describe('printToFile', () => {
       html: '<p>Ledger</p>',
       width: 595,
       height: 842,
+      margins: expect.anything(),
       textZoom: 100,
     });
+  });
+
+  it('passes the 12 mm by 14 mm page margins, which iOS does not read from the HTML', async () => {
+    await pdfPrinter.printToFile('Ledger.pdf', '<p>Ledger</p>');
+    expect(printToFileAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ margins: { top: 34, right: 40, bottom: 34, left: 40 } }),
+    );
   });
 
   it('gives the latest PDF the requested name', async () => {
