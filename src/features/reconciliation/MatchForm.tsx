@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, SelectField, useDiscardGuard } from '@/components/forms';
+import { SelectField, useDiscardGuard } from '@/components/forms';
 import { Button, ButtonRow, Card, Footnote, goBack, Screen } from '@/components/ui';
 import { getClosingBalanceDate, listMatchableFys, type AccountSummary, type Fy } from '@/domain';
-import { useDateFormatter } from '@/i18n';
 
 import { AcceptanceCard } from './AcceptanceCard';
 import { AdjustmentNotice } from './AdjustmentNotice';
 import { ComparisonHero, ComputedBalanceHero } from './balanceHeroes';
 import { CauseCard } from './CauseCard';
 import { ConfirmedYearList } from './ConfirmedYearList';
+import { PrintedBalanceField } from './PrintedBalanceField';
 import { useMatchForm, type MatchFormState } from './useMatchForm';
 
 function MatchActions({ form }: { form: MatchFormState }) {
@@ -31,7 +31,7 @@ function MatchActions({ form }: { form: MatchFormState }) {
   return comparison ? (
     <Button
       label={t('reconciliation.action.confirm')}
-      onPress={() => form.confirmBalance(comparison)}
+      onPress={() => form.confirmBalance(comparison.printedBalance)}
     />
   ) : (
     <Button label={t('reconciliation.action.check')} onPress={form.checkBalance} />
@@ -40,14 +40,14 @@ function MatchActions({ form }: { form: MatchFormState }) {
 
 export function MatchForm({ account, fy }: { account: AccountSummary; fy: Fy }) {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
   const form = useMatchForm(account, fy);
   const { discardDialog } = useDiscardGuard(form.isDirty);
   const { confirmation, comparison } = form;
-  const closingDate = formatDate(getClosingBalanceDate(account.profile, fy));
+  const closingDate = getClosingBalanceDate(account.profile, fy);
+  const confirmedFys = account.confirmedBalances.map((record) => record.fy);
   const fyChoices = listMatchableFys(account).map((value) => ({
     value,
-    label: account.confirmedBalances.some((record) => record.fy === value)
+    label: confirmedFys.includes(value)
       ? t('reconciliation.form.confirmedYear', { fy: value })
       : value,
   }));
@@ -65,13 +65,10 @@ export function MatchForm({ account, fy }: { account: AccountSummary; fy: Fy }) 
           onChange={(value) => router.setParams({ fy: value })}
         />
         {!confirmation && (
-          <AmountField
-            label={t('reconciliation.form.balance', { date: closingDate })}
-            value={form.balanceText}
-            error={form.balanceError}
-            hint={comparison ? undefined : t('reconciliation.form.balanceHint')}
-            onChangeText={form.changeBalanceText}
-            onSubmitEditing={form.checkBalance}
+          <PrintedBalanceField
+            form={form}
+            closingDate={closingDate}
+            autoFocus={confirmedFys.includes(fy)}
           />
         )}
       </Card>
@@ -93,7 +90,7 @@ export function MatchForm({ account, fy }: { account: AccountSummary; fy: Fy }) 
         <AcceptanceCard
           account={account}
           comparison={comparison}
-          onAccept={() => form.confirmBalance(comparison)}
+          onAccept={() => form.confirmBalance(comparison.printedBalance)}
         />
       )}
       <ConfirmedYearList account={account} />

@@ -1,1 +1,2 @@
 export { MatchScreen } from './MatchScreen';
+export { useConfirmations } from './useConfirmations';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Account, BalanceComparison, ConfirmedBalance } from '@/domain';
+import type { Account, ConfirmedBalance, Fy, Rupees } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { useServices } from '@/services';
 import { putRecords, removeRecords, type DataUpdate } from '@/stores';
@@ -21,13 +21,11 @@ export function useConfirmations({ profile, confirmedBalances }: Account) {
   const { idGenerator } = useServices();
   const commit = useCommit();
 
-  function saveConfirmation({ fy, printedBalance, difference }: BalanceComparison) {
+  function saveConfirmation(fy: Fy, amount: Rupees, successMessage: string) {
     const previousRecord = confirmedBalances.find((confirmation) => confirmation.fy === fy);
     const id = previousRecord?.id ?? idGenerator.createId();
-    return commit(replaceConfirmation({ id, profileId: profile.id, fy, amount: printedBalance }), {
-      successMessage: t(`reconciliation.toast.${difference === 0 ? 'matched' : 'accepted'}`, {
-        fy,
-      }),
+    return commit(replaceConfirmation({ id, profileId: profile.id, fy, amount }), {
+      successMessage,
       undo: previousRecord
         ? replaceConfirmation(previousRecord)
         : removeRecords('confirmedBalances', [id]),

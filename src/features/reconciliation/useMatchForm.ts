@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -8,7 +8,6 @@ import {
   getComputedClosing,
   parseRupees,
   type AccountSummary,
-  type BalanceComparison,
   type Fy,
   type Rupees,
 } from '@/domain';
@@ -22,18 +21,13 @@ import { useConfirmations } from './useConfirmations';
 export function useMatchForm(account: AccountSummary, fy: Fy) {
   const { t } = useTranslation();
   const { saveConfirmation } = useConfirmations(account);
-  const { control, handleSubmit, reset } = useForm({ defaultValues: { balanceText: '' } });
-  const { field, fieldState } = useController({
-    control,
-    name: 'balanceText',
-    rules: {
-      validate: (text) => parseRupees(text) !== null || t('reconciliation.form.invalidBalance'),
-    },
+  const { control, formState, handleSubmit, reset } = useForm({
+    defaultValues: { balanceText: '' },
   });
   const [checkedBalance, setCheckedBalance] = useState<Rupees | null>(null);
   const [editedFy, setEditedFy] = useState<Fy | null>(null);
 
-  const isDirty = field.value !== '';
+  const { isDirty } = formState;
   const isEditing = isDirty || editedFy === fy;
   const confirmation = isEditing
     ? undefined
@@ -44,14 +38,18 @@ export function useMatchForm(account: AccountSummary, fy: Fy) {
     [account, fy, printedBalance],
   );
 
-  function changeBalanceText(text: string): void {
-    field.onChange(text);
+  function isMatch(balance: Rupees): boolean {
+    return account.ledger.rows.some((row) => row.fy === fy && getComputedClosing(row) === balance);
+  }
+
+  function startEditing(): void {
     setCheckedBalance(null);
     setEditedFy(fy);
   }
 
-  async function confirmBalance(acceptedComparison: BalanceComparison): Promise<void> {
-    if (!(await saveConfirmation(acceptedComparison))) return;
+  async function confirmBalance(balance: Rupees): Promise<void> {
+    const message = t(`reconciliation.toast.${isMatch(balance) ? 'matched' : 'accepted'}`, { fy });
+    if (!(await saveConfirmation(fy, balance, message))) return;
     reset();
     setCheckedBalance(null);
     setEditedFy(null);
@@ -62,23 +60,18 @@ export function useMatchForm(account: AccountSummary, fy: Fy) {
     if (balance === null) return;
     Keyboard.dismiss();
     setCheckedBalance(balance);
-    const isMatch = account.ledger.rows.some(
-      (row) => row.fy === fy && getComputedClosing(row) === balance,
-    );
-    if (isMatch) await confirmBalance(compareBalance(account, fy, balance));
+    if (isMatch(balance)) await confirmBalance(balance);
   });
 
   return {
-    balanceText: field.value,
-    balanceError: fieldState.error?.message,
+    control,
     isDirty,
     /** The stored balance of `fy`, unless another one is being entered. */
     confirmation,
     comparison,
-    changeBalanceText,
     checkBalance: () => checkBalance(),
     confirmBalance,
-    startEditing: () => setEditedFy(fy),
+    startEditing,
   };
 }
 

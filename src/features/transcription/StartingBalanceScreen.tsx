@@ -11,16 +11,16 @@ import {
   computeHighestBalance,
   formatNumber,
   formatRupees,
+  getComputedClosing,
   getFyEndDate,
   getStartingBalanceFy,
   parseRupees,
   type Fy,
 } from '@/domain';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
-import { useCommit } from '@/features/persistence';
+import { useConfirmations } from '@/features/reconciliation';
 import { useDateFormatter } from '@/i18n';
-import { useServices } from '@/services';
-import { putRecords, removeRecords, usePrivateAmountFormatter, useRates, useToday } from '@/stores';
+import { usePrivateAmountFormatter, useRates, useToday } from '@/stores';
 
 import { returnToOverview } from './returnToOverview';
 
@@ -28,12 +28,10 @@ function StartingBalanceForm({ account, fy }: AccountScreenProps & { fy: Fy }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
-  const { idGenerator } = useServices();
-  const commit = useCommit();
+  const { saveConfirmation } = useConfirmations(account);
   const rates = useRates();
   const { profile, confirmedBalances, ledger } = account;
-  const [previousBalance] = useState(() => confirmedBalances.find((entry) => entry.fy === fy));
-  const [id] = useState(() => previousBalance?.id ?? idGenerator.createId());
+  const previousBalance = confirmedBalances.find((confirmation) => confirmation.fy === fy);
 
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { amountText: previousBalance ? formatNumber(previousBalance.amount) : '' },
@@ -45,27 +43,22 @@ function StartingBalanceForm({ account, fy }: AccountScreenProps & { fy: Fy }) {
       validate: (text) => parseRupees(text) !== null || t('transcription.balance.required'),
     },
   });
+  const { ref: inputRef, value: amountText, onChange } = field;
   const { discardDialog, leaveForm } = useDiscardGuard(formState.isDirty);
 
-  const amount = parseRupees(field.value);
+  const amount = parseRupees(amountText);
   const highestBalance = useMemo(
     () => computeHighestBalance(profile, fy, rates),
     [profile, fy, rates],
   );
   const row = ledger.rows.find((ledgerRow) => ledgerRow.fy === fy);
-  const estimatedBalance = row ? row.closing - row.adjustment : 0;
+  const estimatedBalance = row ? getComputedClosing(row) : 0;
   const endDate = getFyEndDate(fy);
   const label = t('transcription.balance.label', { date: formatDate(endDate) });
 
   async function saveBalance() {
     if (amount === null) return;
-    const balance = { id, profileId: profile.id, fy, amount };
-    const isStored = await commit(putRecords('confirmedBalances', [balance]), {
-      successMessage: t('transcription.balance.saved'),
-      undo: previousBalance
-        ? putRecords('confirmedBalances', [previousBalance])
-        : removeRecords('confirmedBalances', [id]),
-    });
+    const isStored = await saveConfirmation(fy, amount, t('transcription.balance.saved'));
     if (isStored) leaveForm(() => returnToOverview(profile.id));
   }
 
@@ -82,11 +75,12 @@ function StartingBalanceForm({ account, fy }: AccountScreenProps & { fy: Fy }) {
           {label}
         </AppText>
         <LargeAmountField
+          ref={inputRef}
           isCentered
           autoFocus
           label={label}
-          value={field.value}
-          onChangeText={field.onChange}
+          value={amountText}
+          onChangeText={onChange}
           error={fieldState.error?.message}
           warning={
             amount !== null && amount > highestBalance

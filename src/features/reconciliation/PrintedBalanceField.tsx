@@ -1,0 +1,46 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField } from '@/components/forms';
+import { parseRupees, type IsoDate } from '@/domain';
+import { useDateFormatter } from '@/i18n';
+
+import type { MatchFormState } from './useMatchForm';
+
+interface PrintedBalanceFieldProps {
+  form: MatchFormState;
+  closingDate: IsoDate;
+  autoFocus: boolean;
+}
+
+/** Subscribes to the text and its error, so that a keystroke renders only this field. */
+export function PrintedBalanceField({ form, closingDate, autoFocus }: PrintedBalanceFieldProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({
+    control: form.control,
+    name: 'balanceText',
+    rules: {
+      validate: (text) => parseRupees(text) !== null || t('reconciliation.form.invalidBalance'),
+    },
+  });
+
+  return (
+    <AmountField
+      ref={ref}
+      autoFocus={autoFocus}
+      label={t('reconciliation.form.balance', { date: formatDate(closingDate) })}
+      value={value}
+      error={fieldState.error?.message}
+      hint={form.comparison ? undefined : t('reconciliation.form.balanceHint')}
+      onChangeText={(text) => {
+        onChange(text);
+        form.startEditing();
+      }}
+      onSubmitEditing={form.checkBalance}
+    />
+  );
+}
