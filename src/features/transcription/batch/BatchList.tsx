@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
 import { CardSegment, LIST_CONTENT_STYLE } from '@/components/ui';
@@ -31,16 +31,23 @@ export function BatchList<Row extends { key: number }>(props: BatchListProps<Row
     else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }, [scrollRequest]);
 
+  const lastIndex = rows.length - 1;
+  // FlashList renders every mounted row again when `renderItem` changes.
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<Row>) => (
+      <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
+        {renderRow(item, index)}
+      </CardSegment>
+    ),
+    [renderRow, lastIndex],
+  );
+
   return (
     <FlashList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => String(row.key)}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-          {renderRow(item, index)}
-        </CardSegment>
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={header}
       keyboardDismissMode={keyboardDismissMode}
       keyboardShouldPersistTaps="handled"

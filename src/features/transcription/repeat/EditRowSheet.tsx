@@ -12,7 +12,12 @@ import {
 } from '@/domain';
 import { useToday } from '@/stores';
 
-import { useAmountForm } from './useAmountForm';
+import {
+  parseCopiedAmount,
+  useAmountFieldProps,
+  useAmountForm,
+  type AmountFormValues,
+} from './useAmountForm';
 
 interface EditRowFormProps {
   profile: Profile;
@@ -25,11 +30,13 @@ function EditRowForm({ profile, row, onConfirm }: EditRowFormProps) {
   const { t } = useTranslation();
   const today = useToday();
   const [date, setDate] = useState(row.date);
-  const { amount, amountFieldProps, handleSubmit } = useAmountForm(
+  const { control, handleSubmit } = useAmountForm(
     row.amount === null ? '' : formatNumber(row.amount),
   );
+  const amountFieldProps = useAmountFieldProps(control);
 
-  function confirmChanges() {
+  function confirmChanges({ amountText }: AmountFormValues) {
+    const amount = parseCopiedAmount(amountText);
     const override: ScheduleOverride = { isIncluded: true };
     if (date !== row.date) override.date = date;
     if (amount !== null && amount !== row.amount) override.amount = amount;

@@ -1,8 +1,15 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Touchable } from '@/components/ui';
-import { formatRupees, type Profile, type SchedulePreviewRow } from '@/domain';
+import {
+  formatRupees,
+  type MonthIndex,
+  type Profile,
+  type ScheduleOverride,
+  type SchedulePreviewRow,
+} from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { RADIUS, TOUCH_TARGET } from '@/theme';
 
@@ -12,15 +19,41 @@ import { useLineDescriber, type LineMessage } from '../batch/useLineDescriber';
 interface PreviewRowProps {
   profile: Profile;
   row: SchedulePreviewRow;
-  onToggle: () => void;
-  onEdit: () => void;
+  onOverride: (key: MonthIndex, override: ScheduleOverride) => void;
+  onEdit: (row: SchedulePreviewRow) => void;
 }
 
-export function PreviewRow({ profile, row, onToggle, onEdit }: PreviewRowProps) {
+interface RowCheckboxProps extends Pick<PreviewRowProps, 'onOverride'> {
+  rowKey: MonthIndex;
+  dateText: string;
+  isIncluded: boolean;
+}
+
+/** Memoised, because a change of the amount renders every row. */
+const RowCheckbox = memo(function RowCheckbox(props: RowCheckboxProps) {
+  const { rowKey, dateText, isIncluded, onOverride } = props;
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isIncluded}
+      aria-label={t('transcription.repeat.include', { date: dateText })}
+      onPress={() => onOverride(rowKey, { isIncluded: !isIncluded })}
+      style={styles.checkbox}
+    >
+      <Icon
+        name={isIncluded ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={isIncluded ? 'primary' : 'outline'}
+      />
+    </Touchable>
+  );
+});
+
+export function PreviewRow({ profile, row, onOverride, onEdit }: PreviewRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const { describeCheck, describeDuplicate } = useLineDescriber(profile);
-  const { isIncluded, isChanged, recordedDate } = row;
+  const { key, isIncluded, isChanged, recordedDate } = row;
   const dateText = formatDate(row.date);
 
   function describeRowState(): LineMessage | undefined {
@@ -34,24 +67,18 @@ export function PreviewRow({ profile, row, onToggle, onEdit }: PreviewRowProps) 
   return (
     <BatchRow
       leading={
-        <Touchable
-          role="checkbox"
-          aria-checked={isIncluded}
-          aria-label={t('transcription.repeat.include', { date: dateText })}
-          onPress={onToggle}
-          style={styles.checkbox}
-        >
-          <Icon
-            name={isIncluded ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            color={isIncluded ? 'primary' : 'outline'}
-          />
-        </Touchable>
+        <RowCheckbox
+          rowKey={key}
+          dateText={dateText}
+          isIncluded={isIncluded}
+          onOverride={onOverride}
+        />
       }
       dateText={dateText}
       amountText={row.amount === null ? '' : formatRupees(row.amount)}
       message={describeCheck(row.check) ?? describeRowState()}
       isExcluded={!isIncluded}
-      onPress={onEdit}
+      onPress={() => onEdit(row)}
     />
   );
 }

@@ -1,12 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldMessage, LargeAmountField, PaymentMethodControl } from '@/components/forms';
-import { AppText, Button, Card, Footnote, Screen } from '@/components/ui';
+import { FieldMessage } from '@/components/forms';
+import { Button, Footnote, Screen } from '@/components/ui';
 import {
   buildSchedulePreview,
   getDefaultSchedule,
+  type MonthIndex,
   type ScheduleOverride,
   type ScheduleOverrides,
   type SchedulePreviewRow,
@@ -21,22 +22,23 @@ import { useBatch } from '../batch/useBatch';
 import { EditRowSheet } from './EditRowSheet';
 import { NewBalanceRow } from './NewBalanceRow';
 import { PreviewRow } from './PreviewRow';
-import { ScheduleFields } from './ScheduleFields';
-import { useAmountForm } from './useAmountForm';
+import { RepeatAmountField } from './RepeatAmountField';
+import { ScheduleCard } from './ScheduleCard';
+import { parseCopiedAmount, useAmountForm, type AmountFormValues } from './useAmountForm';
 
 export function RepeatDepositScreen({ account }: AccountScreenProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { profile } = account;
-  const { amount, amountFieldProps, handleSubmit } = useAmountForm('');
+  const { control, handleSubmit } = useAmountForm('');
+  const [previewText, setPreviewText] = useState('');
+  const amount = parseCopiedAmount(previewText);
   const [defaultSchedule] = useState(() => getDefaultSchedule(account, today));
   const [schedule, setSchedule] = useState(defaultSchedule);
   const [overrides, setOverrides] = useState<ScheduleOverrides>({});
   const [editedRow, setEditedRow] = useState<SchedulePreviewRow | null>(null);
   const isDirty =
-    amountFieldProps.value !== '' ||
-    schedule !== defaultSchedule ||
-    Object.keys(overrides).length > 0;
+    previewText !== '' || schedule !== defaultSchedule || Object.keys(overrides).length > 0;
   const batch = useBatch(account, isDirty);
 
   const rows = useMemo(
@@ -51,32 +53,35 @@ export function RepeatDepositScreen({ account }: AccountScreenProps) {
       ? t(`transcription.repeat.${isReversed ? 'endBeforeStart' : 'noDates'}`)
       : undefined;
 
-  function overrideRow({ key }: SchedulePreviewRow, override: ScheduleOverride) {
+  const overrideRow = useCallback((key: MonthIndex, override: ScheduleOverride) => {
     setOverrides((current) => ({ ...current, [key]: { ...current[key], ...override } }));
+  }, []);
+
+  const renderRow = useCallback(
+    (row: SchedulePreviewRow) => (
+      <PreviewRow profile={profile} row={row} onOverride={overrideRow} onEdit={setEditedRow} />
+    ),
+    [profile, overrideRow],
+  );
+
+  /** Rebuilds the rows from `amountText`, because the preview can lag behind the field. */
+  function saveSchedule({ amountText }: AmountFormValues): Promise<void> {
+    const input = { schedule, overrides, amount: parseCopiedAmount(amountText) };
+    const currentRows = buildSchedulePreview(batch.baseAccount, input, today);
+    return batch.submitBatch(currentRows.map((row) => row.check));
   }
 
   const header = (
     <View style={styles.header}>
-      <View>
-        <AppText aria-hidden variant="label" color="textSecondary" align="center">
-          {t('transcription.repeat.amount')}
-        </AppText>
-        <LargeAmountField
-          {...amountFieldProps}
-          isCentered
-          autoFocus
-          label={t('transcription.repeat.amount')}
-        />
-      </View>
-      <Card style={styles.fields}>
-        <ScheduleFields
-          profile={profile}
-          schedule={schedule}
-          error={scheduleError}
-          onChange={setSchedule}
-        />
-        <PaymentMethodControl value={batch.method} onChange={batch.setMethod} />
-      </Card>
+      <RepeatAmountField control={control} onPreviewText={setPreviewText} />
+      <ScheduleCard
+        profile={profile}
+        schedule={schedule}
+        method={batch.method}
+        error={scheduleError}
+        onChange={setSchedule}
+        onChangeMethod={batch.setMethod}
+      />
       {rows.length > 0 && (
         <>
           <Footnote>{t('transcription.repeat.previewHint')}</Footnote>
@@ -93,10 +98,7 @@ export function RepeatDepositScreen({ account }: AccountScreenProps) {
       <Button
         label={t('transcription.batch.save', { count: includedRows.length })}
         disabled={includedRows.length === 0}
-        onPress={handleSubmit(
-          () => batch.submitBatch(rows.map((row) => row.check)),
-          () => batch.setScrollRequest({ index: null }),
-        )}
+        onPress={handleSubmit(saveSchedule, () => batch.setScrollRequest({ index: null }))}
       />
     </>
   );
@@ -108,14 +110,7 @@ export function RepeatDepositScreen({ account }: AccountScreenProps) {
         header={header}
         scrollRequest={batch.scrollRequest}
         keyboardDismissMode="on-drag"
-        renderRow={(row) => (
-          <PreviewRow
-            profile={profile}
-            row={row}
-            onToggle={() => overrideRow(row, { isIncluded: !row.isIncluded })}
-            onEdit={() => setEditedRow(row)}
-          />
-        )}
+        renderRow={renderRow}
       />
       {editedRow && (
         <EditRowSheet
@@ -123,7 +118,7 @@ export function RepeatDepositScreen({ account }: AccountScreenProps) {
           row={editedRow}
           onClose={() => setEditedRow(null)}
           onConfirm={(override) => {
-            overrideRow(editedRow, override);
+            overrideRow(editedRow.key, override);
             setEditedRow(null);
           }}
         />
@@ -133,7 +128,4 @@ export function RepeatDepositScreen({ account }: AccountScreenProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-  fields: { padding: SPACING.md, gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ header: { gap: SPACING.md } });

@@ -1,34 +1,43 @@
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { COPIED_AMOUNT_RANGE, findAmountProblem, parseRupees } from '@/domain';
+import { COPIED_AMOUNT_RANGE, findAmountProblem, parseRupees, type Rupees } from '@/domain';
 import { describeAmountProblem } from '@/i18n';
 
-/** A form of one copied amount. `amount` is `null` while the text is not a valid deposit. */
+export interface AmountFormValues {
+  amountText: string;
+}
+
+/** Returns `null` unless `text` is a valid amount for a copied deposit. */
+export function parseCopiedAmount(text: string): Rupees | null {
+  const amount = parseRupees(text);
+  return findAmountProblem(amount, COPIED_AMOUNT_RANGE) === null ? amount : null;
+}
+
+/** A form of one copied amount. */
 export function useAmountForm(defaultText: string) {
-  const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  return useForm<AmountFormValues>({
     mode: 'onTouched',
     defaultValues: { amountText: defaultText },
   });
+}
+
+/** Returns the props that bind an amount field to the `control` of `useAmountForm`. */
+export function useAmountFieldProps(control: Control<AmountFormValues>) {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({
     control,
     name: 'amountText',
     rules: { validate: (text) => describeAmountProblem(t, parseRupees(text), COPIED_AMOUNT_RANGE) },
   });
   const { ref, value, onChange, onBlur } = field;
-  const amount = parseRupees(value);
 
   return {
-    amount: findAmountProblem(amount, COPIED_AMOUNT_RANGE) === null ? amount : null,
-    amountFieldProps: {
-      ref,
-      value,
-      onChangeText: onChange,
-      // An empty field gets its error on submit only, so that the other fields can be set first.
-      onBlur: value === '' ? undefined : onBlur,
-      error: fieldState.error?.message,
-    },
-    handleSubmit,
+    ref,
+    value,
+    onChangeText: onChange,
+    // An empty field gets its error on submit only, so that the other fields can be set first.
+    onBlur: value === '' ? undefined : onBlur,
+    error: fieldState.error?.message,
   };
 }

@@ -1,35 +1,44 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   DateField,
   DepositModeControl,
   FieldMessage,
   FieldRow,
+  PaymentMethodControl,
   SelectField,
 } from '@/components/forms';
+import { Card } from '@/components/ui';
 import {
   getLatestCopyDate,
   MONTHS_PER_YEAR,
   SHORTEST_MONTH_LENGTH,
   type DepositSchedule,
+  type PaymentMethod,
   type Profile,
 } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { useToday } from '@/stores';
+import { SPACING } from '@/theme';
 
 const DAY_CHOICES = Array.from({ length: 31 }, (_, index) => ({
   value: index + 1,
   label: String(index + 1),
 }));
 
-interface ScheduleFieldsProps {
+interface ScheduleCardProps {
   profile: Profile;
   schedule: DepositSchedule;
+  method: PaymentMethod;
   error?: string;
   onChange: (schedule: DepositSchedule) => void;
+  onChangeMethod: (method: PaymentMethod) => void;
 }
 
-export function ScheduleFields({ profile, schedule, error, onChange }: ScheduleFieldsProps) {
+export const ScheduleCard = memo(function ScheduleCard(props: ScheduleCardProps) {
+  const { profile, schedule, method, error, onChange, onChangeMethod } = props;
   const { t } = useTranslation();
   const { formatMonthName } = useDateFormatter();
   const today = useToday();
@@ -46,7 +55,7 @@ export function ScheduleFields({ profile, schedule, error, onChange }: ScheduleF
   const isDayClamped = schedule.dayOfMonth > SHORTEST_MONTH_LENGTH;
 
   return (
-    <>
+    <Card style={styles.card}>
       <DepositModeControl
         value={schedule.mode}
         onChange={(mode) => onChange({ ...schedule, mode })}
@@ -79,11 +88,13 @@ export function ScheduleFields({ profile, schedule, error, onChange }: ScheduleF
         value={schedule.endDate}
         onChange={(endDate) => onChange({ ...schedule, endDate })}
       />
-
       <FieldMessage
         error={error}
         hint={isDayClamped ? t('transcription.repeat.shortMonths') : undefined}
       />
-    </>
+      <PaymentMethodControl value={method} onChange={onChangeMethod} />
+    </Card>
   );
-}
+});
+
+const styles = StyleSheet.create({ card: { padding: SPACING.md, gap: SPACING.sm } });
