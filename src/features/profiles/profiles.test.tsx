@@ -15,7 +15,7 @@ import {
   screen,
 } from '../../../tests/support';
 
-const SUFFIX_LABEL = 'Account ending (optional)';
+const SUFFIX_LABEL = 'Last 4 digits (optional)';
 
 async function fillNewProfile({ name = 'Asha', dob = '2018-05-01' } = {}) {
   const app = await renderApp({ url: '/passbook' });

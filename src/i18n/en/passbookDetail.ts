@@ -68,7 +68,7 @@ export const passbookDetail = {
     revived: 'Revived',
     confirmed: 'Confirmed',
     noFigures:
-      "This year's deposits are not recorded here. The balance you brought forward already includes them and their interest.",
+      'The deposits of {{fy}} are not recorded here. The balance you brought forward already includes them and their interest.',
     markMissed: 'This year was missed',
     markMissedHint: 'Turn on if her paper passbook shows no deposit in this year.',
     match: 'Match this year',

@@ -5,7 +5,7 @@ export const passbookForms = {
     dob: 'Date of birth',
     accountOpenDate: 'Account opening date',
     accountOpenDateHint: 'Use the date printed in her paper passbook.',
-    accountSuffix: 'Account ending (optional)',
+    accountSuffix: 'Last 4 digits (optional)',
     accountSuffixHint: 'Only the last 4 digits of the account number.',
     branchName: 'Branch name (optional)',
     tenthPassed: '10th standard completed',

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Icon, SplitRow, Touchable } from '@/components/ui';
@@ -9,7 +10,12 @@ import { SPACING } from '@/theme';
 import { DefaultedChip, YearChips } from './YearChips';
 import { YearFigures } from './YearFigures';
 
-export function YearCard({ profileId, year }: { profileId: string; year: PassbookYear }) {
+interface YearCardProps {
+  profileId: string;
+  year: PassbookYear;
+}
+
+export const YearCard = memo(function YearCard({ profileId, year }: YearCardProps) {
   const yearHref = getProfileScreenHref(profileId, 'year', { fy: year.fy });
   return (
     <Card holdsRows>
@@ -30,7 +36,7 @@ export function YearCard({ profileId, year }: { profileId: string; year: Passboo
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },

@@ -49,7 +49,7 @@ export function YearScreen({ account }: AccountScreenProps) {
         <YearFigures year={year} />
         {!year.hasFigures && (
           <AppText variant="bodySmall" color="textSecondary">
-            {t('passbook.year.noFigures')}
+            {t('passbook.year.noFigures', { fy: year.fy })}
           </AppText>
         )}
         {year.status === 'defaulted' && <DefaultedChip profileId={profile.id} />}
