@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { openApp } from './support/openApp';
 import { createUserActions } from './support/userActions';
@@ -35,20 +35,46 @@ test("a tap or a drag on the chart shows that year's figures", async ({ page }) 
   await expect(page.getByTestId('result-card')).toContainText('₹44,75,994');
 });
 
-test('invalid input moves nothing on a small phone', async ({ page }) => {
-  const { enterText } = createUserActions(page);
-  await page.setViewportSize({ width: 320, height: 640 });
-  await openApp(page);
-  const measureContentHeight = async () => {
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  async function measureContentHeight(page: Page) {
     const top = await page.getByTestId('result-card').boundingBox();
     const bottom = await page.getByRole('button', { name: 'View Ledger' }).boundingBox();
     return Math.round((bottom?.y ?? NaN) - (top?.y ?? NaN));
-  };
-  const validHeight = await measureContentHeight();
+  }
 
-  await enterText('Deposit amount', '149990');
-  await enterText('Interest rate', '8.125');
-  await expect(page.getByText('Use at most two decimals')).toBeVisible();
+  test('invalid input moves nothing', async ({ page }) => {
+    const { enterText } = createUserActions(page);
+    await openApp(page);
+    const expectedHeight = await measureContentHeight(page);
 
-  expect(await measureContentHeight()).toBe(validHeight);
+    await enterText('Deposit amount', '149990');
+    await enterText('Interest rate', '8.125');
+    await expect(page.getByText('Use at most two decimals')).toBeVisible();
+
+    expect(await measureContentHeight(page)).toBe(expectedHeight);
+  });
+
+  test('entering an age moves nothing', async ({ page }) => {
+    await openApp(page);
+    const expectedHeight = await measureContentHeight(page);
+
+    await createUserActions(page).enterText('Her age', '2');
+    await expect(page.getByTestId('result-card')).toContainText(/age\s22/);
+
+    expect(await measureContentHeight(page)).toBe(expectedHeight);
+  });
+});
+
+test('a rate typed after a tap replaces the previous one', async ({ page }) => {
+  await openApp(page);
+  const rateField = page.getByRole('textbox', { name: 'Interest rate' });
+
+  await rateField.click();
+  await expect(rateField).toHaveJSProperty('selectionStart', 0);
+  await page.keyboard.type('7.6');
+  await rateField.blur();
+
+  await expect(rateField).toHaveValue('7.6%');
 });

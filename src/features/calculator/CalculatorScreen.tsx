@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DepositModeControl } from '@/components/forms';
 import { Card, Footnote, IconButton, Screen } from '@/components/ui';
-import { accumulatePlanLedger, computePlanLedger } from '@/domain';
 import { HREFS } from '@/features/navigation';
 import { useRequestedPlan } from '@/features/plans';
 import { SPACING } from '@/theme';
 
+import { useCalculatorStore } from './calculatorStore';
 import { DepositFields } from './DepositFields';
 import { InflationCard } from './InflationCard';
 import { PlanActions } from './PlanActions';
@@ -17,16 +17,13 @@ import { ResultBar } from './ResultBar';
 import { ResultCard } from './ResultCard';
 import { TermFields } from './TermFields';
 import { useFieldFocus } from './useFieldFocus';
-import { usePlanForm } from './usePlanForm';
 
 export function CalculatorScreen() {
   const { t } = useTranslation();
-  const form = usePlanForm();
-  const { plan, mode, startFy } = form;
+  const store = useCalculatorStore();
+  const mode = useStore(store, (state) => state.mode);
   const { isEditing, focusProps } = useFieldFocus();
-  const years = useMemo(() => plan && accumulatePlanLedger(computePlanLedger(plan)), [plan]);
-  const maturity = years?.at(-1)?.balance;
-  useRequestedPlan(form.loadPlan);
+  useRequestedPlan(store.loadPlan);
 
   return (
     <Screen
@@ -39,16 +36,19 @@ export function CalculatorScreen() {
           onPress={() => router.navigate(HREFS.plans)}
         />
       }
-      footer={isEditing && <ResultBar maturity={maturity} />}
+      footer={isEditing && <ResultBar store={store} />}
     >
-      <ResultCard years={years} startFy={startFy} age={form.age} />
+      <ResultCard store={store} />
       <Card style={styles.inputs}>
-        <DepositModeControl value={mode} onChange={form.setMode} />
-        <DepositFields form={form} focusProps={focusProps} />
-        <TermFields form={form} focusProps={focusProps} />
+        <DepositModeControl
+          value={mode}
+          onChange={(value) => store.changeInputs({ mode: value })}
+        />
+        <DepositFields store={store} focusProps={focusProps} />
+        <TermFields store={store} focusProps={focusProps} />
       </Card>
-      <PlanActions plan={plan} />
-      <InflationCard maturity={maturity} startFy={startFy} focusProps={focusProps} />
+      <PlanActions store={store} />
+      <InflationCard store={store} focusProps={focusProps} />
       <Footnote>{t(`calculator.assumptions.${mode}`)}</Footnote>
     </Screen>
   );

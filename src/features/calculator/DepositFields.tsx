@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { LargeAmountField } from '@/components/forms';
 import { AppText, Button, useIsLargeText } from '@/components/ui';
@@ -8,32 +9,71 @@ import { formatRupees } from '@/domain';
 import { describeAmountProblem } from '@/i18n';
 import { SPACING } from '@/theme';
 
+import { getAmountRange, type CalculatorStore } from './calculatorStore';
 import { DepositSlider } from './DepositSlider';
 import { GoalSheet } from './GoalSheet';
 import { MessageSlot } from './MessageSlot';
 import type { FocusProps } from './useFieldFocus';
-import type { PlanForm } from './usePlanForm';
 
-/** The deposit amount, which the user types, slides or derives from a goal. */
-export function DepositFields({ form, focusProps }: { form: PlanForm; focusProps: FocusProps }) {
+interface DepositFieldsProps {
+  store: CalculatorStore;
+  focusProps: FocusProps;
+}
+
+function useAmountMessages(store: CalculatorStore) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
-  const { mode, amount, amountRange, rate } = form;
-  const error = describeAmountProblem(t, amount, amountRange);
+  const range = getAmountRange(useStore(store, (state) => state.mode));
+  const error = useStore(store, (state) => describeAmountProblem(t, state.amount, range));
   const hint = t('calculator.deposit.range', {
-    minimum: formatRupees(amountRange.minimum),
-    maximum: formatRupees(amountRange.maximum),
+    minimum: formatRupees(range.minimum),
+    maximum: formatRupees(range.maximum),
   });
-  const goalButton = (
-    <Button
-      variant="text"
-      label={t('calculator.goal.title')}
-      disabled={rate === null}
-      style={styles.goalButton}
-      onPress={() => setIsGoalSheetOpen(true)}
+  return { error, hint };
+}
+
+function AmountInput(props: DepositFieldsProps & { error: string | undefined; hint: string }) {
+  const { store, focusProps, error, hint } = props;
+  const { t } = useTranslation();
+  const { mode, amountText } = useStore(store);
+  return (
+    <LargeAmountField
+      {...focusProps}
+      label={t('calculator.deposit.label')}
+      accessibilityHint={error ?? hint}
+      value={amountText}
+      isInvalid={error !== undefined}
+      style={styles.amount}
+      onChangeText={(text) => store.setAmountText(mode, text)}
     />
   );
+}
+
+function GoalAction({ store }: { store: CalculatorStore }) {
+  const { t } = useTranslation();
+  const rate = useStore(store, (state) => state.rate);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="text"
+        label={t('calculator.goal.title')}
+        disabled={rate === null}
+        style={styles.goalButton}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && rate !== null && (
+        <GoalSheet rate={rate} onChoose={store.setDeposit} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
+
+/** The deposit amount, which the user types, slides or derives from a goal. */
+export function DepositFields({ store, focusProps }: DepositFieldsProps) {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const mode = useStore(store, (state) => state.mode);
+  const messages = useAmountMessages(store);
 
   return (
     <View style={styles.container}>
@@ -41,31 +81,12 @@ export function DepositFields({ form, focusProps }: { form: PlanForm; focusProps
         {t(`calculator.deposit.caption.${mode}`)}
       </AppText>
       <View style={styles.amountRow}>
-        <LargeAmountField
-          {...focusProps}
-          label={t('calculator.deposit.label')}
-          accessibilityHint={error ?? hint}
-          value={form.amountText}
-          isInvalid={error !== undefined}
-          style={styles.amount}
-          onChangeText={form.setAmountText}
-        />
-        {!isLargeText && goalButton}
+        <AmountInput {...messages} store={store} focusProps={focusProps} />
+        {!isLargeText && <GoalAction store={store} />}
       </View>
-      <MessageSlot hint={hint} error={error} />
-      <DepositSlider
-        mode={mode}
-        amount={amount ?? 0}
-        onChange={(sliderAmount) => form.setDeposit({ amount: sliderAmount, mode })}
-      />
-      {isLargeText && goalButton}
-      {isGoalSheetOpen && rate !== null && (
-        <GoalSheet
-          rate={rate}
-          onChoose={form.setDeposit}
-          onClose={() => setIsGoalSheetOpen(false)}
-        />
-      )}
+      <MessageSlot {...messages} />
+      <DepositSlider store={store} />
+      {isLargeText && <GoalAction store={store} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import {
   formatRupees,
@@ -11,17 +12,15 @@ import {
 } from '@/domain';
 import { TOUCH_TARGET, useTheme } from '@/theme';
 
+import type { CalculatorStore } from './calculatorStore';
+
 /** Coarser than the scheme's ₹50, so that a thumb lands on round amounts. */
 const SLIDER_STEPS: Record<DepositMode, Rupees> = { monthly: 250, yearly: 2_500 };
 
-interface DepositSliderProps {
-  mode: DepositMode;
-  /** Any typed amount: the thumb shows the nearest step within the range. */
-  amount: Rupees;
-  onChange: (amount: Rupees) => void;
-}
-
-export function DepositSlider({ mode, amount, onChange }: DepositSliderProps) {
+/** The thumb shows the step nearest to the typed amount, which it never changes by itself. */
+export function DepositSlider({ store }: { store: CalculatorStore }) {
+  const mode = useStore(store, (state) => state.mode);
+  const amount = useStore(store, (state) => state.amount ?? 0);
   const { t } = useTranslation();
   const { colors } = useTheme();
   const step = SLIDER_STEPS[mode];
@@ -46,7 +45,9 @@ export function DepositSlider({ mode, amount, onChange }: DepositSliderProps) {
       maximumTrackTintColor={colors.outlineVariant}
       thumbTintColor={colors.primary}
       style={styles.slider}
-      onValueChange={(value) => onChange(Math.max(value, MINIMUM_DEPOSIT))}
+      onValueChange={(value) =>
+        store.setDeposit({ amount: Math.max(value, MINIMUM_DEPOSIT), mode })
+      }
     />
   );
 }

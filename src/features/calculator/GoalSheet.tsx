@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LargeAmountField } from '@/components/forms';
-import { AppText, Card, Chip, ChipRow, ListRow, Notice, Sheet } from '@/components/ui';
+import { AppText, Card, Chip, ChipRow, ListRow, Sheet } from '@/components/ui';
 import {
   computeGoalDeposit,
   computePlanMaturity,
@@ -15,6 +15,7 @@ import {
   type Rupees,
 } from '@/domain';
 
+import type { PlanDeposit } from './calculatorStore';
 import { formatResult } from './formatResult';
 
 const RUPEES_PER_LAKH = 100_000;
@@ -23,7 +24,7 @@ const INITIAL_TARGET: Rupees = 2_500_000;
 
 interface GoalProps {
   rate: number;
-  onChoose: (deposit: { amount: Rupees; mode: DepositMode }) => void;
+  onChoose: (deposit: PlanDeposit) => void;
 }
 
 interface GoalOptionProps extends GoalProps {
@@ -64,6 +65,10 @@ function GoalForm({ rate, onChoose }: GoalProps) {
   const targetAmount = parseRupees(targetText) || null;
   const amount = getMaximumPlanAmount('yearly');
   const highestMaturity = computePlanMaturity({ amount, mode: 'yearly', rate });
+  const warning =
+    targetAmount !== null && targetAmount > highestMaturity
+      ? t('calculator.goal.unreachable', { amount: formatRupees(highestMaturity) })
+      : undefined;
 
   return (
     <>
@@ -72,8 +77,10 @@ function GoalForm({ rate, onChoose }: GoalProps) {
           label={t('calculator.goal.target')}
           value={targetText}
           error={targetAmount === null ? t('common.amountProblem.notAnAmount') : undefined}
+          warning={warning}
           hint={t('calculator.goal.target')}
           isCentered
+          selectTextOnFocus
           onChangeText={setTargetText}
         />
         <ChipRow isCentered>
@@ -87,14 +94,6 @@ function GoalForm({ rate, onChoose }: GoalProps) {
           ))}
         </ChipRow>
       </View>
-      {targetAmount !== null && targetAmount > highestMaturity && (
-        <Notice
-          message={t('calculator.goal.unreachable', {
-            rate,
-            amount: formatRupees(highestMaturity),
-          })}
-        />
-      )}
       <Card holdsRows>
         <GoalOption mode="yearly" targetAmount={targetAmount} rate={rate} onChoose={onChoose} />
         <GoalOption mode="monthly" targetAmount={targetAmount} rate={rate} onChoose={onChoose} />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { TextField } from '@/components/forms';
 import { AppText, Card, FittedAmount, useIsLargeText } from '@/components/ui';
 import {
   computePresentValue,
@@ -11,36 +11,45 @@ import {
   MATURITY_YEAR_COUNT,
   MAX_RATE_PERCENT,
   parseInflationRate,
-  type Fy,
-  type Rupees,
 } from '@/domain';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
+import type { CalculatorStore } from './calculatorStore';
 import { formatResult } from './formatResult';
 import { MessageSlot } from './MessageSlot';
+import { PercentField } from './PercentField';
 import type { FocusProps } from './useFieldFocus';
 
 const INITIAL_INFLATION_TEXT = '6%';
 
-interface InflationCardProps {
-  maturity: Rupees | undefined;
-  startFy: Fy;
-  focusProps: FocusProps;
+interface PresentValueProps {
+  store: CalculatorStore;
+  inflationRate: number | null;
 }
 
-/** The maturity amount in today's rupees. */
-export function InflationCard({ maturity, startFy, focusProps }: InflationCardProps) {
-  const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  const [inflationText, setInflationText] = useState(INITIAL_INFLATION_TEXT);
-  const inflationRate = parseInflationRate(inflationText);
+function PresentValue({ store, inflationRate }: PresentValueProps) {
+  const { maturity, startFy } = useStore(store);
   const maturityMonth = getPlanAnniversaryMonth(startFy, MATURITY_YEAR_COUNT);
   const yearCount = countYearsUntil(maturityMonth, useToday());
   const presentValue =
     maturity === undefined || inflationRate === null
       ? undefined
       : computePresentValue(maturity, inflationRate, yearCount);
+  return <FittedAmount variant="amountTitle">{formatResult(presentValue)}</FittedAmount>;
+}
+
+interface InflationCardProps {
+  store: CalculatorStore;
+  focusProps: FocusProps;
+}
+
+/** The maturity amount in today's rupees. */
+export function InflationCard({ store, focusProps }: InflationCardProps) {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const [inflationText, setInflationText] = useState(INITIAL_INFLATION_TEXT);
+  const inflationRate = parseInflationRate(inflationText);
   const error =
     inflationRate === null
       ? t('calculator.inflation.invalid', { maximum: MAX_RATE_PERCENT })
@@ -53,21 +62,16 @@ export function InflationCard({ maturity, startFy, focusProps }: InflationCardPr
           <AppText variant="caption" color="textSecondary">
             {t('calculator.inflation.title')}
           </AppText>
-          <FittedAmount variant="amountTitle">{formatResult(presentValue)}</FittedAmount>
+          <PresentValue store={store} inflationRate={inflationRate} />
         </View>
-        <TextField
+        <PercentField
+          {...focusProps}
           label={t('calculator.inflation.label')}
-          accessibilityHint={error}
-          value={inflationText}
-          isInvalid={error !== undefined}
-          inputMode="decimal"
+          text={inflationText}
+          percent={inflationRate}
+          error={error}
           style={!isLargeText && styles.field}
           onChangeText={setInflationText}
-          onFocus={focusProps.onFocus}
-          onBlur={() => {
-            focusProps.onBlur();
-            if (inflationRate !== null) setInflationText(`${inflationRate}%`);
-          }}
         />
       </View>
       <MessageSlot hint={t('calculator.inflation.hint')} error={error} />

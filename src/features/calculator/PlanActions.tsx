@@ -2,17 +2,22 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button, ButtonRow } from '@/components/ui';
 import type { PlanInput } from '@/domain';
 import { getLedgerHref } from '@/features/navigation';
 import { SavePlanSheet } from '@/features/plans';
 
-export function PlanActions({ plan }: { plan: PlanInput | null }) {
+import type { CalculatorStore } from './calculatorStore';
+
+export function PlanActions({ store }: { store: CalculatorStore }) {
   const { t } = useTranslation();
-  const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
+  const isDisabled = useStore(store, (state) => state.plan === null);
+  const [planToSave, setPlanToSave] = useState<PlanInput | null>(null);
 
   function openLedger(): void {
+    const { plan } = store.getState();
     Keyboard.dismiss();
     if (plan) router.navigate(getLedgerHref(plan));
   }
@@ -23,14 +28,12 @@ export function PlanActions({ plan }: { plan: PlanInput | null }) {
         <Button
           variant="tonal"
           label={t('plans.save.title')}
-          disabled={!plan}
-          onPress={() => setIsSaveSheetOpen(true)}
+          disabled={isDisabled}
+          onPress={() => setPlanToSave(store.getState().plan)}
         />
-        <Button label={t('calculator.viewLedger')} disabled={!plan} onPress={openLedger} />
+        <Button label={t('calculator.viewLedger')} disabled={isDisabled} onPress={openLedger} />
       </ButtonRow>
-      {isSaveSheetOpen && plan && (
-        <SavePlanSheet plan={plan} onClose={() => setIsSaveSheetOpen(false)} />
-      )}
+      {planToSave && <SavePlanSheet plan={planToSave} onClose={() => setPlanToSave(null)} />}
     </>
   );
 }

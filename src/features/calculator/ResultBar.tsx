@@ -1,30 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText, Button, FittedAmount, useIsLargeText } from '@/components/ui';
-import type { Rupees } from '@/domain';
 import { SPACING } from '@/theme';
 
+import type { CalculatorStore } from './calculatorStore';
 import { formatResult } from './formatResult';
 
-/** Repeats the maturity amount above the keyboard, which can push the result card out of view. */
-export function ResultBar({ maturity }: { maturity: Rupees | undefined }) {
+function MaturityAmount({ store }: { store: CalculatorStore }) {
   const { t } = useTranslation();
   const hasRoomForLabel = !useIsLargeText();
   const label = t('calculator.result.maturity');
-  const amountText = formatResult(maturity);
+  const amountText = formatResult(useStore(store, (state) => state.maturity));
+  return (
+    <View accessible aria-label={`${label}, ${amountText}`} style={styles.result}>
+      {hasRoomForLabel && (
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+      )}
+      <FittedAmount variant="amountTitle" color="primary">
+        {amountText}
+      </FittedAmount>
+    </View>
+  );
+}
+
+/** Repeats the maturity amount above the keyboard, which can push the result card out of view. */
+export function ResultBar({ store }: { store: CalculatorStore }) {
+  const { t } = useTranslation();
   return (
     <View testID="result-bar" style={styles.bar}>
-      <View accessible aria-label={`${label}, ${amountText}`} style={styles.result}>
-        {hasRoomForLabel && (
-          <AppText variant="caption" color="textSecondary">
-            {label}
-          </AppText>
-        )}
-        <FittedAmount variant="amountTitle" color="primary">
-          {amountText}
-        </FittedAmount>
-      </View>
+      <MaturityAmount store={store} />
       <Button variant="tonal" label={t('common.done')} onPress={() => Keyboard.dismiss()} />
     </View>
   );

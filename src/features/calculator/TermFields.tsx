@@ -1,16 +1,18 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { TextField } from '@/components/forms';
 import { exceedsOpeningAge, MAX_PLAN_AGE, MAX_RATE_PERCENT, parsePercent } from '@/domain';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
+import type { CalculatorStore } from './calculatorStore';
 import { MessageSlot } from './MessageSlot';
+import { PercentField } from './PercentField';
 import { StartYearField } from './StartYearField';
 import type { FocusProps } from './useFieldFocus';
-import type { PlanForm } from './usePlanForm';
 
 /** The widths that each box's text needs at normal size. Together they fit a 360 dp screen. */
 const FIELD_WIDTHS = { startYear: 92, rate: 98, age: 86 };
@@ -23,14 +25,24 @@ function describeRateProblem(t: TFunction, rateText: string): string {
     : t('calculator.rate.outOfRange', { maximum: MAX_RATE_PERCENT });
 }
 
+interface TermFieldsProps {
+  store: CalculatorStore;
+  focusProps: FocusProps;
+}
+
 /** The start year, the rate and the age, which share one line for their messages. */
-export function TermFields({ form, focusProps }: { form: PlanForm; focusProps: FocusProps }) {
+export function TermFields({ store, focusProps }: TermFieldsProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { fontScale } = useWindowDimensions();
-  const { startFy, age } = form;
-  const rateError = form.rate === null ? describeRateProblem(t, form.rateText) : undefined;
-  const ageError = form.isAgeInvalid
+  const startFy = useStore(store, (state) => state.startFy);
+  const rate = useStore(store, (state) => state.rate);
+  const rateText = useStore(store, (state) => state.rateText);
+  const age = useStore(store, (state) => state.age);
+  const ageText = useStore(store, (state) => state.ageText);
+  const isAgeInvalid = useStore(store, (state) => state.isAgeInvalid);
+  const rateError = rate === null ? describeRateProblem(t, rateText) : undefined;
+  const ageError = isAgeInvalid
     ? t('calculator.age.invalid', { maximum: MAX_PLAN_AGE })
     : undefined;
   const isTooOld = age !== null && exceedsOpeningAge(age, startFy, today);
@@ -43,32 +55,27 @@ export function TermFields({ form, focusProps }: { form: PlanForm; focusProps: F
         <StartYearField
           value={startFy}
           style={getFieldStyle(FIELD_WIDTHS.startYear)}
-          onChange={form.setStartFy}
+          onChange={(fy) => store.changeInputs({ startFy: fy })}
         />
-        <TextField
+        <PercentField
+          {...focusProps}
           label={t('calculator.rate.label')}
-          accessibilityHint={rateError}
-          value={form.rateText}
-          isInvalid={rateError !== undefined}
-          inputMode="decimal"
+          text={rateText}
+          percent={rate}
+          error={rateError}
           style={getFieldStyle(FIELD_WIDTHS.rate)}
-          onChangeText={form.setRateText}
-          onFocus={focusProps.onFocus}
-          onBlur={() => {
-            focusProps.onBlur();
-            form.formatRateText();
-          }}
+          onChangeText={(text) => store.changeInputs({ rateText: text })}
         />
         <TextField
           {...focusProps}
           label={t('calculator.age.label')}
           accessibilityHint={ageError ?? ageWarning}
           placeholder={t('calculator.age.placeholder')}
-          value={form.ageText}
-          isInvalid={form.isAgeInvalid}
+          value={ageText}
+          isInvalid={isAgeInvalid}
           inputMode="numeric"
           style={getFieldStyle(FIELD_WIDTHS.age)}
-          onChangeText={form.setAgeText}
+          onChangeText={(text) => store.changeInputs({ ageText: text })}
         />
       </View>
       <MessageSlot

@@ -240,7 +240,7 @@ describe('goal', () => {
   it('shows the most that the scheme can give for an unreachable target', async () => {
     await enterGoal('10000000');
 
-    expect(screen.getByText(/the most the scheme can give is ₹71,82,127/)).toBeOnTheScreen();
+    expect(screen.getByText('The most the scheme can give is ₹71,82,127.')).toBeOnTheScreen();
   });
 
   it('marks the one mode that falls short', async () => {

@@ -4,6 +4,7 @@ export const calculator = {
     balance: 'Year {{year}} balance',
     caption: '{{figure}} · {{month}}',
     captionWithAge: '{{figure}} · {{month}}, at\u00a0about\u00a0age\u00a0{{age}}',
+    captionWithShortAge: '{{figure}} · {{month}}, age\u00a0{{age}}',
     invested: 'Total invested',
     interest: 'Total interest',
     investedSoFar: 'Invested so far',
@@ -49,7 +50,7 @@ export const calculator = {
     use: 'Use',
     noTarget: 'Enter your goal above',
     fallsShort: 'The limit. Reaches only {{amount}}',
-    unreachable: 'At {{rate}}%, the most the scheme can give is {{amount}}.',
+    unreachable: 'The most the scheme can give is {{amount}}.',
   },
   inflation: {
     title: 'In today’s rupees',

@@ -7,6 +7,7 @@ export const calculator: Translation<typeof english> = {
     balance: 'साल {{year}} का बैलेंस',
     caption: '{{figure}} · {{month}}',
     captionWithAge: '{{figure}} · {{month}}, उम्र\u00a0करीब\u00a0{{age}}\u00a0साल',
+    captionWithShortAge: '{{figure}} · {{month}}, उम्र\u00a0{{age}}',
     invested: 'कुल जमा',
     interest: 'कुल ब्याज',
     investedSoFar: 'तब तक जमा',
@@ -52,7 +53,7 @@ export const calculator: Translation<typeof english> = {
     use: 'चुनें',
     noTarget: 'ऊपर अपना लक्ष्य लिखें',
     fallsShort: 'यही सीमा है। सिर्फ़ {{amount}} बनेंगे',
-    unreachable: '{{rate}}% पर इस योजना से ज़्यादा से ज़्यादा {{amount}} मिल सकते हैं।',
+    unreachable: 'इस योजना से {{amount}} तक ही मिल सकते हैं।',
   },
   inflation: {
     title: 'आज के रुपयों में',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { createStylesHook, SPACING } from '@/theme';
 const LAST_DEPOSIT_BAR_CENTER = (DEPOSIT_YEAR_COUNT - 0.5) / MATURITY_YEAR_COUNT;
 
 /** The labels under the bars. At large text sizes only the first and the last year fit. */
-export function ChartAxis() {
+export const ChartAxis = memo(function ChartAxis() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -30,7 +31,7 @@ export function ChartAxis() {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   axis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: SPACING.sm },

@@ -47,11 +47,14 @@ export function GrowthChart({ years, selectedYear, onSelectYear }: GrowthChartPr
   const totals = years?.[selectedYear - 1];
   const pitch = getBarPitch(width);
 
-  const selectYearAt = ({ x }: { x: number }) => onSelectYear(getYearAtOffset(x, width));
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-SPACING.sm, SPACING.sm]).onUpdate(selectYearAt),
-    Gesture.Tap().runOnJS(true).maxDistance(SPACING.sm).onStart(selectYearAt),
-  );
+  // Each new gesture object is sent to the native handlers.
+  const gesture = useMemo(() => {
+    const selectYearAt = ({ x }: { x: number }) => onSelectYear(getYearAtOffset(x, width));
+    return Gesture.Race(
+      Gesture.Pan().runOnJS(true).activeOffsetX([-SPACING.sm, SPACING.sm]).onUpdate(selectYearAt),
+      Gesture.Tap().runOnJS(true).maxDistance(SPACING.sm).onStart(selectYearAt),
+    );
+  }, [onSelectYear, width]);
 
   return (
     <View>

@@ -29,6 +29,8 @@ function arePropsEqual(previous: StackedBarsProps, next: StackedBarsProps): bool
 const MemoizedBars = memo(function MemoizedBars({ bars, width }: StackedBarsProps) {
   const { colors } = useTheme();
   const stackData = bars.map(({ invested, interest }) => ({
+    // Replaces the empty `Text` that the chart would lay out under each bar.
+    labelComponent: () => null,
     stacks: [
       { value: invested, color: colors.heroInvested },
       { value: interest, color: colors.heroInterest },
