@@ -9,7 +9,7 @@ export type ValueType = 'text' | 'prose' | 'date' | 'integer' | 'percent' | 'amo
 /** A string in a numeric column is shown as text, and adds nothing to the column's total. */
 export type CellValue = string | number;
 
-export type Emphasis = 'interest' | 'balance';
+type Emphasis = 'interest' | 'balance';
 
 export interface DocumentColumn {
   title: string;

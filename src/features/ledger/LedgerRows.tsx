@@ -1,13 +1,13 @@
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText, Icon } from '@/components/ui';
 import { formatNumber, formatRupees, type LedgerRow } from '@/domain';
 import { createStylesHook, SPACING } from '@/theme';
 
-import { AMOUNT_KEYS, ROW_PADDING, type TableLayout } from './tableLayout';
+import { AMOUNT_KEYS, ROW_PADDING, type AmountKey, type TableLayout } from './tableLayout';
 
 interface RowProps {
   layout: TableLayout;
@@ -15,37 +15,60 @@ interface RowProps {
   pinnedStyle: ComponentProps<typeof Animated.View>['style'];
 }
 
+function getAmountCellStyle({ amountWidths, contentWidth }: TableLayout, key: AmountKey) {
+  return { width: `${(100 * amountWidths[key]) / contentWidth}%` } as const;
+}
+
+/** Animated only in a table that scrolls sideways, since each animated view is costly to mount. */
+function PinnedView(props: PropsWithChildren<RowProps & { style: StyleProp<ViewStyle> }>) {
+  const { layout, pinnedStyle, style, children } = props;
+  if (!layout.isScrollable) return <View style={style}>{children}</View>;
+  return <Animated.View style={[style, pinnedStyle]}>{children}</Animated.View>;
+}
+
+function YearCell({ isHeader, ...props }: PropsWithChildren<RowProps & { isHeader?: boolean }>) {
+  const styles = useStyles();
+  const { isScrollable, yearWidth } = props.layout;
+  return (
+    <PinnedView
+      {...props}
+      style={[
+        styles.yearCell,
+        isHeader && styles.headerYearCell,
+        isScrollable && styles.pinnedEdge,
+        { width: yearWidth },
+      ]}
+    />
+  );
+}
+
 /** Hidden from screen readers, because each row's label names its columns. */
-export function HeaderRow({ layout, pinnedStyle }: RowProps) {
+export function HeaderRow(props: RowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.row}>
-      <Animated.View
-        style={[
-          styles.yearCell,
-          styles.headerYearCell,
-          layout.isScrollable && styles.pinnedEdge,
-          { width: layout.yearWidth },
-          pinnedStyle,
-        ]}
-      >
+      <YearCell {...props} isHeader>
         <AppText variant="captionStrong" color="textSecondary">
           {t('ledger.columns.year')}
         </AppText>
-      </Animated.View>
+      </YearCell>
       {AMOUNT_KEYS.map((key) => (
-        <View key={key} style={{ width: layout.amountWidths[key] }}>
-          <AppText variant="captionStrong" color="textSecondary" align="right">
-            {t(`ledger.columns.${key}`)}
-          </AppText>
-        </View>
+        <AppText
+          key={key}
+          variant="captionStrong"
+          color="textSecondary"
+          align="right"
+          style={getAmountCellStyle(props.layout, key)}
+        >
+          {t(`ledger.columns.${key}`)}
+        </AppText>
       ))}
     </View>
   );
 }
 
-export function YearRow({ row, layout, pinnedStyle }: RowProps & { row: LedgerRow }) {
+export const YearRow = memo(function YearRow({ row, ...props }: RowProps & { row: LedgerRow }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t('ledger.rowLabel', {
@@ -64,45 +87,38 @@ export function YearRow({ row, layout, pinnedStyle }: RowProps & { row: LedgerRo
       testID={`ledger-row-${row.year}`}
       style={[styles.row, styles.yearRow]}
     >
-      <Animated.View
-        style={[
-          styles.yearCell,
-          layout.isScrollable && styles.pinnedEdge,
-          { width: layout.yearWidth },
-          pinnedStyle,
-        ]}
-      >
+      <YearCell {...props}>
         <AppText variant="amountCellStrong">{row.year}</AppText>
         <AppText variant="amountCell" color="textSecondary">
           {row.fy}
         </AppText>
-      </Animated.View>
+      </YearCell>
       {AMOUNT_KEYS.map((key) => (
-        <View key={key} style={{ width: layout.amountWidths[key] }}>
-          <AppText
-            variant={key === 'closing' ? 'amountCellStrong' : 'amountCell'}
-            color={key === 'interest' ? 'warning' : 'text'}
-            align="right"
-          >
-            {formatNumber(row[key])}
-          </AppText>
-        </View>
+        <AppText
+          key={key}
+          variant={key === 'closing' ? 'amountCellStrong' : 'amountCell'}
+          color={key === 'interest' ? 'warning' : 'text'}
+          align="right"
+          style={getAmountCellStyle(props.layout, key)}
+        >
+          {formatNumber(row[key])}
+        </AppText>
       ))}
     </View>
   );
-}
+});
 
-export function DepositsEndRow({ layout, pinnedStyle }: RowProps) {
+export function DepositsEndRow(props: RowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View role="listitem" style={styles.markerRow}>
-      <Animated.View style={[styles.marker, { width: layout.viewportWidth }, pinnedStyle]}>
+      <PinnedView {...props} style={[styles.marker, { width: props.layout.viewportWidth }]}>
         <Icon name="flag-checkered" size={16} color="onPrimaryContainer" />
         <AppText variant="captionStrong" color="onPrimaryContainer" style={styles.markerText}>
           {t('ledger.depositsEnd')}
         </AppText>
-      </Animated.View>
+      </PinnedView>
     </View>
   );
 }

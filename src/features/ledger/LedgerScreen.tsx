@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -42,7 +42,8 @@ function ExportAction({ plan }: { plan: PlanInput }) {
   );
 }
 
-function PlanLedger({ plan }: { plan: PlanInput }) {
+/** Memoized, because the route's parameters are a new object after each navigation. */
+const PlanLedger = memo(function PlanLedger(plan: PlanInput) {
   const { t } = useTranslation();
   const rows = computePlanLedger(plan);
   return (
@@ -54,12 +55,12 @@ function PlanLedger({ plan }: { plan: PlanInput }) {
       />
     </Screen>
   );
-}
+});
 
 export function LedgerScreen() {
   const { t } = useTranslation();
   const plan = parseLedgerParams(useLocalSearchParams());
-  if (plan) return <PlanLedger plan={plan} />;
+  if (plan) return <PlanLedger {...plan} />;
   return (
     <Screen title={t('ledger.title')}>
       <ErrorState title={t('ledger.invalidPlan.title')} message={t('ledger.invalidPlan.message')}>

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -15,6 +15,8 @@ import { DepositsEndRow, HeaderRow, YearRow } from './LedgerRows';
 import { computeTableLayout } from './tableLayout';
 
 const STICKY_HEADER_INDICES = [1];
+/** About one screenful. The other rows mount after the screen has started to open. */
+const INITIAL_ROW_COUNT = 12;
 
 interface LedgerTableProps {
   rows: readonly LedgerRow[];
@@ -30,7 +32,10 @@ export function LedgerTable({ rows, summary, footer }: LedgerTableProps) {
   const isLargeText = useIsLargeText();
   const { width, fontScale } = useWindowDimensions();
   const fontSize = useTheme().typography.amountCell.fontSize * fontScale;
-  const layout = computeTableLayout(rows, Math.min(width, MAX_CONTENT_WIDTH), fontSize);
+  const layout = useMemo(
+    () => computeTableLayout(rows, Math.min(width, MAX_CONTENT_WIDTH), fontSize),
+    [rows, width, fontSize],
+  );
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
@@ -39,6 +44,7 @@ export function LedgerTable({ rows, summary, footer }: LedgerTableProps) {
     transform: [{ translateX: -scrollOffset.get() }],
   }));
   const rowProps = { layout, pinnedStyle };
+  const rowCount = useDeferredValue(rows.length, INITIAL_ROW_COUNT);
 
   return (
     <View style={[styles.fill, { paddingHorizontal: layout.sideMargin }]}>
@@ -69,7 +75,7 @@ export function LedgerTable({ rows, summary, footer }: LedgerTableProps) {
             onScroll={handleScroll}
           >
             <View role="list" style={{ width: layout.contentWidth }}>
-              {rows.map((row) => (
+              {rows.slice(0, rowCount).map((row) => (
                 <Fragment key={row.year}>
                   <YearRow row={row} {...rowProps} />
                   {row.year === DEPOSIT_YEAR_COUNT && <DepositsEndRow {...rowProps} />}
