@@ -81,6 +81,7 @@ export function ActiveAccountPlanner(props: AccountPlannerProps) {
       <WithdrawalLinks account={account} />
       {openSheet === 'scenario' && (
         <ScenarioSheet
+          key={account.profile.id}
           account={account}
           scenario={scenario}
           withdrawalPlan={changes.withdrawalPlan}
@@ -90,6 +91,7 @@ export function ActiveAccountPlanner(props: AccountPlannerProps) {
       )}
       {openSheet === 'withdrawal' && firstOption && (
         <WithdrawalPlanSheet
+          key={account.profile.id}
           result={result}
           firstOption={firstOption}
           onApply={(withdrawalPlan) => applyChanges({ withdrawalPlan })}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
@@ -70,7 +70,7 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
   );
 }
 
-function LegendItem({ series }: { series: keyof BalanceCurve }) {
+const LegendItem = memo(function LegendItem({ series }: { series: keyof BalanceCurve }) {
   const { t } = useTranslation();
   const strokes = useStrokes();
   return (
@@ -83,7 +83,7 @@ function LegendItem({ series }: { series: keyof BalanceCurve }) {
       </AppText>
     </View>
   );
-}
+});
 
 function YearLabel({ year }: { year: number }) {
   if (useIsLargeText()) return null;
@@ -100,7 +100,10 @@ interface BalanceChartProps {
 }
 
 /** The balance from opening to the account's end: solid where recorded, dotted where projected. */
-export function BalanceChart({ account, finalLedger }: BalanceChartProps) {
+export const BalanceChart = memo(function BalanceChart({
+  account,
+  finalLedger,
+}: BalanceChartProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
@@ -129,7 +132,7 @@ export function BalanceChart({ account, finalLedger }: BalanceChartProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT, marginTop: -SPACING.sm },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 
 import { AppText, Card, Metric, MetricRow, SplitRow, StatusChip } from '@/components/ui';
@@ -13,7 +14,11 @@ import {
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
-export function EligibilityCard({ account }: { account: AccountSummary }) {
+export const EligibilityCard = memo(function EligibilityCard({
+  account,
+}: {
+  account: AccountSummary;
+}) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
@@ -91,4 +96,4 @@ export function EligibilityCard({ account }: { account: AccountSummary }) {
       )}
     </Card>
   );
-}
+});

@@ -36,7 +36,6 @@ export function PlannerScreen() {
             onChange={selectProfile}
           />
           <AccountPlanner
-            key={account.profile.id}
             account={account}
             newestPlan={findNewestPlan(plans, account.profile.id)}
             changes={changesByProfileId.get(account.profile.id) ?? NO_CHANGES}

@@ -12,7 +12,10 @@ import { AppText, Sheet } from '@/components/ui';
 import {
   convertScenarioAmount,
   formatNumber,
+  formatRupees,
+  getMaximumPlanAmount,
   getQuarterStart,
+  MINIMUM_DEPOSIT,
   parseRupees,
   type AccountSummary,
   type DepositMode,
@@ -70,6 +73,10 @@ export function ScenarioSheet(props: ScenarioSheetProps) {
   const acceptsDeposits = account.phase === 'depositing';
   const { errors, scenario: draft } = parseScenarioForm(t, values, { scenario, acceptsDeposits });
   const showsAmountError = values.amount !== '' || formState.isSubmitted;
+  const amountHint = t('calculator.deposit.range', {
+    minimum: formatRupees(MINIMUM_DEPOSIT),
+    maximum: formatRupees(getMaximumPlanAmount(values.mode)),
+  });
   const rateStartDate = getQuarterStart(account.ledgerInput.asOfDate, 1);
 
   function changeMode(mode: DepositMode): void {
@@ -103,6 +110,7 @@ export function ScenarioSheet(props: ScenarioSheetProps) {
                 value={field.value}
                 onChangeText={field.onChange}
                 error={showsAmountError ? errors.amount : undefined}
+                hint={amountHint}
               />
             )}
           />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, type ListRowProps } from '@/components/ui';
@@ -73,7 +74,7 @@ function MilestoneRow({ account, result, milestone }: TimelineProps & { mileston
   );
 }
 
-export function Timeline(props: TimelineProps) {
+export const Timeline = memo(function Timeline(props: TimelineProps) {
   const { profile, ledgerInput } = props.account;
   return (
     <ListGroup>
@@ -82,4 +83,4 @@ export function Timeline(props: TimelineProps) {
       ))}
     </ListGroup>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui';
@@ -14,7 +15,10 @@ interface WithdrawalLinksProps {
 }
 
 /** The recorded withdrawals, newest first, with the way to record one and to make one. */
-export function WithdrawalLinks({ account, hasEnded = false }: WithdrawalLinksProps) {
+export const WithdrawalLinks = memo(function WithdrawalLinks({
+  account,
+  hasEnded = false,
+}: WithdrawalLinksProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
@@ -73,4 +77,4 @@ export function WithdrawalLinks({ account, hasEnded = false }: WithdrawalLinksPr
       )}
     </ListGroup>
   );
-}
+});

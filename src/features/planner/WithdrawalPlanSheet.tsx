@@ -108,14 +108,14 @@ export function WithdrawalPlanSheet(props: WithdrawalPlanSheetProps) {
           />
         )}
       </ChipRow>
-      {outcome && (
-        <Footnote>
-          {t('planner.whatIf.breakdown', {
-            interest: formatAmount(outcome.lostInterest),
-            balance: formatAmount(outcome.ledger.balance),
-          })}
-        </Footnote>
-      )}
+      <Footnote>
+        {outcome
+          ? t('planner.whatIf.breakdown', {
+              interest: formatAmount(outcome.lostInterest),
+              balance: formatAmount(outcome.ledger.balance),
+            })
+          : t('planner.whatIf.breakdownPrompt')}
+      </Footnote>
     </Sheet>
   );
 }

@@ -146,6 +146,8 @@ export const planner = {
     result: 'Cost at maturity',
     breakdown:
       'The cost includes {{interest}} of lost interest. She still gets {{balance}} at maturity.',
+    breakdownPrompt:
+      'Enter an amount to see the interest she loses and what she still gets at maturity.',
     remove: 'Remove this withdrawal',
   },
   actions: {

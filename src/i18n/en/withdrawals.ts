@@ -15,7 +15,7 @@ export const withdrawals = {
   },
   aboveBalance: 'Her balance on that date is {{balance}}. Enter that much or less.',
   laterOverdraft: 'This leaves too little for her withdrawal in {{fy}}. Enter a smaller amount.',
-  warningTitle: 'Outside the rules, but you can still save it',
+  warningTitle: 'Outside the rules. You can still save.',
   warning: {
     notEligible:
       'She is under 18 on this date, and her profile does not say 10th standard completed.',

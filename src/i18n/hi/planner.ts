@@ -145,6 +145,7 @@ export const planner: Translation<typeof english> = {
     instalmentCount_other: '{{count}} किस्तें',
     result: 'मैच्योरिटी पर कमी',
     breakdown: 'इसमें {{interest}} ब्याज के हैं। मैच्योरिटी पर उसे फिर भी {{balance}} मिलेंगे।',
+    breakdownPrompt: 'रकम लिखें और देखें कि कितना ब्याज कम होगा और मैच्योरिटी पर कितना मिलेगा।',
     remove: 'यह निकासी हटाएँ',
   },
   actions: {
