@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { TextField } from '@/components/forms';
+import { FieldMessage, TextField } from '@/components/forms';
+import { useIsLargeText } from '@/components/ui';
 import { exceedsOpeningAge, MAX_PLAN_AGE, MAX_RATE_PERCENT, parsePercent } from '@/domain';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
@@ -16,6 +17,7 @@ import type { FocusProps } from './useFieldFocus';
 
 /** The widths that each box's text needs at normal size. Together they fit a 360 dp screen. */
 const FIELD_WIDTHS = { startYear: 92, rate: 98, age: 86 };
+const SINGLE_ROW_MIN_WIDTH = 360;
 
 /** Names the rule that an invalid `rateText` breaks, in one line. */
 function describeRateProblem(t: TFunction, rateText: string): string {
@@ -30,11 +32,13 @@ interface TermFieldsProps {
   focusProps: FocusProps;
 }
 
-/** The start year, the rate and the age, which share one line for their messages. */
+/** The start year, the rate and the age. The last two share a row and a message line, or stack. */
 export function TermFields({ store, focusProps }: TermFieldsProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = useIsLargeText();
+  const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
   const startFy = useStore(store, (state) => state.startFy);
   const rate = useStore(store, (state) => state.rate);
   const rateText = useStore(store, (state) => state.rateText);
@@ -47,14 +51,21 @@ export function TermFields({ store, focusProps }: TermFieldsProps) {
     : undefined;
   const isTooOld = age !== null && exceedsOpeningAge(age, startFy, today);
   const ageWarning = isTooOld ? t('calculator.age.tooOld') : undefined;
-  const getFieldStyle = (width: number) => [styles.field, { flexBasis: width * fontScale }];
+  const rateHint = t('calculator.rate.hint');
+
+  function getFieldStyle(name: keyof typeof FIELD_WIDTHS) {
+    const fillsRow = isStacked || (name === 'startYear' && !isSingleRow);
+    return fillsRow
+      ? styles.fullRow
+      : [styles.field, { flexBasis: FIELD_WIDTHS[name] * fontScale }];
+  }
 
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         <StartYearField
           value={startFy}
-          style={getFieldStyle(FIELD_WIDTHS.startYear)}
+          style={getFieldStyle('startYear')}
           onChange={(fy) => store.changeInputs({ startFy: fy })}
         />
         <PercentField
@@ -63,9 +74,14 @@ export function TermFields({ store, focusProps }: TermFieldsProps) {
           text={rateText}
           percent={rate}
           error={rateError}
-          style={getFieldStyle(FIELD_WIDTHS.rate)}
+          style={getFieldStyle('rate')}
           onChangeText={(text) => store.changeInputs({ rateText: text })}
         />
+        {isStacked && (
+          <View style={styles.fullRow}>
+            <MessageSlot hint={rateHint} error={rateError} />
+          </View>
+        )}
         <TextField
           {...focusProps}
           label={t('calculator.age.label')}
@@ -74,15 +90,15 @@ export function TermFields({ store, focusProps }: TermFieldsProps) {
           value={ageText}
           isInvalid={isAgeInvalid}
           inputMode="numeric"
-          style={getFieldStyle(FIELD_WIDTHS.age)}
+          style={getFieldStyle('age')}
           onChangeText={(text) => store.changeInputs({ ageText: text })}
         />
       </View>
-      <MessageSlot
-        hint={t('calculator.rate.hint')}
-        error={rateError ?? ageError}
-        warning={ageWarning}
-      />
+      {isStacked ? (
+        <FieldMessage error={ageError} warning={ageWarning} />
+      ) : (
+        <MessageSlot hint={rateHint} error={rateError ?? ageError} warning={ageWarning} />
+      )}
     </View>
   );
 }
@@ -91,4 +107,5 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   field: { flexGrow: 1, flexShrink: 1 },
+  fullRow: { width: '100%' },
 });

@@ -8,7 +8,7 @@ import {
   FieldRow,
   TextField,
 } from '@/components/forms';
-import { AppText, Sheet } from '@/components/ui';
+import { AppText, Sheet, useIsLargeText } from '@/components/ui';
 import {
   convertScenarioAmount,
   formatNumber,
@@ -28,14 +28,16 @@ import { parseScenarioForm, toScenarioFormValues, type ScenarioFormValues } from
 import { SheetResult } from './SheetResult';
 import { computeFinalBalance } from './usePlannerResult';
 
-interface PercentFieldProps {
+interface ScenarioPercentFieldProps {
   control: Control<ScenarioFormValues>;
   name: 'increase' | 'rate';
-  isInvalid: boolean;
+  error: string | undefined;
 }
 
-function PercentField({ control, name, isInvalid }: PercentFieldProps) {
+/** Shows its own error only when stacked. Side by side, the fields share one message line. */
+function ScenarioPercentField({ control, name, error }: ScenarioPercentFieldProps) {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   return (
     <Controller
       control={control}
@@ -47,7 +49,9 @@ function PercentField({ control, name, isInvalid }: PercentFieldProps) {
           selectTextOnFocus
           value={field.value}
           onChangeText={field.onChange}
-          isInvalid={isInvalid}
+          isInvalid={error !== undefined}
+          accessibilityHint={error}
+          error={isStacked ? error : undefined}
           trailing={<AppText color="textSecondary">%</AppText>}
         />
       )}
@@ -67,6 +71,7 @@ export function ScenarioSheet(props: ScenarioSheetProps) {
   const { account, scenario, withdrawalPlan, onApply, onClose } = props;
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
+  const isStacked = useIsLargeText();
   const defaultValues = toScenarioFormValues(scenario);
   const { control, setValue, handleSubmit, formState } = useForm({ defaultValues });
   const values = { ...defaultValues, ...useWatch({ control }) };
@@ -118,12 +123,12 @@ export function ScenarioSheet(props: ScenarioSheetProps) {
       )}
       <FieldRow>
         {acceptsDeposits && (
-          <PercentField control={control} name="increase" isInvalid={Boolean(errors.increase)} />
+          <ScenarioPercentField control={control} name="increase" error={errors.increase} />
         )}
-        <PercentField control={control} name="rate" isInvalid={Boolean(errors.rate)} />
+        <ScenarioPercentField control={control} name="rate" error={errors.rate} />
       </FieldRow>
       <FieldMessage
-        error={errors.increase ?? errors.rate}
+        error={isStacked ? undefined : (errors.increase ?? errors.rate)}
         hint={t('planner.editor.rateHint', { date: formatDate(rateStartDate) })}
       />
     </Sheet>

@@ -115,7 +115,7 @@ describe('an impossible withdrawal', () => {
   it.each([
     ['', 'Enter an amount in whole rupees.'],
     ['100.50', 'Enter an amount in whole rupees.'],
-    ['923405', 'Her balance on that date is ₹9,23,404. Enter that much or less.'],
+    ['923405', 'Enter at most ₹9,23,404, her balance on that date.'],
   ])('is refused for the amount %j', async (amountText, expectedMessage) => {
     await openNewForm();
     await saveAmount(amountText);

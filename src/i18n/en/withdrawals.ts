@@ -13,7 +13,7 @@ export const withdrawals = {
     afterEnd: 'The account ended on {{endDate}}. Choose an earlier day.',
     inFuture: 'Choose today or an earlier day.',
   },
-  aboveBalance: 'Her balance on that date is {{balance}}. Enter that much or less.',
+  aboveBalance: 'Enter at most {{balance}}, her balance on that date.',
   laterOverdraft: 'This leaves too little for her withdrawal in {{fy}}. Enter a smaller amount.',
   warningTitle: 'Outside the rules. You can still save.',
   warning: {
