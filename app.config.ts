@@ -54,7 +54,8 @@ export default function createConfig(): ExpoConfig {
       './plugins/withoutRecentsScreenshot.ts',
       './plugins/withoutUnusedPermissions.ts',
       ['./plugins/withAndroidAccentColor.ts', PRIMARY_COLORS],
-      'expo-router',
+      // The generated sitemap route mounts outside the disclaimer guard.
+      ['expo-router', { sitemap: false }],
       ['expo-localization', { supportedLocales: SUPPORTED_LOCALES, supportsRTL: false }],
       [
         'expo-notifications',
