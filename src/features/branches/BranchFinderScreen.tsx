@@ -1,99 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { ChoiceChips, Footnote, LIST_CONTENT_STYLE, Notice, Screen } from '@/components/ui';
-import { SPACING } from '@/theme';
+import { Screen } from '@/components/ui';
 
-import { BranchRow } from './BranchRow';
+import { BranchSearchList } from './BranchSearchList';
 import { BranchSheet } from './BranchSheet';
-import { EmptyFilterState, FirstSearchState, NoMatchState } from './emptyStates';
-import { PinSearchBar } from './PinSearchBar';
-import { searchBranches } from './searchBranches';
-import type { Branch, BranchSearchResult } from './types';
-
-const FILTERS = ['all', 'post_office', 'bank'] as const;
-
-type Filter = (typeof FILTERS)[number];
-
-interface Search extends BranchSearchResult {
-  pin: string;
-}
+import type { Branch } from './types';
 
 export function BranchFinderScreen() {
   const { t } = useTranslation();
-  const [search, setSearch] = useState<Search | null>(null);
-  const [filter, setFilter] = useState<Filter>('all');
   const [selectedBranch, setSelectedBranch] = useState<Branch | null>(null);
-  const hasMatch = search !== null && search.match !== 'none';
-  const branches = useMemo(
-    () => search?.branches.filter(({ type }) => filter === 'all' || type === filter) ?? [],
-    [search, filter],
-  );
-
-  function handleSearch(pin: string | null): void {
-    if (pin === null) return setSearch(null);
-    const result = searchBranches(pin);
-    setSearch({ pin, ...result });
-    setFilter('all');
-    AccessibilityInfo.announceForAccessibility(
-      t('branches.resultCount', { count: result.branches.length }),
-    );
-  }
-
-  function renderEmptyState() {
-    if (search === null) return <FirstSearchState />;
-    if (filter === 'all') return <NoMatchState pin={search.pin} />;
-    return <EmptyFilterState type={filter} onShowAll={() => setFilter('all')} />;
-  }
-
-  const header = (
-    <View style={styles.header}>
-      <PinSearchBar onSearch={handleSearch} />
-      {hasMatch && (
-        <ChoiceChips
-          label={t('branches.filterLabel')}
-          choices={FILTERS.map((value) => ({ value, label: t(`branches.type.${value}`) }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      )}
-      {search?.match === 'prefix' && (
-        <Notice icon="map-marker-distance" message={t('branches.prefixNote')} />
-      )}
-      {branches.length > 0 && <Footnote>{t('branches.partialList')}</Footnote>}
-    </View>
-  );
-
   return (
     <Screen title={t('branches.title')} holdsList>
-      <FlashList
-        data={branches}
-        keyExtractor={(branch) => branch.id}
-        renderItem={({ item, index }) => (
-          <BranchRow
-            branch={item}
-            isFirst={index === 0}
-            isLast={index === branches.length - 1}
-            onSelect={setSelectedBranch}
-          />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={renderEmptyState()}
-        // By default the list would scroll to keep a row in view when the filter changes.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={LIST_CONTENT_STYLE}
-      />
+      <BranchSearchList onSelect={setSelectedBranch} />
       {selectedBranch && (
         <BranchSheet branch={selectedBranch} onClose={() => setSelectedBranch(null)} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingBottom: SPACING.md },
-});

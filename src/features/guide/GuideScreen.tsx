@@ -16,6 +16,7 @@ import { getGuideSectionHref } from '@/features/navigation';
 
 import type { GuideSection } from './buildGuideSection';
 import { FormList } from './OfficialLinks';
+import { GROUP_IDS } from './sectionLayouts';
 import { useGuideSearch } from './useGuideSearch';
 
 const SectionRow = memo(function SectionRow(props: { section: GuideSection; excerpt: string }) {
@@ -43,15 +44,22 @@ const GuideResults = memo(function GuideResults({ query }: { query: string }) {
       />
     );
   }
+
+  function renderGroup(groupId: GuideSection['groupId']) {
+    const results = sectionResults.filter(({ section }) => section.groupId === groupId);
+    if (results.length === 0) return null;
+    return (
+      <ListGroup key={groupId} title={t(`guide.groups.${groupId}`)}>
+        {results.map(({ section, excerpt }) => (
+          <SectionRow key={section.id} section={section} excerpt={excerpt} />
+        ))}
+      </ListGroup>
+    );
+  }
+
   return (
     <>
-      {sectionResults.length > 0 && (
-        <ListGroup title={t('guide.rulesHeading')}>
-          {sectionResults.map(({ section, excerpt }) => (
-            <SectionRow key={section.id} section={section} excerpt={excerpt} />
-          ))}
-        </ListGroup>
-      )}
+      {GROUP_IDS.map(renderGroup)}
       <FormList forms={forms} />
       {forms.length > 0 && <Footnote>{t('guide.formsNote')}</Footnote>}
     </>

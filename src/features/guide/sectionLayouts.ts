@@ -3,7 +3,11 @@ import type { FormId, OfficialPageId } from '@/data/forms';
 import type { GuideSectionId } from '@/features/navigation';
 import type { Tone } from '@/theme';
 
+/** In reading order. A group's heading is the string `guide.groups.<id>`. */
+export const GROUP_IDS = ['saving', 'payout', 'reference'] as const;
+
 export interface SectionLayout {
+  groupId: (typeof GROUP_IDS)[number];
   icon: IconName;
   tone: Tone;
   formIds?: readonly FormId[];
@@ -13,26 +17,44 @@ export interface SectionLayout {
 
 /** In reading order. A section's text is the strings under `guide.sections.<id>`. */
 export const SECTION_LAYOUTS: Record<GuideSectionId, SectionLayout> = {
-  opening: { icon: 'sprout-outline', tone: 'success', formIds: ['opening'], linksToBranches: true },
-  deposits: { icon: 'cash-plus', tone: 'primary', pageIds: ['summary'] },
-  interest: { icon: 'percent-outline', tone: 'warning', pageIds: ['rates'] },
-  withdrawal: { icon: 'school-outline', tone: 'accent', formIds: ['withdrawal'] },
+  opening: {
+    groupId: 'saving',
+    icon: 'sprout-outline',
+    tone: 'success',
+    formIds: ['opening'],
+    linksToBranches: true,
+  },
+  deposits: { groupId: 'saving', icon: 'cash-plus', tone: 'primary', pageIds: ['summary'] },
+  interest: { groupId: 'saving', icon: 'percent-outline', tone: 'warning', pageIds: ['rates'] },
+  revival: { groupId: 'saving', icon: 'restore', tone: 'accent', pageIds: ['gazette'] },
+  transfer: { groupId: 'saving', icon: 'bank-transfer', tone: 'primary', linksToBranches: true },
+  withdrawal: {
+    groupId: 'payout',
+    icon: 'school-outline',
+    tone: 'warning',
+    formIds: ['withdrawal'],
+  },
+  marriageClosure: { groupId: 'payout', icon: 'ring', tone: 'accent', formIds: ['closure'] },
   prematureClosure: {
+    groupId: 'payout',
     icon: 'lock-open-variant-outline',
     tone: 'primary',
     formIds: ['prematureClosure'],
   },
-  marriageClosure: { icon: 'ring', tone: 'accent', formIds: ['closure'] },
-  revival: { icon: 'restore', tone: 'warning', pageIds: ['gazette'] },
-  transfer: { icon: 'bank-transfer', tone: 'primary', linksToBranches: true },
-  tax: { icon: 'receipt-text-outline', tone: 'success' },
-  rateHistory: { icon: 'history', tone: 'warning', pageIds: ['rates', 'rateNotices'] },
+  tax: { groupId: 'reference', icon: 'receipt-text-outline', tone: 'success' },
+  rateHistory: {
+    groupId: 'reference',
+    icon: 'history',
+    tone: 'warning',
+    pageIds: ['rates', 'rateNotices'],
+  },
   gazette: {
+    groupId: 'reference',
     icon: 'script-text-outline',
     tone: 'accent',
     pageIds: ['gazette', 'rules', 'indiaPost'],
   },
-  calculation: { icon: 'calculator-variant-outline', tone: 'primary' },
+  calculation: { groupId: 'reference', icon: 'calculator-variant-outline', tone: 'primary' },
 };
 
 export function isSectionId(value: string): value is GuideSectionId {

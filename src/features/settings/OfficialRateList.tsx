@@ -29,6 +29,7 @@ export function OfficialRateList() {
           accessible
           title={formatPeriod(firstDate, lastDate)}
           value={`${ratePercent}%`}
+          valueColor="primary"
         />
       ))}
     </ListGroup>

@@ -86,6 +86,12 @@ describe('rate history', () => {
     expect(screen.getByText('7.6%')).toBeOnTheScreen();
   });
 
+  it('starts the oldest period with the scheme', async () => {
+    await openRates();
+
+    expect(screen.getByText('Dec 2014 to Mar 2015')).toBeOnTheScreen();
+  });
+
   it("stores only this quarter's rate when one tap confirms it", async () => {
     const readEntries = await openRates();
     await pressButton('Confirm');

@@ -7,8 +7,8 @@ export const backup = {
   status: {
     noRecords: 'There are no records on this phone.',
     missing: 'Your records are only on this phone.',
-    outdated: 'Your records have changed since then.',
-    current: 'Your records have not changed since then.',
+    outdated: 'You have made changes since.',
+    current: 'It holds all your records.',
   },
   empty: {
     title: 'Have a backup?',

@@ -25,7 +25,7 @@ export const branches = {
   },
   noMatch: {
     title: 'Nothing found near {{pin}}',
-    message: 'Check the PIN code, or try that of a nearby town.',
+    message: 'Check the PIN code, or try a nearby one.',
   },
   emptyFilter: {
     post_office: {

@@ -11,7 +11,7 @@ export const backup: Translation<typeof english> = {
     noRecords: 'इस फ़ोन में कोई रिकॉर्ड नहीं है।',
     missing: 'आपके रिकॉर्ड सिर्फ़ इसी फ़ोन में हैं।',
     outdated: 'तब से आपके रिकॉर्ड बदल चुके हैं।',
-    current: 'तब से आपके रिकॉर्ड नहीं बदले हैं।',
+    current: 'इसमें आपके सारे रिकॉर्ड हैं।',
   },
   empty: {
     title: 'आपके पास बैकअप है?',

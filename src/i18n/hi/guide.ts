@@ -5,10 +5,10 @@ import { guideSections } from './guideSections';
 export const guide: Translation<typeof english> = {
   title: 'नियम और फ़ॉर्म',
   search: 'नियम और फ़ॉर्म खोजें',
-  searchExample: 'जुड़वाँ, 80C, जुर्माना…',
+  searchExample: 'जुड़वाँ, 80C…',
   clearSearch: 'खोज मिटाएँ',
   noResults: { title: 'कुछ नहीं मिला', message: 'एक छोटा शब्द लिखकर देखें, जैसे टैक्स, जुड़वाँ या जुर्माना।' },
-  rulesHeading: 'नियम',
+  groups: { saving: 'खाता और जमा', payout: 'पैसे निकालना', reference: 'टैक्स, दरें और स्रोत' },
   formsHeading: 'फ़ॉर्म',
   pagesHeading: 'सरकारी पेज',
   shortAnswer: 'सीधी बात',
