@@ -51,7 +51,7 @@ export function AboutScreen() {
   const { t } = useTranslation();
   const { host } = useServices();
   const branchDataVersion = useSetting('branchDataVersion');
-  const date = useDateFormatter().formatDate(OFFICIAL_RATES.confirmedThrough);
+  const confirmedDate = useDateFormatter().formatDate(OFFICIAL_RATES.confirmedThrough);
   return (
     <Screen title={t('about.title')}>
       <View style={styles.identity}>
@@ -67,7 +67,7 @@ export function AboutScreen() {
       <Notice
         tone="primary"
         icon="bank-off-outline"
-        title={t('about.independent')}
+        title={t('about.notOfficial')}
         message={t('common.notAffiliated')}
       />
       {GROUPS.map(({ heading, tone, rows }) => (
@@ -75,10 +75,11 @@ export function AboutScreen() {
           {rows.map(({ key, icon }) => (
             <ListRow
               key={key}
+              accessible
               icon={icon}
               tone={tone}
               title={t(`${key}.title`)}
-              subtitle={t(`${key}.text`, { date })}
+              subtitle={t(`${key}.text`, { date: confirmedDate })}
             />
           ))}
         </ListGroup>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TextField } from '@/components/forms';
 import {
@@ -37,11 +38,14 @@ const GuideResults = memo(function GuideResults({ query }: { query: string }) {
   const { sectionResults, forms } = useGuideSearch(query);
   if (sectionResults.length === 0 && forms.length === 0) {
     return (
-      <EmptyState
-        icon="text-search"
-        title={t('guide.noResults.title')}
-        message={t('guide.noResults.message')}
-      />
+      // The wrapper keeps the message under the field, where the keyboard does not cover it.
+      <View>
+        <EmptyState
+          icon="text-search"
+          title={t('guide.noResults.title')}
+          message={t('guide.noResults.message')}
+        />
+      </View>
     );
   }
 

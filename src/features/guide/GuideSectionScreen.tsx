@@ -2,7 +2,16 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Button, Card, Footnote, HeroCard, Icon, Screen } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  Footnote,
+  HeroCard,
+  Icon,
+  Screen,
+  useIsLargeText,
+} from '@/components/ui';
 import { FORMS } from '@/data/forms';
 import { HREFS, type GuideSectionId } from '@/features/navigation';
 import { OfficialRateList } from '@/features/settings';
@@ -34,6 +43,7 @@ function PointList({ points }: { points: readonly GuidePoint[] }) {
 function SectionPage({ sectionId }: { sectionId: GuideSectionId }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const section = buildGuideSection(t, useDateFormatter(), sectionId);
   return (
     <Screen title={section.title}>
@@ -44,7 +54,7 @@ function SectionPage({ sectionId }: { sectionId: GuideSectionId }) {
             {t('guide.shortAnswer')}
           </AppText>
         </View>
-        <AppText variant="title" color="onHero">
+        <AppText variant={isLargeText ? 'bodyStrong' : 'title'} color="onHero">
           {section.answer}
         </AppText>
       </HeroCard>
@@ -85,6 +95,6 @@ export function GuideSectionScreen() {
 
 const useStyles = createStylesHook(({ colors }) => ({
   answerLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  point: { gap: 2 },
+  point: { gap: SPACING.xs / 2 },
   dividedPoint: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.outlineVariant },
 }));

@@ -3,6 +3,15 @@ import { enterText, pressButton, pressControl, renderApp, screen } from '../../.
 const SEARCH_LABEL = 'Search the rules and forms';
 
 describe('sections', () => {
+  it.each(['Saving', 'Taking money out', 'Tax, rates and sources'])(
+    'has the group %s',
+    async (name) => {
+      await renderApp({ url: '/guide' });
+
+      expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    },
+  );
+
   it('opens a section with its answer, detail and source', async () => {
     await renderApp({ url: '/guide' });
     await pressButton(/^Withdrawal/);
@@ -61,6 +70,13 @@ describe('search', () => {
     await enterText('नियम और फ़ॉर्म खोजें', 'जुडवां');
 
     expect(screen.getByText('खाता खोलना')).toBeOnTheScreen();
+  });
+
+  it('hides a group without a match', async () => {
+    await renderApp({ url: '/guide' });
+    await enterText(SEARCH_LABEL, 'twins');
+
+    expect(screen.queryByRole('heading', { name: 'Taking money out' })).toBeNull();
   });
 
   it('says when nothing matches', async () => {

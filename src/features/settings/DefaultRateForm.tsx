@@ -3,7 +3,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { Button } from '@/components/ui';
+import { Button, Footnote } from '@/components/ui';
 import { getRateOn } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { changeSettings, useRates, useSetting, useToday } from '@/stores';
@@ -42,6 +42,7 @@ export function DefaultRateForm({ onDone }: { onDone: () => void }) {
           />
         )}
       />
+      <Footnote>{t('settings.defaultRate.explanation')}</Footnote>
       <Button label={t('common.save')} onPress={submitForm} />
     </>
   );

@@ -65,6 +65,7 @@ export function RatesScreen() {
               title={formatQuarter(entry.effectiveFrom)}
               subtitle={describeOfficialRate(entry.effectiveFrom)}
               value={`${entry.ratePercent}%`}
+              valueColor="primary"
               trailing={EDIT_ICON}
               onPress={() => setFormTarget({ quarter: entry.effectiveFrom, entry })}
             />

@@ -62,11 +62,7 @@ export function SettingsScreen() {
         />
       </ListGroup>
       {overlay === 'defaultRate' && (
-        <Sheet
-          title={t('settings.defaultRate.title')}
-          subtitle={t('settings.defaultRate.explanation')}
-          onClose={closeOverlay}
-        >
+        <Sheet title={t('settings.defaultRate.title')} onClose={closeOverlay}>
           <DefaultRateForm onDone={closeOverlay} />
         </Sheet>
       )}

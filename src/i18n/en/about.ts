@@ -2,7 +2,7 @@ export const about = {
   title: 'About',
   tagline: 'Sukanya savings calculator and passbook',
   version: 'Version {{version}}',
-  independent: 'Independent estimation tool',
+  notOfficial: 'Not an official app',
   staysHeading: 'What stays on your phone',
   leavesHeading: 'What leaves your phone',
   creditsHeading: 'Data credits',
@@ -10,7 +10,7 @@ export const about = {
   stays: {
     records: {
       title: 'All your records',
-      text: "Names, dates, amounts, notes and plans. There is no account, no advertising and no tracking, and they are kept out of the phone's cloud backup.",
+      text: "Names, dates, amounts, notes and plans stay out of the phone's cloud backup too. There is no sign-in, advertising or tracking.",
     },
     searches: {
       title: 'PIN searches',
@@ -52,5 +52,5 @@ export const about = {
     },
   },
   translationNote:
-    'The Hindi text is model-written. If it differs from the official rules, the rules apply.',
+    'An AI model wrote the Hindi text. If it differs from the official rules, the rules apply.',
 } as const;

@@ -37,7 +37,7 @@ export const reminders = {
     depositsEnded: 'No more deposits are due',
     matured: 'This account has matured',
     closed: 'This account is closed',
-    message: 'It needs no reminders.',
+    message: 'No reminders are needed.',
   },
   empty: {
     title: 'Add a daughter first',

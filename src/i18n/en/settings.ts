@@ -55,7 +55,7 @@ export const settings = {
   erase: {
     title: 'Erase all data',
     subtitle: 'Removes everything from this phone',
-    noBackupWarning: 'You have records that are in no backup.',
+    noBackupWarning: 'Some records have no backup.',
     backUpFirst: 'Back up first',
   },
 } as const;

@@ -5,7 +5,7 @@ export const about: Translation<typeof english> = {
   title: 'ऐप के बारे में',
   tagline: 'सुकन्या बचत कैलकुलेटर और पासबुक',
   version: 'वर्ज़न {{version}}',
-  independent: 'अनुमान लगाने वाला स्वतंत्र ऐप',
+  notOfficial: 'यह सरकारी ऐप नहीं है',
   staysHeading: 'आपके फ़ोन में क्या रहता है',
   leavesHeading: 'बाहर क्या जाता है',
   creditsHeading: 'जानकारी के स्रोत',

@@ -38,7 +38,7 @@ export const backup: Translation<typeof english> = {
     reminders_other: '{{count}}\u00a0रिमाइंडर',
   },
   export: {
-    action: 'बैकअप फ़ाइल बनाएँ',
+    action: 'बैकअप बनाएँ',
     shareTitle: 'तनया का बैकअप सेव करें',
     advice:
       'बैकअप एक फ़ाइल है जिसमें आपके सारे रिकॉर्ड और सेटिंग होती हैं। इस पर पासवर्ड नहीं होता, इसलिए इसे इस फ़ोन के बाहर किसी निजी जगह पर रखें।',

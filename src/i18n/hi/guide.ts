@@ -16,7 +16,7 @@ export const guide: Translation<typeof english> = {
   formsNote: 'हर फ़ॉर्म सरकारी पेज खोलता है। काउंटर पर फ़ॉर्म उसके नंबर से माँगें।',
   formNumbers: '{{schemeNumber}} · डाकघर में {{postOfficeNumber}}',
   postOfficeFormNumber: 'डाकघर में {{postOfficeNumber}}',
-  verifiedOn: 'लिंक आखिरी बार {{date}} को जाँचा गया',
+  verifiedOn: 'लिंक {{date}} को जाँचा गया',
   offline: 'सरकारी पेज खोलने के लिए इंटरनेट से जुड़ें',
   editRates: 'दर जोड़ें या पक्की करें',
   findBranch: 'शाखा खोजें',
