@@ -24,7 +24,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SplitRow } from './SplitRow';
 export { StatusChip } from './StatusChip';
-export { showToast, ToastHost } from './toast';
+export { dismissToast, showToast, ToastHost } from './toast';
 export { Touchable, type PressHandler } from './Touchable';
 export { useFittedAmountStyle } from './useFittedAmountStyle';
 export { useIsLargeText } from './useIsLargeText';

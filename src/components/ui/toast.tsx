@@ -57,6 +57,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function dismissToast(): void {
+  toast.dismiss();
+}
+
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
