@@ -259,6 +259,15 @@ describe('type the lines', () => {
     expect(screen.getByRole('button', { name: '3 Apr 2019, ₹500' })).toBeOnTheScreen();
   });
 
+  it("opens without the previous save's toast", async () => {
+    await openScreen('copy-balance');
+    await enterText(BALANCE_LABEL, '628699');
+    await pressButton('Save balance');
+    await pressButton(/Type the lines/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('asks before leaving with unsaved lines', async () => {
     await openScreen('copy');
     await pressButton(/Type the lines/);

@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Screen } from '@/components/ui';
+import { Button, ButtonRow, dismissToast, Screen } from '@/components/ui';
 import { checkBatch, isBlankLine, parseLine } from '@/domain';
 import type { AccountScreenProps } from '@/features/navigation';
 import { useToday } from '@/stores';
@@ -22,6 +22,9 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
 
   const rows = useMemo(() => lines.map((line) => ({ ...line, ...parseLine(line) })), [lines]);
   const checks = useMemo(() => checkBatch(baseAccount, rows, today), [baseAccount, rows, today]);
+
+  // The previous save's toast would cover the inputs, with its Undo over the amount.
+  useEffect(() => dismissToast(), []);
 
   function scrollToLine(index: number | null): void {
     if (index !== null) batch.setScrollRequest({ index });
