@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Card, Notice, type PressHandler } from '@/components/ui';
 import {
-  addFys,
-  getFyStartDate,
+  getNextFyStartDate,
   listDefaultsClearedBy,
   type AccountSummary,
   type BalanceComparison,
@@ -38,7 +37,7 @@ export function AcceptanceCard({ account, comparison, onAccept }: AcceptanceCard
           message={t('reconciliation.adjustment.clearsDefaults', { fys: clearedFys.join(', ') })}
         />
       )}
-      <ConfirmedBalanceNotice account={account} date={getFyStartDate(addFys(fy, 1))} />
+      <ConfirmedBalanceNotice account={account} date={getNextFyStartDate(fy)} />
       <Button variant="tonal" label={t('reconciliation.action.accept')} onPress={onAccept} />
     </Card>
   );

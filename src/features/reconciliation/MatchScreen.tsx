@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, goBack, Screen } from '@/components/ui';
-import { addFys, getFyOfDate, getFyStartDate, listMatchableFys } from '@/domain';
+import { getFyOfDate, getNextFyStartDate, listMatchableFys } from '@/domain';
 import type { AccountScreenProps } from '@/features/navigation';
 import { useDateFormatter } from '@/i18n';
 
@@ -11,7 +11,7 @@ import { MatchForm } from './MatchForm';
 function NoPastYearScreen({ account: { profile } }: AccountScreenProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
-  const firstMatchDate = getFyStartDate(addFys(getFyOfDate(profile.accountOpenDate), 1));
+  const firstMatchDate = getNextFyStartDate(getFyOfDate(profile.accountOpenDate));
   return (
     <Screen
       title={t('reconciliation.title')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, FittedAmount, HeroCard, Metric, MetricRow } from '@/components/ui';
-import { sumAmounts, type AccountSummary } from '@/domain';
+import { sumAmounts, sumColumn, type AccountSummary } from '@/domain';
 import { usePrivateAmountFormatter } from '@/stores';
 
 interface RecordedBalanceCardProps {
@@ -14,8 +14,8 @@ export function RecordedBalanceCard({ account, hasRecords }: RecordedBalanceCard
   const { t } = useTranslation();
   const formatAmount = usePrivateAmountFormatter();
   const { profile, deposits, ledger } = account;
-  const interest = ledger.rows.reduce((total, row) => total + row.interest, 0);
-  const adjustment = ledger.rows.reduce((total, row) => total + row.adjustment, 0);
+  const interest = sumColumn(ledger.rows, 'interest');
+  const adjustment = sumColumn(ledger.rows, 'adjustment');
 
   return (
     <HeroCard>

@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { LargeAmountField, useDiscardGuard } from '@/components/forms';
 import { AppText, Button, Footnote, ListGroup, ListRow, Screen } from '@/components/ui';
 import {
-  addDays,
   computeHighestBalance,
   formatNumber,
   formatRupees,
   getComputedClosing,
   getFyEndDate,
+  getNextFyStartDate,
   getStartingBalanceFy,
   parseRupees,
   type Fy,
@@ -101,7 +101,7 @@ function StartingBalanceForm({ account, fy }: AccountScreenProps & { fy: Fy }) {
           tone="success"
           title={t('transcription.balance.effectTitle')}
           subtitle={t('transcription.balance.effectMessage', {
-            date: formatDate(addDays(endDate, 1)),
+            date: formatDate(getNextFyStartDate(fy)),
           })}
         />
       </ListGroup>
