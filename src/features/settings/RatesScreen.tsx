@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Footnote, Icon, ListGroup, ListRow, Screen, Sheet } from '@/components/ui';
+import { Button, Footnote, Icon, ListGroup, ListRow, Screen } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
 import { getQuarterStart, getRateOn, sortRates, type IsoDate } from '@/domain';
 import { useCollection, useRates, useToday } from '@/stores';
@@ -9,7 +9,7 @@ import { useCollection, useRates, useToday } from '@/stores';
 import { CurrentRateCard } from './CurrentRateCard';
 import { OfficialRateList } from './OfficialRateList';
 import { listAssumedQuarters } from './quarters';
-import { RateEntryForm, type RateEntryTarget } from './RateEntryForm';
+import { RateEntrySheet, type RateEntryTarget } from './RateEntrySheet';
 import { useRateLabels } from './useRateLabels';
 
 const EDIT_ICON = <Icon name="pencil-outline" size={20} color="textSecondary" />;
@@ -21,7 +21,6 @@ export function RatesScreen() {
   const rates = useRates();
   const entries = sortRates(useCollection('rateEntries')).reverse();
   const [formTarget, setFormTarget] = useState<RateEntryTarget | null>(null);
-  const closeForm = () => setFormTarget(null);
 
   const assumedQuarters = listAssumedQuarters(OFFICIAL_RATES, entries, today);
   const pastAssumedQuarters = assumedQuarters.filter((date) => date !== getQuarterStart(today));
@@ -74,15 +73,7 @@ export function RatesScreen() {
       )}
       <OfficialRateList />
       <Footnote>{t('settings.rates.source')}</Footnote>
-      {formTarget && (
-        <Sheet
-          title={t(formTarget.entry ? 'settings.rates.edit' : 'settings.rates.add')}
-          subtitle={t('settings.rates.form.subtitle')}
-          onClose={closeForm}
-        >
-          <RateEntryForm {...formTarget} onDone={closeForm} />
-        </Sheet>
-      )}
+      {formTarget && <RateEntrySheet {...formTarget} onClose={() => setFormTarget(null)} />}
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Notice, Screen, Sheet } from '@/components/ui';
+import { ListGroup, ListRow, Notice, Screen } from '@/components/ui';
 import { EraseDialog, useBackupStatus } from '@/features/backup';
 import { HREFS } from '@/features/navigation';
 import { useSetting } from '@/stores';
 
 import { AppearanceGroup } from './AppearanceGroup';
-import { DefaultRateForm } from './DefaultRateForm';
+import { DefaultRateSheet } from './DefaultRateSheet';
 import { useRateLabels } from './useRateLabels';
 
 export function SettingsScreen() {
@@ -61,11 +61,7 @@ export function SettingsScreen() {
           onPress={() => setOverlay('erase')}
         />
       </ListGroup>
-      {overlay === 'defaultRate' && (
-        <Sheet title={t('settings.defaultRate.title')} onClose={closeOverlay}>
-          <DefaultRateForm onDone={closeOverlay} />
-        </Sheet>
-      )}
+      {overlay === 'defaultRate' && <DefaultRateSheet onClose={closeOverlay} />}
       {overlay === 'erase' && (
         <EraseDialog onClose={closeOverlay}>
           {isBackupDue && (

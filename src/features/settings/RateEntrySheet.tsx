@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { SelectField } from '@/components/forms';
-import { Button, ButtonRow } from '@/components/ui';
+import { Button, ButtonRow, Sheet } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
 import { getRateOn, type IsoDate, type RateEntry } from '@/domain';
 import { useServices } from '@/services';
@@ -23,11 +23,11 @@ export interface RateEntryTarget {
   entry?: RateEntry;
 }
 
-export function RateEntryForm({
+export function RateEntrySheet({
   quarter,
   entry,
-  onDone,
-}: RateEntryTarget & { onDone: () => void }) {
+  onClose,
+}: RateEntryTarget & { onClose: () => void }) {
   const { t } = useTranslation();
   const { idGenerator } = useServices();
   const { formatQuarter } = useRateLabels();
@@ -49,11 +49,11 @@ export function RateEntryForm({
   });
 
   const submitForm = handleSubmit(async (rate) => {
-    if (await saveRate({ id, ...rate }, entry)) onDone();
+    if (await saveRate({ id, ...rate }, entry)) onClose();
   });
 
   async function deleteEntry(): Promise<void> {
-    if (entry && (await deleteRate(entry))) onDone();
+    if (entry && (await deleteRate(entry))) onClose();
   }
 
   function describeOverride(date: IsoDate): string | undefined {
@@ -61,8 +61,19 @@ export function RateEntryForm({
     return t('settings.rates.form.override', { rate: getRateOn(OFFICIAL_RATES.rates, date) });
   }
 
+  const footer = (
+    <ButtonRow>
+      {entry && <Button variant="danger" label={t('common.delete')} onPress={deleteEntry} />}
+      <Button label={t('common.save')} onPress={submitForm} />
+    </ButtonRow>
+  );
   return (
-    <>
+    <Sheet
+      title={t(entry ? 'settings.rates.edit' : 'settings.rates.add')}
+      subtitle={t('settings.rates.form.subtitle')}
+      onClose={onClose}
+      footer={footer}
+    >
       <Controller
         control={control}
         name="effectiveFrom"
@@ -89,10 +100,6 @@ export function RateEntryForm({
           />
         )}
       />
-      <ButtonRow>
-        {entry && <Button variant="danger" label={t('common.delete')} onPress={deleteEntry} />}
-        <Button label={t('common.save')} onPress={submitForm} />
-      </ButtonRow>
-    </>
+    </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { Button, Footnote } from '@/components/ui';
+import { Button, Footnote, Sheet } from '@/components/ui';
 import { getRateOn } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { changeSettings, useRates, useSetting, useToday } from '@/stores';
@@ -13,7 +13,7 @@ import { rateTextSchema } from './rateTextSchema';
 
 const formSchema = z.object({ defaultRate: rateTextSchema });
 
-export function DefaultRateForm({ onDone }: { onDone: () => void }) {
+export function DefaultRateSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const commit = useCommit();
   const currentRate = getRateOn(useRates(), useToday());
@@ -24,11 +24,15 @@ export function DefaultRateForm({ onDone }: { onDone: () => void }) {
 
   const submitForm = handleSubmit(async ({ defaultRate }) => {
     const successMessage = t('settings.defaultRate.saved', { rate: defaultRate });
-    if (await commit(changeSettings({ defaultRate }), { successMessage })) onDone();
+    if (await commit(changeSettings({ defaultRate }), { successMessage })) onClose();
   });
 
   return (
-    <>
+    <Sheet
+      title={t('settings.defaultRate.title')}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={submitForm} />}
+    >
       <Controller
         control={control}
         name="defaultRate"
@@ -43,7 +47,6 @@ export function DefaultRateForm({ onDone }: { onDone: () => void }) {
         )}
       />
       <Footnote>{t('settings.defaultRate.explanation')}</Footnote>
-      <Button label={t('common.save')} onPress={submitForm} />
-    </>
+    </Sheet>
   );
 }
