@@ -52,7 +52,15 @@ const useStyles = createStylesHook(({ colors }) => {
       padding: SPACING.lg + SPACING.xs,
       gap: SPACING.md,
     },
-    segment: { ...surface, borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
+    segment: {
+      ...surface,
+      borderLeftWidth: 1,
+      borderRightWidth: 1,
+      overflow: 'hidden',
+      // Overlaps the next segment, since a fractional row offset would show the background.
+      paddingBottom: 1,
+      marginBottom: -1,
+    },
     firstSegment: {
       borderTopWidth: 1,
       borderTopLeftRadius: RADIUS.card,
@@ -64,6 +72,7 @@ const useStyles = createStylesHook(({ colors }) => {
       borderBottomLeftRadius: RADIUS.card,
       borderBottomRightRadius: RADIUS.card,
       paddingBottom: SPACING.xs,
+      marginBottom: 0,
     },
   };
 });

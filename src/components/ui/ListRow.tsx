@@ -12,6 +12,8 @@ import { useIsLargeText } from './useIsLargeText';
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  /** Truncates the subtitle, for text that the user typed. */
+  subtitleLineCount?: number;
   icon?: IconName;
   tone?: Tone;
   titleColor?: ColorName;
@@ -27,7 +29,7 @@ export interface ListRowProps extends AccessibilityProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, tone, titleColor, value, valueColor, ...otherProps } = props;
-  const { trailing, onPress, children, ...accessibilityProps } = otherProps;
+  const { subtitleLineCount, trailing, onPress, children, ...accessibilityProps } = otherProps;
   const isLargeText = useIsLargeText();
   const hasChevron = trailing === undefined && onPress !== undefined && value === undefined;
   const valueText = value !== undefined && (
@@ -43,7 +45,7 @@ export function ListRow(props: ListRowProps) {
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}

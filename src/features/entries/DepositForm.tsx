@@ -58,7 +58,8 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
       setFocus('amountText');
       return false;
     }
-    const { createdAt = clock.getNow().toISOString(), revivedFys } = storedDeposit ?? {};
+    const createdAt = storedDeposit?.createdAt ?? clock.getNow().toISOString();
+    const revivedFys = storedDeposit?.revivedFys;
     const fields = { id, profileId: profile.id, amount, date, method, note, revivedFys, createdAt };
     return commit(putRecords('deposits', [toDeposit(fields)]), {
       successMessage: t('passbook.depositForm.saved', {

@@ -9,8 +9,10 @@ import { DepositForm } from './DepositForm';
 
 function DepositEditor({ account, depositId }: AccountScreenProps & { depositId: string }) {
   const { t } = useTranslation();
-  // Read once, so that the form stays on screen while it closes after a deletion.
-  const [deposit] = useState(() => account.deposits.find(({ id }) => id === depositId));
+  const currentDeposit = account.deposits.find(({ id }) => id === depositId);
+  // Keeps the form on screen while it closes after a deletion.
+  const [initialDeposit] = useState(currentDeposit);
+  const deposit = currentDeposit ?? initialDeposit;
   if (deposit) return <DepositForm account={account} storedDeposit={deposit} />;
   return (
     <Screen kind="form" title={t('passbook.depositForm.editTitle')}>

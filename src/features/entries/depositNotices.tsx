@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Footnote, Notice } from '@/components/ui';
@@ -10,7 +11,7 @@ import {
   type Deposit,
   type IsoDate,
 } from '@/domain';
-import type { AccountScreenProps } from '@/features/navigation';
+import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
 import { useDateFormatter } from '@/i18n';
 
 import type { DepositDraft } from './useDepositCheck';
@@ -52,5 +53,15 @@ export function ArrearsNotice({ deposit, draft }: { deposit: Deposit; draft: Dep
   if (lostFys.length > 0) {
     return <Notice message={t('passbook.depositForm.arrears.lost', { fys: lostFys.join(', ') })} />;
   }
-  return <Footnote>{t('passbook.depositForm.arrears.kept', { fys: keptFys.join(', ') })}</Footnote>;
+  return (
+    <Notice
+      tone="primary"
+      icon="history"
+      message={t('passbook.depositForm.arrears.kept', { fys: keptFys.join(', ') })}
+      action={{
+        label: t('passbook.depositForm.arrears.review'),
+        onPress: () => router.navigate(getProfileScreenHref(deposit.profileId, 'revive')),
+      }}
+    />
+  );
 }

@@ -209,6 +209,18 @@ describe('edit deposit', () => {
     expect((await readStoredData()).deposits[0].revivedFys).toEqual(['2020-21']);
   });
 
+  it('keeps a deposit unmarked when it is saved after a review of its arrears', async () => {
+    const arrears = buildDeposit(ASHA.id, '2026-06-01', 500, { revivedFys: ['2020-21'] });
+    const { readStoredData } = await openEditForm([arrears]);
+    await pressButton('Review arrears');
+    await pressButton('Unmark the deposit of 1 Jun 2026');
+    await pressButton('Back');
+    await saveAmount('600');
+
+    const [deposit] = (await readStoredData()).deposits;
+    expect([deposit.amount, deposit.revivedFys]).toEqual([600, undefined]);
+  });
+
   it('refuses an amount that a later withdrawal would overdraw', async () => {
     const withdrawals = [{ id: 'fees', profileId: ASHA.id, amount: 2_000, date: '2027-01-08' }];
     await openEditForm([LAST_DEPOSIT], { withdrawals });

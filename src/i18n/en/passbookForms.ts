@@ -71,6 +71,7 @@ export const passbookForms = {
     delete: 'Delete deposit',
     arrears: {
       kept: 'This deposit pays the arrears for {{fys}}.',
+      review: 'Review arrears',
       lost: 'With this change it no longer pays the arrears for {{fys}}, which will show as defaulted again.',
     },
     ended: {

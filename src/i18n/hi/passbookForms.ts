@@ -71,6 +71,7 @@ export const passbookForms: Translation<typeof english> = {
     delete: 'जमा हटाएँ',
     arrears: {
       kept: 'इस जमा से {{fys}} का बकाया चुकता है।',
+      review: 'बकाया देखें',
       lost: 'इस बदलाव के बाद इससे {{fys}} का बकाया नहीं चुकेगा, और वह फिर डिफ़ॉल्ट दिखेगा।',
     },
     ended: {
