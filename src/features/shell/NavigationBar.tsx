@@ -16,9 +16,37 @@ export const TABS = [
 /** Four labels fit 320 dp up to this scale. */
 const MAX_LABEL_SCALE = 1.25;
 
+interface NavigationTabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+function NavigationTab({ tab, isSelected, navigation }: NavigationTabProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(tab.routeName)}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon name={tab.icon} color={isSelected ? 'onPrimaryContainer' : 'textSecondary'} />
+      </View>
+      <AppText
+        variant="tabLabel"
+        color={isSelected ? 'text' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {t(`shell.tabs.${tab.labelKey}`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
 /** Material 3's navigation bar. */
 export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
@@ -27,29 +55,14 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
       style={[styles.bar, { paddingBottom: insets.bottom }]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      {TABS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon name={icon} color={isSelected ? 'onPrimaryContainer' : 'textSecondary'} />
-            </View>
-            <AppText
-              variant="tabLabel"
-              color={isSelected ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            >
-              {t(`shell.tabs.${labelKey}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <NavigationTab
+          key={tab.routeName}
+          tab={tab}
+          isSelected={tab.routeName === state.routes[state.index]?.name}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { ListRow } from '@/components/ui';
 import { getFyOfDate, type PassbookEntry, type RecordedEntry } from '@/domain';
@@ -10,6 +12,7 @@ import { usePrivateAmountFormatter } from '@/stores';
 
 import { SwipeableRow } from './SwipeableRow';
 
+const SUBTITLE_LINE_COUNT = 2;
 const ENTRY_APPEARANCES = {
   cash: { icon: 'cash', tone: 'success' },
   cheque: { icon: 'checkbook', tone: 'warning' },
@@ -45,7 +48,16 @@ interface EntryRowProps {
   onDelete: (entry: RecordedEntry) => Promise<void>;
 }
 
-export function EntryRow({ profileId, entry, onDelete }: EntryRowProps) {
+/** Each change to an account rebuilds every `entry`, but around the same record. */
+function arePropsEqual(previous: EntryRowProps, next: EntryRowProps): boolean {
+  return (
+    previous.profileId === next.profileId &&
+    previous.onDelete === next.onDelete &&
+    shallow(previous.entry, next.entry)
+  );
+}
+
+export const EntryRow = memo(function EntryRow({ profileId, entry, onDelete }: EntryRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
@@ -72,9 +84,10 @@ export function EntryRow({ profileId, entry, onDelete }: EntryRowProps) {
       recordId={id}
       title={title}
       subtitle={note ? `${label} · ${note}` : label}
+      subtitleLineCount={SUBTITLE_LINE_COUNT}
       value={formatAmount(amount)}
       onEdit={() => router.navigate(getEditHref(entry))}
       onDelete={() => onDelete(entry)}
     />
   );
-}
+}, arePropsEqual);

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ import { useEntryDeletion } from './useEntryDeletion';
 const SCROLL_ANCHORING = { disabled: true };
 
 /** The profile screen's one scrolling list: the overview, then the chosen view's rows. */
-export const ProfileList = memo(function ProfileList({ account }: AccountScreenProps) {
+export function ProfileList({ account }: AccountScreenProps) {
   const { t } = useTranslation();
   const today = useToday();
   const formatAmount = usePrivateAmountFormatter();
@@ -30,7 +30,7 @@ export const ProfileList = memo(function ProfileList({ account }: AccountScreenP
   const views: ProfileView[] = hasPlans ? ['entries', 'years', 'plans'] : ['entries', 'years'];
   const [chosenView, setChosenView] = useState<ProfileView>('entries');
   const view = views.includes(chosenView) ? chosenView : 'entries';
-  const items = useMemo(() => listProfileItems(account, view, today), [account, view, today]);
+  const items = listProfileItems(account, view, today);
 
   function renderItem({ item }: { item: ProfileListItem }) {
     switch (item.type) {
@@ -97,7 +97,7 @@ export const ProfileList = memo(function ProfileList({ account }: AccountScreenP
       {deletionDialog}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

@@ -1,8 +1,15 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   AppText,
@@ -16,6 +23,11 @@ import {
 import { createStylesHook, TONES, useTheme } from '@/theme';
 
 const ACTION_WIDTH = 76;
+const OPEN_OFFSET = -2 * ACTION_WIDTH;
+const SWIPE_ACTIVATION_DISTANCE = 10;
+/** A release counts as the offset that its velocity would reach in this time. */
+const FLING_SECONDS = 0.05;
+const SETTLE_TIMING = { duration: 180 };
 const ACTION_APPEARANCES = {
   edit: { ...TONES.primary, icon: 'pencil-outline' },
   delete: { ...TONES.error, icon: 'trash-can-outline' },
@@ -49,60 +61,91 @@ interface SwipeableRowProps extends Omit<ListRowProps, 'onPress'> {
   onDelete: PressHandler;
 }
 
-/** A row that edits on a tap, and offers Edit and Delete to a swipe and to a screen reader. */
+/**
+ * A row that edits on a tap, and offers Edit and Delete to a swipe and to a screen reader. It does
+ * not use ReanimatedSwipeable, which mounts two gestures and six animated views for every row.
+ */
 export function SwipeableRow({ recordId, onEdit, onDelete, ...rowProps }: SwipeableRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useRecyclingState(false, [recordId]);
+  const offset = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   useEffect(() => {
     if (!isOpen) return undefined;
-    const swipeable = swipeableRef.current;
-    return () => swipeable?.close();
-  }, [isOpen]);
+    // Resets the offset of an open row that the list recycles.
+    return () => offset.set(0);
+  }, [isOpen, offset]);
 
-  function closeAndRun(action: PressHandler) {
-    setIsOpen(false);
-    return action();
-  }
-
-  // The container keeps its width for the gesture to measure; only an open row mounts buttons.
-  function renderActions() {
-    return (
-      <View style={styles.actions}>
-        {isOpen && <SwipeAction name="edit" onPress={() => closeAndRun(onEdit)} />}
-        {isOpen && <SwipeAction name="delete" onPress={() => closeAndRun(onDelete)} />}
-      </View>
+  function closeRow(): void {
+    offset.set(
+      withTiming(0, SETTLE_TIMING, (isFinished) => {
+        'worklet';
+        if (isFinished) scheduleOnRN(setIsOpen, false);
+      }),
     );
   }
 
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(setIsOpen, true);
+    })
+    .onChange(({ changeX }) => {
+      'worklet';
+      offset.set(clamp(offset.get() + changeX, OPEN_OFFSET, 0));
+    })
+    .onEnd(({ velocityX }) => {
+      'worklet';
+      const projectedOffset = offset.get() + velocityX * FLING_SECONDS;
+      if (projectedOffset < OPEN_OFFSET / 2) offset.set(withTiming(OPEN_OFFSET, SETTLE_TIMING));
+      else scheduleOnRN(closeRow);
+    });
+
+  function closeAndRun(action: PressHandler) {
+    closeRow();
+    return action();
+  }
+
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableClose={() => setIsOpen(false)}
-      childrenContainerStyle={styles.row}
-    >
-      <ListRow
-        {...rowProps}
-        onPress={() => !isOpen && onEdit()}
-        accessibilityActions={[
-          { name: 'edit', label: t('common.edit') },
-          { name: 'delete', label: t('common.delete') },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' ? onDelete() : onEdit()
-        }
-      />
-    </Swipeable>
+    <View>
+      {isOpen && (
+        <View style={styles.actions}>
+          <SwipeAction name="edit" onPress={() => closeAndRun(onEdit)} />
+          <SwipeAction name="delete" onPress={() => closeAndRun(onDelete)} />
+        </View>
+      )}
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <Animated.View style={[styles.row, offsetStyle]}>
+          <ListRow
+            {...rowProps}
+            onPress={() => !isOpen && onEdit()}
+            accessibilityActions={[
+              { name: 'edit', label: t('common.edit') },
+              { name: 'delete', label: t('common.delete') },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'delete' ? onDelete() : onEdit()
+            }
+          />
+          {isOpen && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { backgroundColor: colors.card },
-  actions: { width: ACTION_WIDTH * 2, flexDirection: 'row' },
+  actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/ui';
 import { listConfirmationsFromDate, type Account, type RecordedEntry } from '@/domain';
 import { ConfirmedBalanceNotice, useDeleteEntry } from '@/features/entries';
 import { useDateFormatter } from '@/i18n';
-import { usePrivateAmountFormatter } from '@/stores';
+import { useCollection, usePrivateAmountFormatter } from '@/stores';
 
 /** Deletes an entry at once, or asks first when a confirmed balance would absorb the deletion. */
 export function useEntryDeletion(account: Account) {
@@ -13,10 +13,16 @@ export function useEntryDeletion(account: Account) {
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const deleteEntry = useDeleteEntry();
+  // Unlike `account`, this keeps its identity when an entry changes, and so does `requestDeletion`.
+  const allConfirmedBalances = useCollection('confirmedBalances');
   const [pendingEntry, setPendingEntry] = useState<RecordedEntry | null>(null);
 
   async function requestDeletion(entry: RecordedEntry): Promise<void> {
-    if (listConfirmationsFromDate(account, entry.date).length > 0) setPendingEntry(entry);
+    const confirmedBalances = allConfirmedBalances.filter(
+      ({ profileId }) => profileId === entry.record.profileId,
+    );
+    if (listConfirmationsFromDate({ confirmedBalances }, entry.date).length > 0)
+      setPendingEntry(entry);
     else await deleteEntry(entry);
   }
 
