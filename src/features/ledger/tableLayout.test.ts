@@ -29,6 +29,14 @@ it('ends its scroll at the edge of a column', () => {
   expect(layout.contentWidth - layout.viewportWidth).toBeCloseTo(layout.amountWidths.opening);
 });
 
+it('starts with only the gap of the first hidden column in view', () => {
+  const layout = computeTableLayout(computeRows(8.2), 320, FONT_SIZE);
+  const { opening, deposit, interest } = layout.amountWidths;
+
+  const visibleWidth = layout.viewportWidth - (layout.yearWidth + opening + deposit + interest);
+  expect(visibleWidth).toBeCloseTo(0.45 * FONT_SIZE);
+});
+
 it('fits every amount in its column and beside the pinned column', () => {
   const rateArbitrary = fc.integer({ min: 1, max: 20 });
   const widthArbitrary = fc.integer({ min: 320, max: 640 });

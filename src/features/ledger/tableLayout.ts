@@ -8,6 +8,7 @@ export type AmountKey = (typeof AMOUNT_KEYS)[number];
 export const ROW_PADDING = SPACING.md;
 
 const BORDER_WIDTH = 1;
+const ROUNDING_TOLERANCE = 0.01;
 const COLUMN_GAP_EM = 0.45;
 /** Separates the FY label from the edge of the pinned column. */
 const PINNED_EDGE_PADDING = 6;
@@ -40,6 +41,22 @@ function roundUpToColumnEdge(offset: number, columnWidths: readonly number[]): n
   return offset;
 }
 
+function sumWidths(widths: readonly number[]): number {
+  return widths.reduce((sum, width) => sum + width, 0);
+}
+
+/**
+ * Widens the leading columns that fit in `availableWidth` until they fill it, so that the next
+ * column does not show only its first digits.
+ */
+function stretchColumns(widths: readonly number[], availableWidth: number): number[] {
+  const fittingWidths = widths.filter(
+    (_, index) => sumWidths(widths.slice(0, index + 1)) <= availableWidth + ROUNDING_TOLERANCE,
+  );
+  const extraWidth = (availableWidth - sumWidths(fittingWidths)) / fittingWidths.length;
+  return widths.map((width, index) => (index < fittingWidths.length ? width + extraWidth : width));
+}
+
 /** Sizes each column to its longest amount. `fontSize` includes the system's text scale. */
 export function computeTableLayout(
   rows: readonly LedgerRow[],
@@ -58,8 +75,8 @@ export function computeTableLayout(
   }
 
   const minYearWidth = ROW_PADDING + YEAR_WIDTH_EM * fontSize;
-  const columnWidths = AMOUNT_KEYS.map(measureColumn);
-  const minAmountsWidth = columnWidths.reduce((sum, width) => sum + width, ROW_PADDING);
+  const minColumnWidths = AMOUNT_KEYS.map(measureColumn);
+  const minAmountsWidth = sumWidths(minColumnWidths) + ROW_PADDING;
   const isScrollable = getFreeMargin(minYearWidth + minAmountsWidth) < SPACING.xs;
   const yearWidth = minYearWidth + (isScrollable ? PINNED_EDGE_PADDING : 0);
   const minWidth = yearWidth + minAmountsWidth;
@@ -67,14 +84,12 @@ export function computeTableLayout(
   const visibleWidth = isScrollable ? yearWidth + measureColumn('closing') + ROW_PADDING : minWidth;
   const sideMargin = Math.max(SPACING.xs, Math.min(getFreeMargin(visibleWidth), SPACING.lg));
   const viewportWidth = screenWidth - 2 * (sideMargin + BORDER_WIDTH);
-  const overflowWidth = isScrollable ? minWidth - viewportWidth : 0;
-  const contentWidth = viewportWidth + roundUpToColumnEdge(overflowWidth, columnWidths);
-  const extraWidth = Math.max(0, viewportWidth - minWidth) / AMOUNT_KEYS.length;
-  const amountWidths = {
-    opening: measureColumn('opening') + extraWidth,
-    deposit: measureColumn('deposit') + extraWidth,
-    interest: measureColumn('interest') + extraWidth,
-    closing: measureColumn('closing') + extraWidth,
-  };
+  const edgePadding = isScrollable ? COLUMN_GAP_EM * fontSize : ROW_PADDING;
+  const columnWidths = stretchColumns(minColumnWidths, viewportWidth - yearWidth - edgePadding);
+  const overflowWidth = yearWidth + sumWidths(columnWidths) + ROW_PADDING - viewportWidth;
+  const scrollDistance = isScrollable ? roundUpToColumnEdge(overflowWidth, columnWidths) : 0;
+  const contentWidth = viewportWidth + scrollDistance;
+  const [opening = 0, deposit = 0, interest = 0, closing = 0] = columnWidths;
+  const amountWidths = { opening, deposit, interest, closing };
   return { sideMargin, viewportWidth, contentWidth, isScrollable, yearWidth, amountWidths };
 }

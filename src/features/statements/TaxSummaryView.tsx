@@ -49,9 +49,9 @@ function DeductionCard({ summary }: { summary: TaxSummary }) {
 function DaughterRow({ profile, entries, total }: AccountDeposits) {
   const { t } = useTranslation();
   const formatAmount = usePrivateAmountFormatter();
-  const rowProps = { accessible: true, icon: 'account-outline', title: profile.name } as const;
+  const rowProps = { accessible: true, title: profile.name } as const;
   if (total === null) {
-    return <ListRow {...rowProps} tone="neutral" subtitle={t('statements.status.notRecorded')} />;
+    return <ListRow {...rowProps} subtitle={t('statements.status.notRecorded')} />;
   }
   const count = entries.length;
   const subtitle =
