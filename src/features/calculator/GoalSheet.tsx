@@ -80,7 +80,6 @@ function GoalForm({ rate, onChoose }: GoalProps) {
           warning={warning}
           hint={t('calculator.goal.target')}
           isCentered
-          selectTextOnFocus
           onChangeText={setTargetText}
         />
         <ChipRow isCentered>
