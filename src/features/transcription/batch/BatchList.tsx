@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 
-import { CardSegment, LIST_CONTENT_STYLE } from '@/components/ui';
+import { CardSegment, LIST_CONTENT_STYLE, useIsLargeText } from '@/components/ui';
 
 /** A new object scrolls again, even to the same `index`. */
 export interface ScrollRequest {
@@ -31,15 +31,17 @@ export function BatchList<Row extends { key: number }>(props: BatchListProps<Row
     else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }, [scrollRequest]);
 
+  // At large text sizes an amount wraps under its date, so a divider shows where each row ends.
+  const segmentStyle = useIsLargeText() && styles.dividedSegment;
   const lastIndex = rows.length - 1;
   // FlashList renders every mounted row again when `renderItem` changes.
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Row>) => (
-      <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
+      <CardSegment isFirst={index === 0} isLast={index === lastIndex} style={segmentStyle}>
         {renderRow(item, index)}
       </CardSegment>
     ),
-    [renderRow, lastIndex],
+    [renderRow, lastIndex, segmentStyle],
   );
 
   return (
@@ -56,3 +58,5 @@ export function BatchList<Row extends { key: number }>(props: BatchListProps<Row
     />
   );
 }
+
+const styles = StyleSheet.create({ dividedSegment: { borderBottomWidth: 1 } });

@@ -38,7 +38,7 @@ export function BatchRow(props: BatchRowProps) {
         style={styles.target}
       >
         <View style={styles.text}>
-          <SplitRow>
+          <SplitRow style={styles.cells}>
             <AppText variant="bodyStrong" color={color} style={styles.cell}>
               {dateText}
             </AppText>
@@ -52,7 +52,7 @@ export function BatchRow(props: BatchRowProps) {
           </SplitRow>
           {message && (
             <View style={styles.message}>
-              {message.tone !== 'neutral' && (
+              {message.tone !== 'neutral' && !isLargeText && (
                 <Icon name={MESSAGE_ICONS[message.tone]} size={16} color={message.tone} />
               )}
               <AppText variant="caption" color={TONES[message.tone].content} style={styles.text}>
@@ -82,6 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
+  cells: { rowGap: 0 },
   cell: { flexShrink: 1 },
   excludedAmount: { textDecorationLine: 'line-through' },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

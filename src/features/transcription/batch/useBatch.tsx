@@ -57,6 +57,7 @@ export function useBatch(account: AccountSummary, isDirty: boolean) {
   /** `rowChecks` has one item for each row of the list: `undefined` for an excluded row. */
   async function submitBatch(rowChecks: readonly (LineCheck | undefined)[]): Promise<void> {
     const checks = rowChecks.filter((check) => check !== undefined);
+    if (checks.length === 0) return;
     const invalidIndex = rowChecks.findIndex((check) => check?.status === 'invalid');
     const duplicateIndex = rowChecks.findIndex((check) => check?.status === 'duplicate');
     setWasRejected(invalidIndex >= 0);

@@ -46,6 +46,7 @@ export function RepeatDepositScreen({ account }: AccountScreenProps) {
     [batch.baseAccount, schedule, amount, overrides, today],
   );
   const includedRows = rows.filter((row) => row.isIncluded);
+  const depositCount = includedRows.length;
   const checks = rows.flatMap((row) => row.check ?? []);
   const isReversed = schedule.endDate < schedule.startDate;
   const scheduleError =
@@ -96,8 +97,12 @@ export function RepeatDepositScreen({ account }: AccountScreenProps) {
       <FieldMessage error={batch.describeRejection(checks)} />
       {amount !== null && <NewBalanceRow account={batch.baseAccount} checks={checks} />}
       <Button
-        label={t('transcription.batch.save', { count: includedRows.length })}
-        disabled={includedRows.length === 0}
+        label={
+          depositCount === 0
+            ? t('common.save')
+            : t('transcription.batch.save', { count: depositCount })
+        }
+        disabled={depositCount === 0}
         onPress={handleSubmit(saveSchedule, () => batch.setScrollRequest({ index: null }))}
       />
     </>
