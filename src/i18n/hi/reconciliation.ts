@@ -28,7 +28,7 @@ export const reconciliation: Translation<typeof english> = {
     closing: '{{fy}} के अंत में',
     difference: 'अंतर, {{fy}}',
     confirmed: 'मिलान पक्का',
-    printed: 'छपी पासबुक',
+    printed: 'कागज़ी पासबुक',
     computed: 'आपकी एंट्री',
   },
   difference: {

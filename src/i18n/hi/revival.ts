@@ -10,7 +10,7 @@ export const revival: Translation<typeof english> = {
   quote: {
     today: 'काउंटर पर ले जाएँ',
     fromDate: '{{date}} से काउंटर पर ले जाएँ',
-    balanceIncrease: 'इसमें से {{amount}} {{name}} के बैलेंस में जुड़ेंगे',
+    balanceIncrease: '{{name}} के बैलेंस में इसमें से {{amount}} जुड़ेंगे',
     lastDate: 'आखिरी तारीख: {{date}}',
     mayRise: 'आगे कोई साल छूटा तो यह रकम बढ़ जाएगी।',
     arrears: 'बकाया',
