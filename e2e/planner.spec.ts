@@ -27,6 +27,7 @@ test('a recorded withdrawal is still in the Planner after a restart', async ({ p
   await pressButton('Save');
   await page.getByText("She has taken this year's instalment").waitFor();
   await page.reload();
+  await pressControl('radio', 'Meera');
 
   await expect(page.getByRole('button', { name: 'College fees' })).toContainText('₹1,20,000');
 });
