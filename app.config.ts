@@ -75,6 +75,7 @@ export default function createConfig(): ExpoConfig {
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
     ],
+    experiments: { reactCompiler: true },
     extra: {
       hasAndroidMapKey: androidMapKey !== undefined,
       eas: { projectId: process.env.EAS_PROJECT_ID },

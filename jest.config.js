@@ -11,17 +11,16 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupJest.js'],
-    moduleNameMapper: {
-      '^@/(.*)$': '<rootDir>/src/$1',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    // As in Metro, the React Compiler runs on the app's code and not on its dependencies.
+    transform: { '^(?!.*node_modules).*\\.tsx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
