@@ -18,8 +18,12 @@ const CONTROL_SELECTOR =
 
 async function listSeriousFindings(page: Page, colorScheme) {
   await page.emulateMedia({ colorScheme });
-  // Controls fade to the new theme's colours.
-  await page.waitForTimeout(200);
+  // The app re-renders on the next frame, then its controls fade to the new colours.
+  await page.evaluate(async () => {
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+    transitions.forEach((transition) => transition.finish());
+  });
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .disableRules(REACT_NATIVE_WEB_RULES)

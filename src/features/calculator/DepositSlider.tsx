@@ -36,6 +36,9 @@ export function DepositSlider({ store }: { store: CalculatorStore }) {
       aria-valuemax={maximum}
       aria-valuenow={thumbValue}
       aria-valuetext={formatRupees(amount)}
+      // The native slider reads only these; it does not translate `aria-*` props.
+      accessibilityLabel={t('calculator.deposit.slider')}
+      accessibilityValue={{ text: formatRupees(amount) }}
       minimumValue={0}
       maximumValue={maximum}
       step={step}

@@ -3,6 +3,7 @@ import {
   getAccountEndDate,
   listAssumedRatePeriods,
   listStatementEntries,
+  sumColumn,
   type AccountSummary,
   type Rate,
 } from '@/domain';
@@ -35,8 +36,8 @@ function listDetails(account: AccountSummary, { t }: DocumentLocale): DocumentDe
 
 function listFigures(account: AccountSummary, { t }: DocumentLocale): DocumentFigure[] {
   const { rows, balance, accruedInterest } = account.ledger;
-  const deposited = rows.reduce((total, row) => total + row.deposit, 0);
-  const interest = rows.reduce((total, row) => total + row.interest, 0);
+  const deposited = sumColumn(rows, 'deposit');
+  const interest = sumColumn(rows, 'interest');
   const figures: DocumentFigure[] = [
     { label: t('statements.account.balance'), amount: balance },
     { label: t('statements.account.deposited'), amount: deposited },
