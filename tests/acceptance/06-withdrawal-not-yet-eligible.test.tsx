@@ -1,4 +1,4 @@
-import { buildAppData, buildProfile, pressControl, renderApp, screen } from '../support';
+import { buildAppData, buildProfile, pressTab, renderApp, screen } from '../support';
 
 const PROFILE = buildProfile({
   id: 'asha',
@@ -11,7 +11,7 @@ const PROFILE = buildProfile({
 describe('the Planner of a ten-year-old who has not passed 10th standard', () => {
   beforeEach(async () => {
     await renderApp({ today: '2027-01-10', data: buildAppData({ profiles: [PROFILE] }) });
-    await pressControl('tab', 'Planner');
+    await pressTab('Planner');
   });
 
   it('says that she is not eligible', () => {

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { flushUpdates } from './renderApp';
 
 type Name = string | RegExp;
+
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export async function pressControl(role: string, name: Name) {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -11,6 +14,14 @@ export async function pressControl(role: string, name: Name) {
 
 export function pressButton(name: Name) {
   return pressControl('button', name);
+}
+
+export function getTab(name: string) {
+  return screen.getByRole(TAB_ROLE, { name });
+}
+
+export function pressTab(name: string) {
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function enterText(label: Name, text: string) {

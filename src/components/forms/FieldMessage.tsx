@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
-import { AppText } from '../ui';
+import { AppText, useAnnouncement } from '../ui';
 
 export interface FieldMessages {
   /** Blocks saving. It takes the place of `warning` and `hint`. */
@@ -14,10 +13,7 @@ export interface FieldMessages {
 export function FieldMessage(props: FieldMessages & { align?: TextStyle['textAlign'] }) {
   const { error, warning, hint, align } = props;
   const problem = error ?? warning;
-
-  useEffect(() => {
-    if (problem) AccessibilityInfo.announceForAccessibility(problem);
-  }, [problem]);
+  useAnnouncement(problem);
 
   const message = problem ?? hint;
   if (!message) return null;

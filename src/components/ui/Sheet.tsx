@@ -78,7 +78,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
           >
             {children}
           </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </Animated.View>
     </Overlay>
@@ -111,5 +111,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   titles: { flex: 1, paddingTop: SPACING.sm + 2 },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md },
+  footer: { paddingTop: SPACING.sm },
   rows: { paddingBottom: SPACING.lg },
 }));

@@ -26,5 +26,6 @@ export { SplitRow } from './SplitRow';
 export { StatusChip } from './StatusChip';
 export { dismissToast, showToast, ToastHost } from './toast';
 export { Touchable, type PressHandler } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';
 export { useFittedAmountStyle } from './useFittedAmountStyle';
 export { useIsLargeText } from './useIsLargeText';

@@ -12,6 +12,7 @@ import {
   DEMO_FAMILY,
   failWrite,
   flushUpdates,
+  getTab,
   pressButton,
   renderApp,
   screen,
@@ -224,7 +225,7 @@ describe('recovery', () => {
     device.storage.items.set(DEPOSITS_KEY, intactItems[DEPOSITS_KEY]);
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Calculator' })).toBeSelected();
+    expect(getTab('Calculator')).toBeSelected();
   });
 
   it('shares every stored value as it is', async () => {
@@ -239,7 +240,7 @@ describe('recovery', () => {
     await pressButton(/^Restore a backup/);
     await pressButton('Replace my records');
 
-    expect(screen.getByRole('tab', { name: 'Calculator' })).toBeSelected();
+    expect(getTab('Calculator')).toBeSelected();
     expect((await readStoredData()).profiles).toEqual(BACKUP_V1.data.profiles);
   });
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { AppText, Icon, type IconName } from '@/components/ui';
+import { AppText, Icon, useAnnouncement, type IconName } from '@/components/ui';
 import { useServices, type MapViewProps } from '@/services';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '@/theme';
 
@@ -22,11 +22,13 @@ const MESSAGE_ICONS = {
 function MapMessage({ reason }: { reason: keyof typeof MESSAGE_ICONS }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const title = t(`branches.map.${reason}.title`);
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.placeholder}>
+    <View style={styles.placeholder}>
       <Icon name={MESSAGE_ICONS[reason]} size={36} color="textSecondary" />
       <AppText variant="bodyStrong" align="center">
-        {t(`branches.map.${reason}.title`)}
+        {title}
       </AppText>
       <AppText variant="caption" color="textSecondary" align="center">
         {t(`branches.map.${reason}.message`)}

@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, goBack, Screen } from '@/components/ui';
 import type { AccountScreenProps } from '@/features/navigation';
 
 import { DepositForm } from './DepositForm';
+import { MissingEntryScreen } from './MissingEntryScreen';
 
 function DepositEditor({ account, depositId }: AccountScreenProps & { depositId: string }) {
   const { t } = useTranslation();
@@ -15,15 +15,10 @@ function DepositEditor({ account, depositId }: AccountScreenProps & { depositId:
   const deposit = currentDeposit ?? initialDeposit;
   if (deposit) return <DepositForm account={account} storedDeposit={deposit} />;
   return (
-    <Screen kind="form" title={t('passbook.depositForm.editTitle')}>
-      <EmptyState
-        icon="file-question-outline"
-        title={t('passbook.depositForm.missing.title')}
-        message={t('passbook.depositForm.missing.message')}
-      >
-        <Button label={t('common.back')} onPress={goBack} />
-      </EmptyState>
-    </Screen>
+    <MissingEntryScreen
+      title={t('passbook.depositForm.editTitle')}
+      heading={t('passbook.depositForm.missing')}
+    />
   );
 }
 

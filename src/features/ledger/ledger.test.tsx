@@ -1,4 +1,4 @@
-import { act, flushUpdates, pressButton, renderApp, screen } from '../../../tests/support';
+import { act, flushUpdates, getTab, pressButton, renderApp, screen } from '../../../tests/support';
 import { readSheet, readSheetRows } from '../../../tests/support/documents';
 
 const LEDGER_URL = '/ledger?amount=150000&mode=yearly&startFy=2026-27&rate=8.2';
@@ -56,7 +56,7 @@ describe('table', () => {
     await renderApp({ url: '/ledger?amount=13000&mode=monthly&startFy=2026-27&rate=8.2' });
     await pressButton('Go to Calculator');
 
-    expect(screen.getByRole('tab', { name: 'Calculator' })).toBeSelected();
+    expect(getTab('Calculator')).toBeSelected();
   });
 });
 

@@ -21,7 +21,7 @@ function MissingProfileScreen() {
       <EmptyState
         icon="account-question-outline"
         title={t('common.missingProfile.title')}
-        message={t('common.missingProfile.message')}
+        message={t('common.missingReason')}
       >
         <Button
           label={t('common.missingProfile.action')}

@@ -10,6 +10,7 @@ import {
   MEERA,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   screen,
 } from '../../../tests/support';
@@ -43,8 +44,8 @@ describe('choosing a daughter', () => {
   it('keeps the choice across tabs', async () => {
     await openPlanner();
     await pressControl('radio', 'Meera');
-    await pressControl('tab', 'More');
-    await pressControl('tab', 'Planner');
+    await pressTab('More');
+    await pressTab('Planner');
 
     expect(screen.getByRole('radio', { name: 'Meera' })).toBeChecked();
   });

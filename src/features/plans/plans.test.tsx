@@ -7,9 +7,11 @@ import {
   failWrite,
   fireEvent,
   flushUpdates,
+  getTab,
   MEERA,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   screen,
 } from '../../../tests/support';
@@ -146,8 +148,8 @@ describe('reopening', () => {
     await renderApp({ data: FAMILY_WITH_PLAN });
     await openPlanFromList();
     await enterText('Deposit amount', '1000');
-    await pressControl('tab', 'More');
-    await pressControl('tab', 'Calculator');
+    await pressTab('More');
+    await pressTab('Calculator');
 
     expect(screen.getByLabelText('Deposit amount')).toHaveDisplayValue('₹1,000');
   });
@@ -165,7 +167,7 @@ describe('reopening', () => {
     await pressControl('radio', 'Plans');
     await pressButton(/^₹5,000 a month/);
 
-    expect(screen.getByRole('tab', { name: 'Calculator' })).toBeSelected();
+    expect(getTab('Calculator')).toBeSelected();
     expect(screen.getByLabelText('Interest rate')).toHaveDisplayValue('7.6%');
   });
 

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
@@ -12,6 +12,9 @@ export const TABS = [
   { routeName: 'planner', labelKey: 'planner', icon: 'chart-timeline-variant' },
   { routeName: 'more', labelKey: 'more', icon: 'dots-horizontal' },
 ] as const;
+
+/** iOS has no trait for `tab`, so VoiceOver would not announce one as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Four labels fit 320 dp up to this scale. */
 const MAX_LABEL_SCALE = 1.25;
@@ -26,7 +29,7 @@ function NavigationTab({ tab, isSelected, navigation }: NavigationTabProps) {
   const styles = useStyles();
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       onPress={() => navigation.navigate(tab.routeName)}
       style={styles.tab}

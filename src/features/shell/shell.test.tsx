@@ -4,8 +4,10 @@ import {
   act,
   failWrite,
   flushUpdates,
+  getTab,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   screen,
 } from '../../../tests/support';
@@ -21,7 +23,7 @@ describe('disclaimer', () => {
     await renderApp({ storageItems: {} });
     await pressButton('I understand');
 
-    expect(screen.getByRole('tab', { name: 'Calculator' })).toBeSelected();
+    expect(getTab('Calculator')).toBeSelected();
   });
 
   it('stores the acceptance', async () => {
@@ -76,7 +78,7 @@ describe('language', () => {
 describe('navigation', () => {
   it('switches tabs', async () => {
     await renderApp();
-    await pressControl('tab', 'Passbook');
+    await pressTab('Passbook');
 
     expect(screen).toHavePathname('/passbook');
   });
@@ -87,6 +89,37 @@ describe('navigation', () => {
 
     expect(screen).toHavePathname('/');
   });
+});
+
+describe('sheets', () => {
+  it('close on the back button', async () => {
+    const { device } = await renderApp();
+    await pressButton('Set a goal');
+    act(() => device.pressBackButton());
+
+    expect(screen.queryByRole('heading', { name: 'Set a goal' })).toBeNull();
+  });
+
+  it('close when a link opens another screen', async () => {
+    await renderApp();
+    await pressButton('Set a goal');
+    act(() => router.navigate('/about'));
+    await flushUpdates();
+
+    expect(screen.getByRole('heading', { name: 'About' })).toBeOnTheScreen();
+  });
+});
+
+it('offers a retry when a screen throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  function DatePicker() {
+    throw new Error('Simulated render failure.');
+  }
+  await renderApp({ url: '/profile/new', serviceOverrides: { DatePicker } });
+  await pressButton(/^Date of birth/);
+  consoleError.mockRestore();
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
 describe('privacy cover', () => {

@@ -2,33 +2,23 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, goBack, Screen } from '@/components/ui';
+import { MissingEntryScreen } from '@/features/entries';
 import type { AccountScreenProps } from '@/features/navigation';
 
 import { WithdrawalForm } from './WithdrawalForm';
-
-function MissingWithdrawalScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen kind="form" title={t('withdrawals.editTitle')}>
-      <EmptyState
-        icon="file-question-outline"
-        title={t('withdrawals.missing.title')}
-        message={t('withdrawals.missing.message')}
-      >
-        <Button label={t('common.back')} onPress={goBack} />
-      </EmptyState>
-    </Screen>
-  );
-}
 
 function SavedWithdrawalForm({
   account,
   withdrawalId,
 }: AccountScreenProps & { withdrawalId: string }) {
+  const { t } = useTranslation();
   // Read once, so that the form stays on screen while it slides away after a deletion.
   const [withdrawal] = useState(() => account.withdrawals.find(({ id }) => id === withdrawalId));
-  if (!withdrawal) return <MissingWithdrawalScreen />;
+  if (!withdrawal) {
+    return (
+      <MissingEntryScreen title={t('withdrawals.editTitle')} heading={t('withdrawals.missing')} />
+    );
+  }
   return <WithdrawalForm account={account} savedWithdrawal={withdrawal} />;
 }
 

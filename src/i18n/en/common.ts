@@ -32,9 +32,9 @@ export const common = {
     notMultiple: 'Use a multiple of ₹50, such as {{example}}.',
   },
   rateProblem: 'Enter a rate above 0 and up to 20, with at most two decimals.',
+  missingReason: 'It may have been deleted, or replaced by a backup.',
   missingProfile: {
     title: 'This profile is no longer here',
-    message: 'It may have been deleted, or replaced by a backup.',
     action: 'Go to Passbook',
   },
 } as const;

@@ -92,9 +92,6 @@ export const passbookForms = {
       afterDepositPeriod:
         'The deposit period ended on {{lastDate}}. Choose that day or an earlier one.',
     },
-    missing: {
-      title: 'This deposit is no longer here',
-      message: 'It may have been deleted, or replaced by a backup.',
-    },
+    missing: 'This deposit is no longer here',
   },
 } as const;

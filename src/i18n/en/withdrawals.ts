@@ -28,8 +28,5 @@ export const withdrawals = {
     accountEnded: 'The account had ended by this date.',
     affectsLaterWithdrawal: 'With this one, a later withdrawal goes over its limit.',
   },
-  missing: {
-    title: 'This withdrawal is no longer here',
-    message: 'It may have been deleted, or replaced by a backup.',
-  },
+  missing: 'This withdrawal is no longer here',
 } as const;

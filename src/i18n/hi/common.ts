@@ -35,9 +35,9 @@ export const common: Translation<typeof english> = {
     notMultiple: 'रकम ₹50 के गुणक में लिखें, जैसे {{example}}।',
   },
   rateProblem: 'दर 0 से ज़्यादा और 20 तक लिखें, दशमलव के बाद दो अंक तक।',
+  missingReason: 'शायद इसे हटा दिया गया है, या बैकअप ने इसे बदल दिया है।',
   missingProfile: {
     title: 'यह प्रोफ़ाइल अब यहाँ नहीं है',
-    message: 'शायद इसे हटा दिया गया है, या बैकअप ने इसे बदल दिया है।',
     action: 'पासबुक पर जाएँ',
   },
 };

@@ -89,9 +89,6 @@ export const passbookForms: Translation<typeof english> = {
       inFuture: 'आज का या उससे पहले का दिन चुनें।',
       afterDepositPeriod: 'जमा की अवधि {{lastDate}} को पूरी हो गई। वह दिन या उससे पहले का दिन चुनें।',
     },
-    missing: {
-      title: 'यह जमा अब यहाँ नहीं है',
-      message: 'शायद इसे हटा दिया गया है, या बैकअप ने इसे बदल दिया है।',
-    },
+    missing: 'यह जमा अब यहाँ नहीं है',
   },
 };

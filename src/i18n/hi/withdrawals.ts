@@ -29,8 +29,5 @@ export const withdrawals: Translation<typeof english> = {
     accountEnded: 'इस तारीख तक खाता खत्म हो चुका था।',
     affectsLaterWithdrawal: 'इसके साथ बाद की एक निकासी अपनी सीमा से ज़्यादा हो जाती है।',
   },
-  missing: {
-    title: 'यह निकासी अब यहाँ नहीं है',
-    message: 'शायद इसे हटा दिया गया है, या बैकअप ने इसे बदल दिया है।',
-  },
+  missing: 'यह निकासी अब यहाँ नहीं है',
 };

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, goBack, Screen } from '@/components/ui';
+
+/** Stands in for the edit form of an entry that no longer exists. */
+export function MissingEntryScreen({ title, heading }: { title: string; heading: string }) {
+  const { t } = useTranslation();
+  return (
+    <Screen kind="form" title={title}>
+      <EmptyState icon="file-question-outline" title={heading} message={t('common.missingReason')}>
+        <Button label={t('common.back')} onPress={goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}
