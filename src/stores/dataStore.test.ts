@@ -6,13 +6,7 @@ import { ASHA, buildAppData, buildDeposit, DEMO_FAMILY } from '../../dev/demoFam
 import { failWrite } from '../../dev/fakes/fakeStorage';
 import { buildLargeData, createTestDevice, FULL_DATA } from '../../tests/support/storeFixtures';
 import { createEmptyData } from './emptyData';
-import {
-  changeSettings,
-  combineUpdates,
-  putRecords,
-  removeProfile,
-  removeRecords,
-} from './updates';
+import { changeSettings, putRecords, removeProfile, removeRecords } from './updates';
 
 async function launch(data = FULL_DATA) {
   const device = await createTestDevice(data);
@@ -183,10 +177,8 @@ describe('commit', () => {
   it('refuses to pass the size limit', async () => {
     const { commit } = await launch(buildLargeData(4_000));
     const { profiles, deposits } = buildLargeData(4_500);
-    const update = combineUpdates(
-      putRecords('profiles', profiles),
-      putRecords('deposits', deposits),
-    );
+    const update = (data) =>
+      putRecords('deposits', deposits)(putRecords('profiles', profiles)(data));
 
     await expect(commit(update)).rejects.toMatchObject(matchProblem('storageFull'));
   });

@@ -41,8 +41,3 @@ export function removeProfile(profileId: string): DataUpdate {
     settings: data.settings,
   });
 }
-
-/** Joins updates into one, which is stored wholly or not at all. */
-export function combineUpdates(...updates: readonly DataUpdate[]): DataUpdate {
-  return (data) => updates.reduce((result, update) => update(result), data);
-}

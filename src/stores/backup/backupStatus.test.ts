@@ -4,7 +4,7 @@ import { LIST_NAMES } from '@/domain';
 
 import { buildAppData, DEMO_FAMILY } from '../../../dev/demoFamily';
 import { createTestDevice, FULL_DATA } from '../../../tests/support/storeFixtures';
-import { changeSettings, combineUpdates, putRecords, removeRecords } from '../updates';
+import { changeSettings, putRecords, removeRecords } from '../updates';
 import { computeChecksum, getBackupStatus } from './backupStatus';
 
 function markBackedUp(data) {
@@ -37,7 +37,7 @@ describe('getBackupStatus', () => {
     ],
     [
       'an undone deletion',
-      combineUpdates(removeRecords('deposits', [deposit.id]), putRecords('deposits', [deposit])),
+      (data) => putRecords('deposits', [deposit])(removeRecords('deposits', [deposit.id])(data)),
     ],
   ])('ignores %s', (_name, update) => {
     expect(getBackupStatus(update(markBackedUp(FULL_DATA)))).toBe('current');
