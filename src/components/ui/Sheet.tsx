@@ -16,6 +16,7 @@ import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useIsLargeText } from './useIsLargeText';
 
 const DISMISS_DISTANCE = 80;
 
@@ -35,6 +36,8 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The header does not scroll, so at large text sizes it starts from smaller type.
+  const titleVariant = useIsLargeText() ? 'label' : 'title';
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -59,7 +62,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
               <View style={styles.handle} />
               <View style={styles.header}>
                 <View style={styles.titles}>
-                  <AppText role="heading" variant="title">
+                  <AppText role="heading" variant={titleVariant}>
                     {title}
                   </AppText>
                   {subtitle !== undefined && (

@@ -79,6 +79,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
