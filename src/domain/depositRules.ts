@@ -4,6 +4,10 @@ import { sumAmounts, type Rupees } from './money';
 import type { Deposit } from './records';
 import { DEPOSIT_STEP, FY_MAXIMUM, getLastDepositDate, type AccountDates } from './scheme';
 
+export function roundToDepositStep(amount: number): Rupees {
+  return Math.round(amount / DEPOSIT_STEP) * DEPOSIT_STEP;
+}
+
 export type AmountProblem = 'notAnAmount' | 'belowMinimum' | 'aboveMaximum' | 'notMultiple';
 
 /** Checks one deposit's amount. `amount` is the result of `parseRupees`. */

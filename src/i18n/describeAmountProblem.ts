@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { DEPOSIT_STEP, findAmountProblem, formatRupees, type Rupees } from '@/domain';
+import { findAmountProblem, formatRupees, roundToDepositStep, type Rupees } from '@/domain';
 
 /** Returns the message for a deposit amount outside `range` or off the step, or `undefined`. */
 export function describeAmountProblem(
@@ -13,6 +13,6 @@ export function describeAmountProblem(
   return t(`common.amountProblem.${problem}`, {
     minimum: formatRupees(range.minimum),
     maximum: formatRupees(range.maximum),
-    example: formatRupees(Math.round((amount ?? 0) / DEPOSIT_STEP) * DEPOSIT_STEP),
+    example: formatRupees(roundToDepositStep(amount ?? 0)),
   });
 }

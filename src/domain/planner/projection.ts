@@ -11,13 +11,13 @@ import {
   MONTHS_PER_YEAR,
   type IsoDate,
 } from '../dates';
-import { sumDepositsByFy } from '../depositRules';
+import { roundToDepositStep, sumDepositsByFy } from '../depositRules';
 import { getFyOfDate, getFyStartYear, getNextFyStartDate, getQuarterStart } from '../financialYear';
 import { PAISE_PER_RUPEE, type Rupees } from '../money';
 import type { DatedAmount } from '../monthlyFlows';
 import { getMaximumPlanAmount, type DepositMode } from '../planLedger';
 import { CUTOFF_DAY, FY_MAXIMUM, getAccountEndDate, getLastDepositDate } from '../scheme';
-import { roundToDepositStep, type Scenario } from './scenario';
+import type { Scenario } from './scenario';
 
 /** An account carried to its end date. */
 export interface Projection {

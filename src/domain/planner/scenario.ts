@@ -1,5 +1,6 @@
 import type { AccountSummary } from '../accountSummary';
 import { compareByDate, MONTHS_PER_YEAR } from '../dates';
+import { roundToDepositStep } from '../depositRules';
 import { getQuarterStart } from '../financialYear';
 import { parsePercent } from '../interest';
 import { sumAmounts, type Rupees } from '../money';
@@ -7,7 +8,7 @@ import { findLatestDeposit } from '../passbook';
 import { getMaximumPlanAmount, type DepositMode } from '../planLedger';
 import { getRateOn } from '../rates';
 import type { Deposit, Plan } from '../records';
-import { DEPOSIT_STEP, MINIMUM_DEPOSIT } from '../scheme';
+import { MINIMUM_DEPOSIT } from '../scheme';
 
 export const MAX_YEARLY_INCREASE_PERCENT = 50;
 
@@ -47,10 +48,6 @@ export function getStartingScenario(account: AccountSummary, newestPlan?: Plan):
   const { amount, mode } = newestPlan ?? inferDepositPattern(account.deposits);
   const rate = newestPlan?.rate ?? getRateOn(rates, getQuarterStart(asOfDate, 1));
   return { amount, mode, yearlyIncreasePercent: 0, rate };
-}
-
-export function roundToDepositStep(amount: number): Rupees {
-  return Math.round(amount / DEPOSIT_STEP) * DEPOSIT_STEP;
 }
 
 /** Converts `amount` of the other mode to the valid amount of `mode` nearest in yearly total. */
