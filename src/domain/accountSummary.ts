@@ -3,7 +3,7 @@ import { computeAccountLedger, type AccountLedger, type AccountLedgerInput } fro
 import type { IsoDate } from './dates';
 import { listFyStandings, type FyStanding } from './fyStatus';
 import type { Rate } from './rates';
-import { getAccountPhase, type AccountPhase } from './scheme';
+import { getAccountPhase, hasAccountEnded, type AccountPhase } from './scheme';
 
 /** An account with everything that is derived from it on one date. */
 export interface AccountSummary extends Account {
@@ -12,6 +12,8 @@ export interface AccountSummary extends Account {
   /** One for each of `ledger.rows`. */
   standings: FyStanding[];
   phase: AccountPhase;
+  /** The account has matured or was closed. */
+  hasEnded: boolean;
 }
 
 export function summarizeAccount(
@@ -27,5 +29,6 @@ export function summarizeAccount(
     ledger,
     standings: listFyStandings(account, ledger.rows, today),
     phase: getAccountPhase(account.profile, today),
+    hasEnded: hasAccountEnded(account.profile, today),
   };
 }

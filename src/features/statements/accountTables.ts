@@ -8,10 +8,6 @@ const NO_AMOUNT = '—';
 
 type AmountKey = Exclude<keyof AccountRow, 'fy' | 'months'>;
 
-export function hasAccountEnded({ phase }: AccountSummary): boolean {
-  return phase === 'matured' || phase === 'closed';
-}
-
 function describeEntry(t: TFunction, { kind, revivedFys = [] }: StatementEntry): string {
   return t(`statements.entryKind.${kind}`, { fys: revivedFys.join(', ') });
 }
@@ -24,8 +20,7 @@ export function buildYearTable(t: TFunction, account: AccountSummary): DocumentT
   /** Tells whether the ledger's 0 stands for a figure that is unknown or not yet credited. */
   function isZeroUnknown(key: AmountKey, rowIndex: number): boolean {
     if (key === 'deposit') return standings[rowIndex]?.status === 'notRecorded';
-    if (key === 'interest' && rowIndex === rows.length - 1 && !hasAccountEnded(account))
-      return true;
+    if (key === 'interest' && rowIndex === rows.length - 1 && !account.hasEnded) return true;
     // Without an earlier year's deposits, the balances and their interest are unknown too.
     return standings.slice(0, rowIndex + 1).some(({ status }) => status === 'notRecorded');
   }

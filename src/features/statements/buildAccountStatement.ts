@@ -14,7 +14,7 @@ import type {
   ExportDocument,
 } from '@/features/documents';
 
-import { buildEntryTable, buildYearTable, hasAccountEnded } from './accountTables';
+import { buildEntryTable, buildYearTable } from './accountTables';
 
 function listDetails(account: AccountSummary, { t }: DocumentLocale): DocumentDetail[] {
   const { profile, phase, ledgerInput } = account;
@@ -43,7 +43,7 @@ function listFigures(account: AccountSummary, { t }: DocumentLocale): DocumentFi
     { label: t('statements.account.deposited'), amount: deposited },
     { label: t('statements.account.interestCredited'), amount: interest, emphasis: 'interest' },
   ];
-  if (hasAccountEnded(account)) return figures;
+  if (account.hasEnded) return figures;
   const label = t('statements.account.accruedInterest');
   return [...figures, { label, amount: accruedInterest, emphasis: 'interest' }];
 }
