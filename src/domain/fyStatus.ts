@@ -4,7 +4,7 @@ import type { IsoDate } from './dates';
 import { getFyEndDate, type Fy } from './financialYear';
 import type { Rupees } from './money';
 import type { Deposit } from './records';
-import { DEPOSIT_YEAR_COUNT, getAccountEndDate, getFyMinimum, MINIMUM_DEPOSIT } from './scheme';
+import { getFyMinimum, isFyMinimumRequired, MINIMUM_DEPOSIT } from './scheme';
 
 /**
  * An FY against its minimum deposit.
@@ -45,13 +45,10 @@ export function listFyStandings(
   const arrearsDeposits = deposits.filter((deposit) => deposit.revivedFys !== undefined);
   const revivedFys = new Set(arrearsDeposits.flatMap((deposit) => deposit.revivedFys ?? []));
   const broughtForwardIndex = rows.findLastIndex((row) => row.adjustment >= MINIMUM_DEPOSIT);
-  const endDate = getAccountEndDate(profile);
 
   function getUnpaidStatus(row: AccountRow, index: number): FyStatus {
-    const fyEndDate = getFyEndDate(row.fy);
-    const isCutShort = endDate <= fyEndDate;
-    if (index >= DEPOSIT_YEAR_COUNT || isCutShort) return 'exempt';
-    if (today <= fyEndDate) return 'due';
+    if (!isFyMinimumRequired(profile, row.fy)) return 'exempt';
+    if (today <= getFyEndDate(row.fy)) return 'due';
     if (revivedFys.has(row.fy)) return 'revived';
     const isUnknown = row.deposit === 0 && index <= broughtForwardIndex;
     return isUnknown && !profile.missedFys?.includes(row.fy) ? 'notRecorded' : 'defaulted';

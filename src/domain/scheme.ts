@@ -7,7 +7,7 @@ import {
   type IsoDate,
   type MonthIndex,
 } from './dates';
-import type { Fy } from './financialYear';
+import { addFys, getFyEndDate, getFyOfDate, type Fy } from './financialYear';
 import type { Rupees } from './money';
 
 export const SCHEME_START_DATE: IsoDate = '2014-12-03';
@@ -77,6 +77,12 @@ export function getLastEntryDate(account: AccountDates): IsoDate {
 export function getLastDepositDate(account: AccountDates): IsoDate {
   const anniversary = addYears(account.accountOpenDate, DEPOSIT_YEAR_COUNT);
   return addDays(capAtCloseDate(anniversary, account), -1);
+}
+
+/** Tells whether `fy` is among the first 15 FYs, and is not cut short by an early closure. */
+export function isFyMinimumRequired(account: AccountDates, fy: Fy): boolean {
+  const sixteenthFy = addFys(getFyOfDate(account.accountOpenDate), DEPOSIT_YEAR_COUNT);
+  return fy < sixteenthFy && getFyEndDate(fy) < getAccountEndDate(account);
 }
 
 export type AccountPhase = 'depositing' | 'depositsEnded' | 'matured' | 'closed';

@@ -189,4 +189,14 @@ describe('listArrearsCandidates', () => {
       expected,
     );
   });
+
+  it('leaves nothing unpaid in the FY of an early closure, which has no minimum', () => {
+    const profile = { ...MEERA, accountCloseDate: '2026-12-01' };
+    const deposits = [...MEERA_DEPOSITS, buildDeposit(MEERA.id, '2026-05-01', 500)];
+
+    expect(listArrearsCandidates(buildAccount(profile, deposits)).at(-1)).toMatchObject({
+      deposit: { date: '2026-05-01' },
+      leavesOwnFyUnpaid: false,
+    });
+  });
 });

@@ -5,7 +5,7 @@ import { getFyOfDate, getFyStartDate, getNextFyStartDate, type Fy } from '../fin
 import { getAmountDue, sumArrears } from '../fyStatus';
 import type { Rupees } from '../money';
 import type { Deposit } from '../records';
-import { DEPOSIT_YEAR_COUNT, getLastDepositDate } from '../scheme';
+import { getLastDepositDate, isFyMinimumRequired } from '../scheme';
 
 export const REVIVAL_PENALTY_PER_FY: Rupees = 50;
 
@@ -130,12 +130,13 @@ export function listArrearsCandidates(account: AccountSummary): ArrearsCandidate
     .filter((deposit) => !deposit.revivedFys?.length)
     .sort(compareByDate);
 
-  return account.standings.flatMap((standing, index) => {
+  return account.standings.flatMap((standing) => {
     const fys = listDefaultedFysBefore(account, standing.fy);
     if (fys.length === 0) return [];
     const arrears = sumArrears(fys);
     const leavesOwnFyUnpaid =
-      index < DEPOSIT_YEAR_COUNT && standing.paidTowardMinimum - arrears < standing.minimum;
+      isFyMinimumRequired(account.profile, standing.fy) &&
+      standing.paidTowardMinimum - arrears < standing.minimum;
     return unmarkedDeposits
       .filter(({ fy, amount }) => fy === standing.fy && amount >= arrears)
       .map((deposit) => ({ deposit, fys, leavesOwnFyUnpaid }));
