@@ -34,7 +34,7 @@ function MonthCalendar(props: DatePickerProps) {
   const [monthIndex, setMonthIndex] = useState(getMonthIndex(props.value));
   const { formatMonthYear } = useDateFormatter();
   const styles = useStyles();
-  const moveBy = (monthCount: number) => () => setMonthIndex(monthIndex + monthCount);
+  const shiftMonth = (monthCount: number) => setMonthIndex(monthIndex + monthCount);
 
   function renderDay(date: IsoDate) {
     if (getMonthIndex(date) !== monthIndex) return <View key={date} style={styles.cell} />;
@@ -60,17 +60,17 @@ function MonthCalendar(props: DatePickerProps) {
         <IconButton
           icon="chevron-double-left"
           label="Previous year"
-          onPress={moveBy(-MONTHS_PER_YEAR)}
+          onPress={() => shiftMonth(-MONTHS_PER_YEAR)}
         />
-        <IconButton icon="chevron-left" label="Previous month" onPress={moveBy(-1)} />
+        <IconButton icon="chevron-left" label="Previous month" onPress={() => shiftMonth(-1)} />
         <AppText variant="bodyStrong" align="center" style={styles.title}>
           {formatMonthYear(monthIndex)}
         </AppText>
-        <IconButton icon="chevron-right" label="Next month" onPress={moveBy(1)} />
+        <IconButton icon="chevron-right" label="Next month" onPress={() => shiftMonth(1)} />
         <IconButton
           icon="chevron-double-right"
           label="Next year"
-          onPress={moveBy(MONTHS_PER_YEAR)}
+          onPress={() => shiftMonth(MONTHS_PER_YEAR)}
         />
       </View>
       <View style={styles.grid}>

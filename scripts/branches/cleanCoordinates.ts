@@ -32,7 +32,7 @@ function dropPoints(
 }
 
 /** The median point of the offices that share each key. */
-export function computeMedianPoints(
+function computeMedianPoints(
   offices: readonly PostOffice[],
   getKey: (office: PostOffice) => string,
 ): Map<string, Point | undefined> {

@@ -26,8 +26,8 @@ function getPoint(entry: Entry): Point | undefined {
 }
 
 function encodePoint(point: Point | undefined): [lat?: number, lng?: number] {
-  const round = (degrees: number) => Number(degrees.toFixed(COORDINATE_DECIMAL_PLACES));
-  return point ? [round(point.lat), round(point.lng)] : [];
+  const roundDegrees = (degrees: number) => Number(degrees.toFixed(COORDINATE_DECIMAL_PLACES));
+  return point ? [roundDegrees(point.lat), roundDegrees(point.lng)] : [];
 }
 
 function encodeShard(entries: readonly Entry[]): Shard {

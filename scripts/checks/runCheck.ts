@@ -8,8 +8,8 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 
 /** Runs a command-line tool of the project without network access. Returns its standard output. */
-export function runProjectTool(command: string, args: readonly string[]): string {
-  return execFileSync('npx', ['--no', '--', command, ...args], {
+export function runProjectTool(command: string, commandArguments: readonly string[]): string {
+  return execFileSync('npx', ['--no', '--', command, ...commandArguments], {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',

@@ -1,19 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { OFFICIAL_RATES } from '@/data/rates';
-
 import { buildDeposit, DEMO_TODAY, MEERA, MEERA_DEPOSITS } from '../../dev/demoFamily';
-import { summarizeAccount } from '.';
+import { buildSummary } from '../../tests/support/accountFixtures';
 
-function getStatuses({ today = DEMO_TODAY, profile = {}, ...records }) {
-  const account = {
-    profile: { ...MEERA, ...profile },
-    deposits: [],
-    withdrawals: [],
-    confirmedBalances: [],
-    ...records,
-  };
-  const { standings } = summarizeAccount(account, OFFICIAL_RATES.rates, today);
+function getStatuses({ profile = {}, ...fields }) {
+  const { standings } = buildSummary({ profile: { ...MEERA, ...profile }, ...fields });
   return Object.fromEntries(standings.map(({ fy, status }) => [fy, status]));
 }
 

@@ -1,19 +1,14 @@
-import { OFFICIAL_RATES } from '@/data/rates';
-import { summarizeAccount } from '@/domain';
-
-import { ASHA, ASHA_DEPOSITS, DEMO_TODAY, MEERA, MEERA_DEPOSITS } from '../../dev/demoFamily';
+import { ASHA_DEPOSITS, MEERA, MEERA_DEPOSITS } from '../../dev/demoFamily';
+import { buildSummary } from './accountFixtures';
 
 export function buildWithdrawal(date: string, amount: number, fields = {}) {
   return { id: `withdrawal-${date}`, profileId: MEERA.id, date, amount, ...fields };
 }
 
-function createSummarizer(profile, deposits) {
-  return ({ today = DEMO_TODAY, rates = OFFICIAL_RATES.rates, ...overrides } = {}) => {
-    const account = { profile, deposits, withdrawals: [], confirmedBalances: [], ...overrides };
-    return summarizeAccount(account, rates, today);
-  };
+export function summarizeAsha(overrides = {}) {
+  return buildSummary({ deposits: ASHA_DEPOSITS, ...overrides });
 }
 
-/** Each takes overrides of `today`, `rates` and the fields of `Account`. */
-export const summarizeAsha = createSummarizer(ASHA, ASHA_DEPOSITS);
-export const summarizeMeera = createSummarizer(MEERA, MEERA_DEPOSITS);
+export function summarizeMeera(overrides = {}) {
+  return buildSummary({ profile: MEERA, deposits: MEERA_DEPOSITS, ...overrides });
+}

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { listConfirmationsFromDate } from '@/domain';
-
 import { buildConfirmation } from '../../../tests/support/accountFixtures';
+import { listConfirmationsFromDate } from '..';
 
 describe('listConfirmationsFromDate', () => {
   const confirmedBalances = ['2024-25', '2020-21', '2022-23'].map((fy) => buildConfirmation(fy, 0));

@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { findFyOverdrawnByEdit, findLatestDeposit, keepValidRevivedFys } from '@/domain';
-
 import { ASHA, buildDeposit, DEMO_TODAY, MEERA, MEERA_DEPOSITS } from '../../../dev/demoFamily';
-import { buildSummary, buildWithdrawal } from '../../../tests/support/accountFixtures';
+import { buildSummary } from '../../../tests/support/accountFixtures';
+import { findFyOverdrawnByEdit, findLatestDeposit, keepValidRevivedFys } from '..';
 
 describe('findLatestDeposit', () => {
   it('skips arrears', () => {
@@ -35,7 +34,7 @@ describe('findFyOverdrawnByEdit', () => {
   const deposit = buildDeposit(ASHA.id, '2026-04-03', 10_000);
   const account = buildSummary({
     deposits: [deposit],
-    withdrawals: [buildWithdrawal('2026-06-01', 5_000)],
+    withdrawals: [{ date: '2026-06-01', amount: 5_000 }],
   });
 
   it.each([

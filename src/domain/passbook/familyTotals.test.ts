@@ -1,20 +1,19 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { sumFamilyTotals } from '@/domain';
-
 import { MEERA, MEERA_DEPOSITS } from '../../../dev/demoFamily';
+import { accountArbitrary } from '../../../tests/support/accountArbitrary';
 import {
-  accountArbitrary,
-  asha,
-  broughtForward,
+  ASHA_SUMMARY,
+  BROUGHT_FORWARD_SUMMARY,
   buildSummary,
-  meera,
+  MEERA_SUMMARY,
 } from '../../../tests/support/accountFixtures';
+import { sumFamilyTotals } from '..';
 
 describe('sumFamilyTotals', () => {
   it('adds up the demo family', () => {
-    expect(sumFamilyTotals([asha, meera])).toMatchObject({
+    expect(sumFamilyTotals([ASHA_SUMMARY, MEERA_SUMMARY])).toMatchObject({
       accountCount: 2,
       balance: 1_602_103,
       deposit: 1_060_000,
@@ -26,11 +25,11 @@ describe('sumFamilyTotals', () => {
     const profile = { ...MEERA, accountCloseDate: '2026-11-20' };
     const closed = buildSummary({ profile, deposits: MEERA_DEPOSITS });
 
-    expect(sumFamilyTotals([asha, closed])).toEqual(sumFamilyTotals([asha]));
+    expect(sumFamilyTotals([ASHA_SUMMARY, closed])).toEqual(sumFamilyTotals([ASHA_SUMMARY]));
   });
 
   it('counts money brought forward as neither deposits nor interest', () => {
-    expect(sumFamilyTotals([broughtForward])).toMatchObject({
+    expect(sumFamilyTotals([BROUGHT_FORWARD_SUMMARY])).toMatchObject({
       deposit: 0,
       interest: 0,
       adjustment: 600_000,

@@ -1,13 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { getFyProgress } from '@/domain';
-
 import { buildDeposit, DEMO_TODAY, MEERA, MEERA_DEPOSITS } from '../../../dev/demoFamily';
-import { asha, buildSummary } from '../../../tests/support/accountFixtures';
+import { ASHA_SUMMARY, buildSummary } from '../../../tests/support/accountFixtures';
+import { getFyProgress } from '..';
 
 describe('getFyProgress', () => {
   it('measures the current FY against the maximum', () => {
-    expect(getFyProgress(asha, DEMO_TODAY)).toMatchObject({
+    expect(getFyProgress(ASHA_SUMMARY, DEMO_TODAY)).toMatchObject({
       deposited: 50_000,
       room: 100_000,
       remainingDayCount: 80,
@@ -26,19 +25,19 @@ describe('getFyProgress', () => {
     ['2027-01-06', '2027-02-05'],
     ['2027-03-06', null],
   ])('on %s has the next cutoff date %s', (today, expected) => {
-    expect(getFyProgress(buildSummary({}, today), today).nextCutoffDate).toBe(expected);
+    expect(getFyProgress(buildSummary({ today }), today).nextCutoffDate).toBe(expected);
   });
 
   it('ends the 16th FY with the deposit period, and asks for no minimum', () => {
     const today = '2033-07-01';
 
-    expect(getFyProgress(buildSummary({}, today), today)).toMatchObject({
+    expect(getFyProgress(buildSummary({ today }), today)).toMatchObject({
       lastDate: '2033-08-02',
       amountDue: 0,
     });
   });
 
   it('returns null after the deposit period', () => {
-    expect(getFyProgress(buildSummary({}, '2033-08-03'), '2033-08-03')).toBeNull();
+    expect(getFyProgress(buildSummary({ today: '2033-08-03' }), '2033-08-03')).toBeNull();
   });
 });

@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { formatPaise, sumInterestPaise } from '@/domain';
-
-import { accountArbitrary } from '../../../tests/support/accountFixtures';
+import { accountArbitrary } from '../../../tests/support/accountArbitrary';
+import { formatPaise, getMonthInterestPaise, sumInterestPaise } from '..';
 
 describe('paise', () => {
+  it("rounds one month's interest", () => {
+    expect(getMonthInterestPaise({ lowestBalance: 1_000, rateBasisPoints: 820 })).toBe(683);
+  });
+
   it("sums to a figure that rounds to the ledger's interest", () => {
     fc.assert(
       fc.property(accountArbitrary, (account) => {

@@ -1,16 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { groupPassbookEntries } from '@/domain';
-
 import { ASHA, ASHA_DEPOSITS, buildDeposit, DEMO_TODAY } from '../../../dev/demoFamily';
+import { accountArbitrary } from '../../../tests/support/accountArbitrary';
 import {
-  accountArbitrary,
-  asha,
-  broughtForward,
+  ASHA_SUMMARY,
+  BROUGHT_FORWARD_SUMMARY,
   buildConfirmation,
   buildSummary,
 } from '../../../tests/support/accountFixtures';
+import { groupPassbookEntries } from '..';
 
 describe('groupPassbookEntries', () => {
   it('lists entries newest first', () => {
@@ -43,7 +42,7 @@ describe('groupPassbookEntries', () => {
   });
 
   it('dates an adjustment on the last day of its FY', () => {
-    expect(groupPassbookEntries(broughtForward)[0].entries).toEqual([
+    expect(groupPassbookEntries(BROUGHT_FORWARD_SUMMARY)[0].entries).toEqual([
       { kind: 'adjustment', date: '2026-03-31', amount: 600_000 },
     ]);
   });
@@ -52,6 +51,6 @@ describe('groupPassbookEntries', () => {
     const confirmedBalances = [buildConfirmation('2025-26', 628_699)];
     const account = buildSummary({ deposits: ASHA_DEPOSITS, confirmedBalances });
 
-    expect(groupPassbookEntries(account)).toEqual(groupPassbookEntries(asha));
+    expect(groupPassbookEntries(account)).toEqual(groupPassbookEntries(ASHA_SUMMARY));
   });
 });

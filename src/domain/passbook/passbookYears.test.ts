@@ -1,13 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
-import { countMissedYears, listPassbookMonths, listPassbookYears, setFyMissed } from '@/domain';
-
 import { ASHA, DEMO_TODAY } from '../../../dev/demoFamily';
-import { asha, broughtForward, buildSummary, meera } from '../../../tests/support/accountFixtures';
+import {
+  ASHA_SUMMARY,
+  BROUGHT_FORWARD_SUMMARY,
+  buildSummary,
+  MEERA_SUMMARY,
+} from '../../../tests/support/accountFixtures';
+import { countMissedYears, listPassbookMonths, listPassbookYears, setFyMissed } from '..';
 
 describe('listPassbookYears', () => {
   it("keeps the running FY's interest apart", () => {
-    expect(listPassbookYears(asha, DEMO_TODAY).at(-1)).toMatchObject({
+    expect(listPassbookYears(ASHA_SUMMARY, DEMO_TODAY).at(-1)).toMatchObject({
       isCredited: false,
       interest: 0,
       accruedInterest: 40_202,
@@ -15,14 +19,14 @@ describe('listPassbookYears', () => {
   });
 
   it('has no figures for the years before money was brought forward', () => {
-    const years = listPassbookYears(broughtForward, DEMO_TODAY);
+    const years = listPassbookYears(BROUGHT_FORWARD_SUMMARY, DEMO_TODAY);
 
     expect(years.filter(({ hasFigures }) => hasFigures).map(({ fy }) => fy)).toEqual(['2026-27']);
   });
 
   it('has no figures for such a year once it is marked as missed', () => {
     const account = buildSummary({
-      ...broughtForward,
+      ...BROUGHT_FORWARD_SUMMARY,
       profile: setFyMissed(ASHA, '2018-19', true),
     });
 
@@ -35,11 +39,11 @@ describe('listPassbookYears', () => {
 
 describe('countMissedYears', () => {
   it('counts the defaulted FYs', () => {
-    expect(countMissedYears(meera)).toBe(2);
+    expect(countMissedYears(MEERA_SUMMARY)).toBe(2);
   });
 
   it('is 0 for an account with no records yet', () => {
-    expect(countMissedYears(buildSummary({}))).toBe(0);
+    expect(countMissedYears(buildSummary())).toBe(0);
   });
 });
 
@@ -56,15 +60,15 @@ describe('listPassbookMonths', () => {
   }
 
   it('marks the months before opening', () => {
-    expect(listStates(asha, 0).slice(3, 5)).toEqual(['beforeOpening', 'completed']);
+    expect(listStates(ASHA_SUMMARY, 0).slice(3, 5)).toEqual(['beforeOpening', 'completed']);
   });
 
   it('marks the running month as pending', () => {
-    expect(listStates(asha, -1).slice(8, 10)).toEqual(['completed', 'pending']);
+    expect(listStates(ASHA_SUMMARY, -1).slice(8, 10)).toEqual(['completed', 'pending']);
   });
 
   it('marks the months from maturity', () => {
-    expect(listStates(buildSummary({}, '2040-01-01'), -1).slice(3, 5)).toEqual([
+    expect(listStates(buildSummary({ today: '2040-01-01' }), -1).slice(3, 5)).toEqual([
       'completed',
       'afterEnd',
     ]);

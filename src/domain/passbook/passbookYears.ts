@@ -5,7 +5,7 @@ import { getAprilIndex, getFyOfDate, getFyStartYear, type Fy } from '../financia
 import type { FyStatus } from '../fyStatus';
 import type { Rupees } from '../money';
 import type { Profile } from '../records';
-import { getAccountEndDate, hasAccountEnded, type AccountDates } from '../scheme';
+import { getAccountEndDate, type AccountDates } from '../scheme';
 import { hasAccountRecords } from './passbookEntries';
 
 /** A ledger row with the states that the passbook shows beside it. */
@@ -23,14 +23,14 @@ export interface PassbookYear extends AccountRow {
 
 /** Returns one year for each ledger row, oldest first. */
 export function listPassbookYears(account: AccountSummary, today: IsoDate): PassbookYear[] {
-  const { profile, ledger, standings, confirmedBalances } = account;
-  const hasEnded = hasAccountEnded(profile, today);
-  const lastRaisedIndex = ledger.rows.findLastIndex((row) => row.adjustment > 0);
+  const { profile, ledger, standings, confirmedBalances, hasEnded } = account;
+  const lastPositiveAdjustmentIndex = ledger.rows.findLastIndex((row) => row.adjustment > 0);
   return ledger.rows.map((row, index) => {
     const status = standings[index]?.status ?? 'exempt';
     const isPast = row.fy < getFyOfDate(today);
     const isCredited = isPast || hasEnded;
-    const precedesFirstRecord = row.opening === 0 && row.deposit === 0 && index <= lastRaisedIndex;
+    const precedesFirstRecord =
+      row.opening === 0 && row.deposit === 0 && index <= lastPositiveAdjustmentIndex;
     return {
       ...row,
       status,

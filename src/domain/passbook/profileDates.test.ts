@@ -1,16 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { findAccountDatesProblem, findAccountProblem, findOpeningWarning } from '@/domain';
-
 import { ASHA, buildDeposit } from '../../../dev/demoFamily';
+import { accountArbitrary, dateArbitrary } from '../../../tests/support/accountArbitrary';
 import {
-  accountArbitrary,
-  asha,
-  broughtForward,
+  ASHA_SUMMARY,
+  BROUGHT_FORWARD_SUMMARY,
   buildSummary,
-  dateArbitrary,
 } from '../../../tests/support/accountFixtures';
+import { findAccountDatesProblem, findAccountProblem, findOpeningWarning } from '..';
 
 describe('findOpeningWarning', () => {
   it.each([
@@ -30,7 +28,10 @@ describe('findAccountDatesProblem', () => {
     [{ accountCloseDate: '2018-08-03' }, 'accountCloseDate', 'closedBeforeOpening'],
     [{ accountCloseDate: '2039-08-03' }, 'accountCloseDate', 'closedAfterMaturity'],
   ])('for %o points to %s with %s', (changes, field, kind) => {
-    expect(findAccountDatesProblem(asha, { ...ASHA, ...changes })).toMatchObject({ field, kind });
+    expect(findAccountDatesProblem(ASHA_SUMMARY, { ...ASHA, ...changes })).toMatchObject({
+      field,
+      kind,
+    });
   });
 
   it('names a deposit that an earlier opening puts after the deposit period', () => {
@@ -47,7 +48,7 @@ describe('findAccountDatesProblem', () => {
     [{ accountOpenDate: '2026-04-01' }, 'accountOpenDate'],
     [{ accountCloseDate: '2025-04-01' }, 'accountCloseDate'],
   ])('for a confirmed balance outside %o points to %s', (changes, field) => {
-    expect(findAccountDatesProblem(broughtForward, { ...ASHA, ...changes })).toEqual({
+    expect(findAccountDatesProblem(BROUGHT_FORWARD_SUMMARY, { ...ASHA, ...changes })).toEqual({
       field,
       kind: 'balanceOutsidePeriod',
       fy: '2025-26',
@@ -57,8 +58,10 @@ describe('findAccountDatesProblem', () => {
   it('reports every opening date that storage would refuse, and no other', () => {
     fc.assert(
       fc.property(accountArbitrary, dateArbitrary, (account, accountOpenDate) => {
-        const isRefused = findAccountProblem({ ...account, profile: { ...ASHA, accountOpenDate } });
-        expect(findAccountDatesProblem(account, { accountOpenDate }) !== null).toBe(!!isRefused);
+        const profile = { ...ASHA, accountOpenDate };
+        const isRefused = findAccountProblem({ ...account, profile }) !== null;
+
+        expect(findAccountDatesProblem(account, profile) !== null).toBe(isRefused);
       }),
     );
   });

@@ -22,16 +22,14 @@ export function buildBalanceCurve(
   account: AccountSummary,
   projectedLedger: AccountLedger,
 ): BalanceCurve {
-  const { profile, ledger, ledgerInput } = account;
+  const { profile, ledger, ledgerInput, hasEnded } = account;
   const endDate = getAccountEndDate(profile);
   const openingPoint = { monthIndex: getMonthIndex(profile.accountOpenDate), balance: 0 };
   const closingPoints = projectedLedger.rows.map(({ fy, closing }) => ({
     monthIndex: getMonthIndex(getEarlierDate(getNextFyStartDate(fy), endDate)),
     balance: closing,
   }));
-  if (ledgerInput.asOfDate >= endDate) {
-    return { recorded: [openingPoint, ...closingPoints], projected: [] };
-  }
+  if (hasEnded) return { recorded: [openingPoint, ...closingPoints], projected: [] };
 
   const completedFyCount = ledger.rows.length - 1;
   const todayPoint = {

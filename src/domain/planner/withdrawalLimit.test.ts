@@ -103,9 +103,12 @@ describe('the limit after a withdrawal', () => {
   });
 
   it('never lets the instalments exceed the first limit', () => {
-    const shares = fc.array(fc.integer({ min: 1, max: 100 }), { minLength: 1, maxLength: 8 });
+    const percentsArbitrary = fc.array(fc.integer({ min: 1, max: 100 }), {
+      minLength: 1,
+      maxLength: 8,
+    });
     fc.assert(
-      fc.property(shares, (percents) => {
+      fc.property(percentsArbitrary, (percents) => {
         const instalments = [];
         percents.forEach((percent, index) => {
           const today = `${2026 + index}-10-01`;

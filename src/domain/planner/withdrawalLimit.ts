@@ -70,7 +70,7 @@ export function computeWithdrawalAllowance(input: AccountLedgerInput): Withdrawa
   };
 }
 
-/** Returns what can be withdrawn on `account.asOfDate`, before eligibility is applied. */
-export function computeWithdrawalLimit(account: AccountLedgerInput): Rupees {
-  return computeWithdrawalAllowance(account).limit;
+/** Returns what can be withdrawn on `input.asOfDate`, before eligibility is applied. */
+export function computeWithdrawalLimit(input: AccountLedgerInput): Rupees {
+  return computeWithdrawalAllowance(input).limit;
 }

@@ -94,7 +94,7 @@ describe('applyWithdrawalPlan', () => {
 
 describe('any withdrawal plan', () => {
   const { projection, options, applyPlan } = preparePlanning(summarizeMeera());
-  const plans = fc.record({
+  const planArbitrary = fc.record({
     amount: fc.integer({ min: 1, max: 1_500_000 }),
     firstFy: fc.constantFrom(...options.map(({ fy }) => fy)),
     instalmentCount: fc.integer({ min: 1, max: 5 }),
@@ -102,7 +102,7 @@ describe('any withdrawal plan', () => {
 
   it('keeps each instalment within the limit on its date', () => {
     fc.assert(
-      fc.property(plans, (plan) => {
+      fc.property(planArbitrary, (plan) => {
         applyPlan(plan).instalments.forEach(({ date, amount }, index, instalments) => {
           const withdrawals = instalments.slice(0, index);
           const input = { ...projection.ledgerInput, withdrawals, asOfDate: date };
@@ -114,7 +114,7 @@ describe('any withdrawal plan', () => {
 
   it('has instalments that sum to the withdrawn amount', () => {
     fc.assert(
-      fc.property(plans, (plan) => {
+      fc.property(planArbitrary, (plan) => {
         const { instalments, withdrawnAmount } = applyPlan(plan);
         expect(sumAmounts(instalments)).toBe(withdrawnAmount);
       }),
@@ -123,7 +123,7 @@ describe('any withdrawal plan', () => {
 
   it('never gains interest', () => {
     fc.assert(
-      fc.property(plans, (plan) => {
+      fc.property(planArbitrary, (plan) => {
         expect(applyPlan(plan).lostInterest).toBeGreaterThanOrEqual(0);
       }),
     );

@@ -2,7 +2,7 @@ import { computeAccountLedger, type AccountLedger } from '../accountLedger';
 import type { AccountSummary } from '../accountSummary';
 import { getLaterDate, type IsoDate } from '../dates';
 import { addFys, getFyOfDate, getFyStartDate, type Fy } from '../financialYear';
-import type { Rupees } from '../money';
+import { sumAmounts, type Rupees } from '../money';
 import type { DatedAmount } from '../monthlyFlows';
 import type { Projection } from './projection';
 import { computeWithdrawalAllowance, getEighteenthBirthday } from './withdrawalLimit';
@@ -56,15 +56,14 @@ export function listWithdrawalOptions(
 }
 
 /** The first instalment takes the remainder; each later one falls on 1 April. */
-function splitIntoInstalments(amount: Rupees, count: number, option: WithdrawalOption) {
-  const share = Math.floor(amount / count);
-  const laterInstalments = Array.from({ length: count - 1 }, (_, index) => ({
+function splitIntoInstalments(amount: Rupees, instalmentCount: number, option: WithdrawalOption) {
+  const laterAmount = Math.floor(amount / instalmentCount);
+  const laterInstalments = Array.from({ length: instalmentCount - 1 }, (_, index) => ({
     date: getFyStartDate(addFys(option.fy, index + 1)),
-    amount: share,
+    amount: laterAmount,
   }));
-  return [{ date: option.date, amount: amount - share * (count - 1) }, ...laterInstalments].filter(
-    (instalment) => instalment.amount > 0,
-  );
+  const firstInstalment = { date: option.date, amount: amount - sumAmounts(laterInstalments) };
+  return [firstInstalment, ...laterInstalments].filter((instalment) => instalment.amount > 0);
 }
 
 /**

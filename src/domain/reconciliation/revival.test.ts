@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { OFFICIAL_RATES } from '@/data/rates';
-
-import { ASHA, ASHA_DEPOSITS, buildDeposit, MEERA, MEERA_DEPOSITS } from '../../../dev/demoFamily';
+import { buildDeposit, DEMO_TODAY, MEERA, MEERA_DEPOSITS } from '../../../dev/demoFamily';
+import { ASHA_SUMMARY, buildSummary } from '../../../tests/support/accountFixtures';
 import {
   addDays,
   buildRevivalDeposits,
@@ -12,10 +11,9 @@ import {
   getRevivalOutlook,
   listArrearsCandidates,
   quoteRevival,
-  summarizeAccount,
+  sumAmounts,
 } from '..';
 
-const TODAY = '2027-01-10';
 const PAYMENT = {
   arrearsId: 'arrears',
   minimumId: 'minimum',
@@ -24,19 +22,15 @@ const PAYMENT = {
   createdAt: MEERA.createdAt,
 } as const;
 
-function buildAccount(profile, deposits, today = TODAY) {
-  const account = { profile, deposits, withdrawals: [], confirmedBalances: [] };
-  return summarizeAccount(account, OFFICIAL_RATES.rates, today);
-}
-
-function buildMeera(extraDeposits: object[] = [], today = TODAY) {
-  return buildAccount(MEERA, [...MEERA_DEPOSITS, ...extraDeposits], today);
+function buildMeera(extraDeposits: object[] = [], today = DEMO_TODAY) {
+  return buildSummary({ profile: MEERA, deposits: [...MEERA_DEPOSITS, ...extraDeposits], today });
 }
 
 describe('quoteRevival', () => {
   it('charges ₹2,200 in July 2021 for defaults in 2017-18 to 2020-21', () => {
     const profile = { ...MEERA, accountOpenDate: '2016-05-02' };
-    const account = buildAccount(profile, [buildDeposit(MEERA.id, '2016-05-02', 1_000)]);
+    const deposits = [buildDeposit(MEERA.id, '2016-05-02', 1_000)];
+    const account = buildSummary({ profile, deposits });
 
     expect(quoteRevival(account, '2021-07-15')).toMatchObject({
       fys: ['2017-18', '2018-19', '2019-20', '2020-21'],
@@ -48,7 +42,7 @@ describe('quoteRevival', () => {
   });
 
   it('charges Meera ₹850, of which ₹750 is deposited', () => {
-    expect(quoteRevival(buildMeera(), TODAY)).toMatchObject({ total: 850, depositTotal: 750 });
+    expect(quoteRevival(buildMeera(), DEMO_TODAY)).toMatchObject({ total: 850, depositTotal: 750 });
   });
 
   it('omits a current minimum that was paid by the date', () => {
@@ -62,7 +56,7 @@ describe('quoteRevival', () => {
   it('charges only the unpaid part of the current minimum', () => {
     const account = buildMeera([buildDeposit(MEERA.id, '2026-05-01', 100)]);
 
-    expect(quoteRevival(account, TODAY).currentMinimum).toBe(150);
+    expect(quoteRevival(account, DEMO_TODAY).currentMinimum).toBe(150);
   });
 
   it('charges no current minimum in the 16th FY', () => {
@@ -78,7 +72,7 @@ describe('quoteRevival', () => {
 
 describe('getRevivalOutlook', () => {
   it('has nothing to revive without a defaulted FY', () => {
-    expect(getRevivalOutlook(buildAccount(ASHA, ASHA_DEPOSITS)).kind).toBe('notDefaulted');
+    expect(getRevivalOutlook(ASHA_SUMMARY).kind).toBe('notDefaulted');
   });
 
   it.each([
@@ -114,7 +108,7 @@ describe('findRevivalDateRange', () => {
   it('runs from the end of the first defaulted FY to today', () => {
     expect(findRevivalDateRange(buildMeera())).toEqual({
       minimumDate: '2021-04-01',
-      maximumDate: TODAY,
+      maximumDate: DEMO_TODAY,
     });
   });
 
@@ -128,7 +122,9 @@ describe('findRevivalDateRange', () => {
     );
     const profile = { ...MEERA, accountOpenDate: '2015-04-01' };
 
-    expect(findRevivalDateRange(buildAccount(profile, deposits, '2030-05-01'))).toBeNull();
+    expect(
+      findRevivalDateRange(buildSummary({ profile, deposits, today: '2030-05-01' })),
+    ).toBeNull();
   });
 });
 
@@ -141,9 +137,8 @@ describe('a payment on any allowed date', () => {
     fc.assert(
       fc.property(quoteArbitrary, (quote) => {
         const deposits = depositSchema.array().max(2).parse(buildRevivalDeposits(quote, PAYMENT));
-        const total = deposits.reduce((sum, { amount }) => sum + amount, 0);
 
-        expect(total).toBe(quote.total - quote.penalty);
+        expect(sumAmounts(deposits)).toBe(quote.total - quote.penalty);
       }),
     );
   });
@@ -194,7 +189,7 @@ describe('listArrearsCandidates', () => {
     const profile = { ...MEERA, accountCloseDate: '2026-12-01' };
     const deposits = [...MEERA_DEPOSITS, buildDeposit(MEERA.id, '2026-05-01', 500)];
 
-    expect(listArrearsCandidates(buildAccount(profile, deposits)).at(-1)).toMatchObject({
+    expect(listArrearsCandidates(buildSummary({ profile, deposits })).at(-1)).toMatchObject({
       deposit: { date: '2026-05-01' },
       leavesOwnFyUnpaid: false,
     });

@@ -2,10 +2,16 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { ASHA, MEERA } from '../../../dev/demoFamily';
-import { computeAccountLedger } from '../accountLedger';
-import { countDaysBetween, getDayOfMonth, toIsoDate } from '../dates';
-import { REMINDER_DAYS_OF_MONTH, REMINDER_LEAD_DAYS } from '../records';
-import { getNextReminderDate, listUpcomingReminders } from './reminderDates';
+import {
+  computeAccountLedger,
+  countDaysBetween,
+  getDayOfMonth,
+  getNextReminderDate,
+  listUpcomingReminders,
+  REMINDER_DAYS_OF_MONTH,
+  REMINDER_LEAD_DAYS,
+  toIsoDate,
+} from '..';
 
 const FIELDS = { id: 'reminder', profileId: ASHA.id, enabled: true, scheduledIds: [] };
 const buildAnnual = (leadDays) => ({ ...FIELDS, kind: 'annual', leadDays });
