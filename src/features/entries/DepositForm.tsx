@@ -14,7 +14,12 @@ import { putRecords, usePrivateAmountFormatter, useToday } from '@/stores';
 import { ConfirmedBalanceNotice } from './ConfirmedBalanceNotice';
 import { DepositAmountInput } from './DepositAmountInput';
 import { DepositDetailsCard } from './DepositDetailsCard';
-import { toDeposit, toDepositFormValues, type DepositFormValues } from './depositFormValues';
+import {
+  toDeposit,
+  toDepositFormValues,
+  type DepositFormValues,
+  type DepositPrefill,
+} from './depositFormValues';
 import { ArrearsNotice, DepositsEndedNotice, EarningFootnote } from './depositNotices';
 import { useDeleteEntry } from './useDeleteEntry';
 import { useDepositCheck } from './useDepositCheck';
@@ -23,9 +28,10 @@ interface DepositFormProps {
   account: AccountSummary;
   /** The deposit to edit. Without it the form adds one. */
   storedDeposit?: Deposit;
+  prefill?: DepositPrefill;
 }
 
-export function DepositForm({ account, storedDeposit }: DepositFormProps) {
+export function DepositForm({ account, storedDeposit, prefill }: DepositFormProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
@@ -37,7 +43,7 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
   const { profile } = account;
   const [id, setId] = useState(() => storedDeposit?.id ?? idGenerator.createId());
   const { control, handleSubmit, formState, getValues, reset, setFocus } = useForm({
-    defaultValues: toDepositFormValues(account, storedDeposit),
+    defaultValues: toDepositFormValues(account, storedDeposit ?? prefill),
   });
   const { isDirty, isSubmitted } = formState;
   const { discardDialog, leaveForm } = useDiscardGuard(isDirty);
@@ -130,7 +136,7 @@ export function DepositForm({ account, storedDeposit }: DepositFormProps) {
             check={check}
             hasQuickAmounts={!storedDeposit}
             isSubmitted={isSubmitted}
-            autoFocus={!storedDeposit && account.phase === 'depositing'}
+            autoFocus={!storedDeposit && !prefill?.amount && account.phase === 'depositing'}
           />
         )}
       />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { AccountScreenProps } from '@/features/navigation';
 
 import { DepositForm } from './DepositForm';
+import { parseDepositPrefill } from './depositFormValues';
 import { MissingEntryScreen } from './MissingEntryScreen';
 
 function DepositEditor({ account, depositId }: AccountScreenProps & { depositId: string }) {
@@ -22,9 +23,11 @@ function DepositEditor({ account, depositId }: AccountScreenProps & { depositId:
   );
 }
 
-/** Edits the deposit that the `depositId` parameter names, or adds one. */
+/** Edits the deposit that the `depositId` parameter names, or adds one from `amount` and `date`. */
 export function DepositScreen({ account }: AccountScreenProps) {
-  const { depositId } = useLocalSearchParams<{ depositId?: string }>();
-  if (depositId === undefined) return <DepositForm account={account} />;
+  const params = useLocalSearchParams<{ depositId?: string }>();
+  const { depositId } = params;
+  if (depositId === undefined)
+    return <DepositForm account={account} prefill={parseDepositPrefill(params)} />;
   return <DepositEditor key={depositId} account={account} depositId={depositId} />;
 }

@@ -1,8 +1,12 @@
+import * as z from 'zod';
+
 import {
+  depositSchema,
   findLatestDeposit,
   formatNumber,
   getFyOfDate,
   keepValidRevivedFys,
+  parseRupees,
   type Account,
   type Deposit,
   type IsoDate,
@@ -17,12 +21,30 @@ export interface DepositFormValues {
   note: string;
 }
 
-export function toDepositFormValues(account: Account, deposit?: Deposit): DepositFormValues {
+export type DepositPrefill = Partial<Pick<Deposit, 'amount' | 'date'>>;
+
+const { amount: amountSchema, date: dateSchema } = depositSchema.shape;
+
+const prefillSchema = z.object({
+  amount: z.string().transform(parseRupees).pipe(amountSchema).optional().catch(undefined),
+  date: dateSchema.optional().catch(undefined),
+});
+
+/** Reads the `amount` and `date` search parameters, and drops a malformed one. */
+export function parseDepositPrefill(params: object): DepositPrefill {
+  return prefillSchema.parse(params);
+}
+
+/** `fields` is the stored deposit, or what is known of a new one. */
+export function toDepositFormValues(
+  account: Account,
+  fields: Partial<Deposit> = {},
+): DepositFormValues {
   return {
-    amountText: deposit ? formatNumber(deposit.amount) : '',
-    chosenDate: deposit?.date ?? null,
-    method: (deposit ?? findLatestDeposit(account.deposits))?.method ?? 'cash',
-    note: deposit?.note ?? '',
+    amountText: fields.amount === undefined ? '' : formatNumber(fields.amount),
+    chosenDate: fields.date ?? null,
+    method: fields.method ?? findLatestDeposit(account.deposits)?.method ?? 'cash',
+    note: fields.note ?? '',
   };
 }
 

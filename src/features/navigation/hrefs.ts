@@ -1,4 +1,4 @@
-import type { Fy, PlanInput } from '@/domain';
+import type { Fy, IsoDate, PlanInput, Rupees } from '@/domain';
 
 export type GuideSectionId =
   | 'opening'
@@ -35,7 +35,8 @@ export const HREFS = {
 /** The search parameters of each screen under `/profile/[profileId]`. */
 interface ProfileScreenParams {
   edit: undefined;
-  deposit: { depositId: string };
+  /** Names the deposit to edit, or prefills a new one. */
+  deposit: { depositId: string } | { amount?: Rupees; date?: IsoDate };
   withdrawal: { withdrawalId: string };
   year: { fy: Fy };
   copy: undefined;
