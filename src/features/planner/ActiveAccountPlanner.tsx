@@ -16,34 +16,35 @@ import { usePlannerResult, type PlannerChanges } from './usePlannerResult';
 import { WithdrawalLinks } from './WithdrawalLinks';
 import { WithdrawalPlanSheet } from './WithdrawalPlanSheet';
 
-export interface AccountPlannerProps {
+interface ActiveAccountPlannerProps {
   account: AccountSummary;
   newestPlan: Plan | undefined;
   changes: PlannerChanges;
-  onChange: (profileId: string, changes: PlannerChanges) => void;
+  onChange: (changes: PlannerChanges) => void;
 }
 
-export function ActiveAccountPlanner(props: AccountPlannerProps) {
+export function ActiveAccountPlanner(props: ActiveAccountPlannerProps) {
   const { account, newestPlan, changes, onChange } = props;
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
-  const [openSheet, setOpenSheet] = useState<'scenario' | 'withdrawal' | null>(null);
+  const [activeSheet, setActiveSheet] = useState<'scenario' | 'withdrawal' | null>(null);
   const result = usePlannerResult(account, newestPlan, changes);
   const { scenario, projection, needsAmount, isScenarioChanged } = result;
   const endDateText = formatDate(getAccountEndDate(account.profile));
   const depositMode = projection.plannedDeposits.length > 0 ? scenario.mode : 'none';
   const [firstOption] = result.withdrawalOptions;
 
-  const editScenario = () => setOpenSheet('scenario');
-  const closeSheet = () => setOpenSheet(null);
+  const editScenario = () => setActiveSheet('scenario');
+  const closeSheet = () => setActiveSheet(null);
 
   function applyChanges(newChanges: PlannerChanges): void {
     closeSheet();
-    onChange(account.profile.id, { ...changes, ...newChanges });
+    onChange({ ...changes, ...newChanges });
   }
 
   function resetChanges(): void {
-    onChange(account.profile.id, isScenarioChanged ? {} : { scenario: changes.scenario });
+    // An unchanged scenario is the baseline, which the user may have had to enter.
+    onChange(isScenarioChanged ? {} : { scenario: changes.scenario });
   }
 
   return (
@@ -71,7 +72,7 @@ export function ActiveAccountPlanner(props: AccountPlannerProps) {
             result={result}
             withdrawalPlan={changes.withdrawalPlan}
             onEditScenario={editScenario}
-            onEditWithdrawal={() => setOpenSheet('withdrawal')}
+            onEditWithdrawal={() => setActiveSheet('withdrawal')}
           />
         </>
       )}
@@ -79,7 +80,7 @@ export function ActiveAccountPlanner(props: AccountPlannerProps) {
         <ChangeSummaryCard account={account} result={result} onReset={resetChanges} />
       )}
       <WithdrawalLinks account={account} />
-      {openSheet === 'scenario' && (
+      {activeSheet === 'scenario' && (
         <ScenarioSheet
           key={account.profile.id}
           account={account}
@@ -89,7 +90,7 @@ export function ActiveAccountPlanner(props: AccountPlannerProps) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'withdrawal' && firstOption && (
+      {activeSheet === 'withdrawal' && firstOption && (
         <WithdrawalPlanSheet
           key={account.profile.id}
           result={result}

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
@@ -70,7 +70,7 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
   );
 }
 
-const LegendItem = memo(function LegendItem({ series }: { series: keyof BalanceCurve }) {
+function LegendItem({ series }: { series: keyof BalanceCurve }) {
   const { t } = useTranslation();
   const strokes = useStrokes();
   return (
@@ -83,7 +83,7 @@ const LegendItem = memo(function LegendItem({ series }: { series: keyof BalanceC
       </AppText>
     </View>
   );
-});
+}
 
 function YearLabel({ year }: { year: number }) {
   if (useIsLargeText()) return null;
@@ -100,10 +100,7 @@ interface BalanceChartProps {
 }
 
 /** The balance from opening to the account's end: solid where recorded, dotted where projected. */
-export const BalanceChart = memo(function BalanceChart({
-  account,
-  finalLedger,
-}: BalanceChartProps) {
+export function BalanceChart({ account, finalLedger }: BalanceChartProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
@@ -132,7 +129,7 @@ export const BalanceChart = memo(function BalanceChart({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT, marginTop: -SPACING.sm },

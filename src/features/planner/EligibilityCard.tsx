@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 
 import { AppText, Card, Metric, MetricRow, SplitRow, StatusChip } from '@/components/ui';
@@ -14,11 +13,7 @@ import {
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
-export const EligibilityCard = memo(function EligibilityCard({
-  account,
-}: {
-  account: AccountSummary;
-}) {
+export function EligibilityCard({ account }: { account: AccountSummary }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
@@ -96,4 +91,4 @@ export const EligibilityCard = memo(function EligibilityCard({
       )}
     </Card>
   );
-});
+}

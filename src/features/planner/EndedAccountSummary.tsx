@@ -13,14 +13,10 @@ const NOTICE_APPEARANCES = {
   closed: { tone: 'primary', icon: 'lock-outline' },
 } as const;
 
-interface EndedAccountSummaryProps {
-  account: AccountSummary;
-  phase: keyof typeof NOTICE_APPEARANCES;
-}
-
-export function EndedAccountSummary({ account, phase }: EndedAccountSummaryProps) {
+export function EndedAccountSummary({ account }: { account: AccountSummary }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
+  const phase = account.phase === 'closed' ? 'closed' : 'matured';
   const date = formatDate(getAccountEndDate(account.profile));
   return (
     <>
@@ -36,7 +32,7 @@ export function EndedAccountSummary({ account, phase }: EndedAccountSummaryProps
         message={t(`planner.ended.${phase}.message`)}
       />
       <Timeline account={account} />
-      <WithdrawalLinks account={account} hasEnded />
+      <WithdrawalLinks account={account} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceChips, EmptyState, Screen } from '@/components/ui';
@@ -7,7 +7,8 @@ import { findNewestPlan } from '@/domain';
 import { HREFS } from '@/features/navigation';
 import { useAccounts, useCollection } from '@/stores';
 
-import { AccountPlanner } from './AccountPlanner';
+import { ActiveAccountPlanner } from './ActiveAccountPlanner';
+import { EndedAccountSummary } from './EndedAccountSummary';
 import type { PlannerChanges } from './usePlannerResult';
 import { useSelectedProfileId } from './useSelectedProfileId';
 
@@ -20,10 +21,11 @@ export function PlannerScreen() {
   const plans = useDeferredValue(useCollection('plans'));
   const { selectedProfileId, selectProfile } = useSelectedProfileId();
   const [changesByProfileId, setChangesByProfileId] = useState(new Map<string, PlannerChanges>());
-  const storeChanges = useCallback((profileId: string, changes: PlannerChanges) => {
-    setChangesByProfileId((previous) => new Map(previous).set(profileId, changes));
-  }, []);
   const account = accounts.find(({ profile }) => profile.id === selectedProfileId) ?? accounts[0];
+
+  function setChanges(profileId: string, changes: PlannerChanges): void {
+    setChangesByProfileId((previous) => new Map(previous).set(profileId, changes));
+  }
 
   return (
     <Screen kind="tab" title={t('shell.tabs.planner')}>
@@ -35,12 +37,16 @@ export function PlannerScreen() {
             value={account.profile.id}
             onChange={selectProfile}
           />
-          <AccountPlanner
-            account={account}
-            newestPlan={findNewestPlan(plans, account.profile.id)}
-            changes={changesByProfileId.get(account.profile.id) ?? NO_CHANGES}
-            onChange={storeChanges}
-          />
+          {account.hasEnded ? (
+            <EndedAccountSummary account={account} />
+          ) : (
+            <ActiveAccountPlanner
+              account={account}
+              newestPlan={findNewestPlan(plans, account.profile.id)}
+              changes={changesByProfileId.get(account.profile.id) ?? NO_CHANGES}
+              onChange={(changes) => setChanges(account.profile.id, changes)}
+            />
+          )}
         </>
       ) : (
         <EmptyState

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, FittedAmount, IconButton, useIsLargeText } from '@/components/ui';
+import {
+  AppText,
+  FittedAmount,
+  IconButton,
+  useAnnouncement,
+  useIsLargeText,
+} from '@/components/ui';
 import type { Rupees } from '@/domain';
 import { usePrivateAmountFormatter } from '@/stores';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
@@ -25,14 +31,17 @@ export function SheetResult({ label, amount, onApply }: SheetResultProps) {
   const formatAmount = usePrivateAmountFormatter();
   const isLargeText = useIsLargeText();
   const applyProps = { label: t('planner.editor.apply'), onPress: onApply };
+  const amountText = amount === undefined ? undefined : formatAmount(amount);
+  useAnnouncement(amountText && `${label}, ${amountText}`);
+
   return (
     <View style={styles.bar}>
-      <View accessible aria-live="polite" style={styles.result}>
+      <View accessible style={styles.result}>
         <AppText variant="caption" color="onHeroSecondary">
           {label}
         </AppText>
         <FittedAmount variant={isLargeText ? 'amount' : 'amountTitle'} color="onHero">
-          {amount === undefined ? '—' : formatAmount(amount)}
+          {amountText ?? '—'}
         </FittedAmount>
       </View>
       {isLargeText ? (

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, type ListRowProps } from '@/components/ui';
@@ -74,7 +73,7 @@ function MilestoneRow({ account, result, milestone }: TimelineProps & { mileston
   );
 }
 
-export const Timeline = memo(function Timeline(props: TimelineProps) {
+export function Timeline(props: TimelineProps) {
   const { profile, ledgerInput } = props.account;
   return (
     <ListGroup>
@@ -83,4 +82,4 @@ export const Timeline = memo(function Timeline(props: TimelineProps) {
       ))}
     </ListGroup>
   );
-});
+}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui';
@@ -8,21 +7,34 @@ import { getGuideSectionHref, getProfileScreenHref } from '@/features/navigation
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
-interface WithdrawalLinksProps {
-  account: AccountSummary;
-  /** Leaves out the guidance on making a withdrawal. */
-  hasEnded?: boolean;
+function GuidanceRows() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ListRow
+        icon="book-open-variant"
+        tone="warning"
+        title={t('planner.actions.rules')}
+        subtitle={t('planner.actions.rulesDetail')}
+        onPress={() => router.navigate(getGuideSectionHref('withdrawal'))}
+      />
+      <ListRow
+        accessible
+        icon="file-document-outline"
+        tone="neutral"
+        title={t('planner.actions.documents')}
+        subtitle={t('planner.actions.documentsDetail')}
+      />
+    </>
+  );
 }
 
-/** The recorded withdrawals, newest first, with the way to record one and to make one. */
-export const WithdrawalLinks = memo(function WithdrawalLinks({
-  account,
-  hasEnded = false,
-}: WithdrawalLinksProps) {
+/** The recorded withdrawals, newest first, and links to record one and to read the rules. */
+export function WithdrawalLinks({ account }: { account: AccountSummary }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
-  const { profile, ledgerInput } = account;
+  const { profile, ledgerInput, hasEnded } = account;
   const withdrawals = [...account.withdrawals].sort(compareByDate).reverse();
 
   function openWithdrawalForm(params?: { withdrawalId: string }): void {
@@ -38,6 +50,7 @@ export const WithdrawalLinks = memo(function WithdrawalLinks({
           tone="accent"
           title={formatDate(date)}
           subtitle={note}
+          subtitleLineCount={2}
           value={`−${formatAmount(amount)}`}
           onPress={() => openWithdrawalForm({ withdrawalId: id })}
         />
@@ -48,33 +61,16 @@ export const WithdrawalLinks = memo(function WithdrawalLinks({
         subtitle={t('planner.actions.recordDetail')}
         onPress={() => openWithdrawalForm()}
       />
-      {!hasEnded && (
-        <>
-          {!isEligibleToWithdraw(profile, ledgerInput.asOfDate) && (
-            <ListRow
-              icon="certificate-outline"
-              tone="success"
-              title={t('planner.actions.tenthPassed')}
-              subtitle={t('planner.actions.tenthPassedDetail')}
-              onPress={() => router.navigate(getProfileScreenHref(profile.id, 'edit'))}
-            />
-          )}
-          <ListRow
-            icon="book-open-variant"
-            tone="warning"
-            title={t('planner.actions.rules')}
-            subtitle={t('planner.actions.rulesDetail')}
-            onPress={() => router.navigate(getGuideSectionHref('withdrawal'))}
-          />
-          <ListRow
-            accessible
-            icon="file-document-outline"
-            tone="neutral"
-            title={t('planner.actions.documents')}
-            subtitle={t('planner.actions.documentsDetail')}
-          />
-        </>
+      {!hasEnded && !isEligibleToWithdraw(profile, ledgerInput.asOfDate) && (
+        <ListRow
+          icon="certificate-outline"
+          tone="success"
+          title={t('planner.actions.tenthPassed')}
+          subtitle={t('planner.actions.tenthPassedDetail')}
+          onPress={() => router.navigate(getProfileScreenHref(profile.id, 'edit'))}
+        />
       )}
+      {!hasEnded && <GuidanceRows />}
     </ListGroup>
   );
-});
+}

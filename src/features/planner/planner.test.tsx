@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   act,
@@ -138,6 +139,15 @@ describe('the scenario editor', () => {
     await enterText('Future rate', '7');
 
     expect(screen.getByText('₹24,26,827')).toBeOnTheScreen();
+  });
+
+  it('announces its result to a screen reader', async () => {
+    await openEditor();
+    await enterText('Future rate', '7');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'At maturity, ₹24,26,827',
+    );
   });
 
   it('keeps the yearly total when the mode changes', async () => {

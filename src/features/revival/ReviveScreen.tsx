@@ -14,14 +14,14 @@ import { PaymentSheet } from './PaymentSheet';
 
 export function ReviveScreen({ account }: AccountScreenProps) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'payment' | 'markArrears' | null>(null);
+  const [activeSheet, setActiveSheet] = useState<'payment' | 'markArrears' | null>(null);
   const outlook = useMemo(() => getRevivalOutlook(account), [account]);
   const candidates = useMemo(() => listArrearsCandidates(account), [account]);
   const dateRange = findRevivalDateRange(account);
   const isPayable = outlook.kind === 'payable';
   const hasUnrecordedFy = account.standings.some(({ status }) => status === 'notRecorded');
-  const openPaymentSheet = () => setOpenSheet('payment');
-  const closeSheet = () => setOpenSheet(null);
+  const openPaymentSheet = () => setActiveSheet('payment');
+  const closeSheet = () => setActiveSheet(null);
 
   const footer = isPayable ? (
     <Button label={t('revival.action.record')} onPress={openPaymentSheet} />
@@ -49,7 +49,7 @@ export function ReviveScreen({ account }: AccountScreenProps) {
             icon="tag-check-outline"
             title={t('revival.action.mark')}
             subtitle={t('revival.action.markHint')}
-            onPress={() => setOpenSheet('markArrears')}
+            onPress={() => setActiveSheet('markArrears')}
           />
         )}
         <ListRow
@@ -60,10 +60,10 @@ export function ReviveScreen({ account }: AccountScreenProps) {
           onPress={() => router.navigate(getGuideSectionHref('revival'))}
         />
       </ListGroup>
-      {openSheet === 'payment' && dateRange && (
+      {activeSheet === 'payment' && dateRange && (
         <PaymentSheet account={account} dateRange={dateRange} onClose={closeSheet} />
       )}
-      {openSheet === 'markArrears' && (
+      {activeSheet === 'markArrears' && (
         <MarkArrearsSheet candidates={candidates} onClose={closeSheet} />
       )}
     </Screen>

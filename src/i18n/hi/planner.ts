@@ -126,7 +126,7 @@ export const planner: Translation<typeof english> = {
   },
   editor: {
     amount: { monthly: 'हर महीने की जमा', yearly: 'हर साल की जमा' },
-    increase: 'सालाना बढ़त',
+    increase: 'सालाना बढ़ोतरी',
     increaseProblem: '0 से {{maximum}} तक की पूरी संख्या लिखें।',
     rate: 'आगे की दर',
     rateHint: 'यह दर {{date}} से लगेगी।',

@@ -25,7 +25,7 @@ export const withdrawals: Translation<typeof english> = {
     noPreviousBalance: 'पिछले साल कोई बैलेंस नहीं था, इसलिए {{fy}} में निकासी नहीं हो सकती।',
     instalmentTaken: '{{fy}} में एक और निकासी दर्ज है। साल में एक ही किस्त मिलती है।',
     instalmentPeriodEnded: 'किस्तों के पाँच साल {{fy}} से पहले पूरे हो गए थे।',
-    limitUsed: 'पिछली निकासी में पूरी सीमा निकल चुकी है।',
+    limitUsed: 'जितनी निकासी हो सकती थी, पहले ही हो चुकी है।',
     accountEnded: 'इस तारीख तक खाता खत्म हो चुका था।',
     affectsLaterWithdrawal: 'इसके साथ बाद की एक निकासी अपनी सीमा से ज़्यादा हो जाती है।',
   },
