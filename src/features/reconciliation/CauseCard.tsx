@@ -10,6 +10,8 @@ import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { SPACING } from '@/theme';
 
+import { getCreditDateRange, inferMissingDeposit } from './missingDeposit';
+
 const COLLAPSED_ROW_COUNT = 3;
 
 function SuspectRows({ deposits }: { deposits: readonly Deposit[] }) {
@@ -44,16 +46,18 @@ function SuspectRows({ deposits }: { deposits: readonly Deposit[] }) {
 
 function useAdvice(cause: DifferenceCause | null): string {
   const { t } = useTranslation();
-  const { formatMonthYear } = useDateFormatter();
+  const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   if (cause === null) return t('reconciliation.advice.unknown');
   if ('deposits' in cause) {
     return t(`reconciliation.advice.${cause.kind}`, { count: cause.deposits.length });
   }
   if (cause.kind !== 'missingDeposit') return t(`reconciliation.advice.${cause.kind}`);
+  const { firstDate, lastDate } = getCreditDateRange(cause.monthIndex);
   return t('reconciliation.advice.missingDeposit', {
     amount: formatAmount(cause.amount),
-    month: formatMonthYear(cause.monthIndex),
+    firstDate: formatDate(firstDate),
+    lastDate: formatDate(lastDate),
   });
 }
 
@@ -63,9 +67,11 @@ interface CauseCardProps {
 }
 
 /** Says what to look for in the paper passbook, and links to the entries that may need a fix. */
-export function CauseCard({ profileId, comparison: { fy, cause } }: CauseCardProps) {
+export function CauseCard({ profileId, comparison }: CauseCardProps) {
   const { t } = useTranslation();
+  const { fy, cause } = comparison;
   const advice = useAdvice(cause);
+  const missingDeposit = inferMissingDeposit(comparison);
   return (
     <Card holdsRows>
       <View style={styles.text}>
@@ -77,11 +83,14 @@ export function CauseCard({ profileId, comparison: { fy, cause } }: CauseCardPro
         </AppText>
       </View>
       {cause && 'deposits' in cause && <SuspectRows deposits={cause.deposits} />}
-      {(cause?.kind === 'missingDeposit' || cause?.kind === 'missingAmount') && (
+      {missingDeposit && (
         <ListRow
           icon="plus"
           title={t('reconciliation.cause.addDeposit')}
-          onPress={() => router.navigate(getProfileScreenHref(profileId, 'deposit'))}
+          subtitle={t('reconciliation.cause.addDepositHint')}
+          onPress={() =>
+            router.navigate(getProfileScreenHref(profileId, 'deposit', missingDeposit))
+          }
         />
       )}
       {cause === null && (

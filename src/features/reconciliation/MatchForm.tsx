@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField, useDiscardGuard } from '@/components/forms';
 import { Button, ButtonRow, Card, Footnote, goBack, Screen } from '@/components/ui';
-import { getClosingBalanceDate, listMatchableFys, type AccountSummary, type Fy } from '@/domain';
+import {
+  getClosingBalanceDate,
+  listMatchableFys,
+  type AccountRow,
+  type AccountSummary,
+} from '@/domain';
 
 import { AcceptanceCard } from './AcceptanceCard';
 import { AdjustmentNotice } from './AdjustmentNotice';
-import { ComparisonHero, ComputedBalanceHero } from './balanceHeroes';
+import { BalanceHero } from './BalanceHero';
 import { CauseCard } from './CauseCard';
 import { ConfirmedYearList } from './ConfirmedYearList';
 import { PrintedBalanceField } from './PrintedBalanceField';
@@ -38,9 +43,11 @@ function MatchActions({ form }: { form: MatchFormState }) {
   );
 }
 
-export function MatchForm({ account, fy }: { account: AccountSummary; fy: Fy }) {
+/** `row` is the ledger row of the FY to match. */
+export function MatchForm({ account, row }: { account: AccountSummary; row: AccountRow }) {
   const { t } = useTranslation();
-  const form = useMatchForm(account, fy);
+  const { fy } = row;
+  const form = useMatchForm(account, row);
   const { discardDialog } = useDiscardGuard(form.isDirty);
   const { confirmation, comparison } = form;
   const closingDate = getClosingBalanceDate(account.profile, fy);
@@ -68,18 +75,18 @@ export function MatchForm({ account, fy }: { account: AccountSummary; fy: Fy }) 
           <PrintedBalanceField
             form={form}
             closingDate={closingDate}
+            // For a confirmed FY, the field mounts when the user asks to change the figure.
             autoFocus={confirmedFys.includes(fy)}
           />
         )}
       </Card>
-      {comparison ? (
-        <ComparisonHero comparison={comparison} isConfirmed={confirmation !== undefined} />
-      ) : (
-        <>
-          <ComputedBalanceHero account={account} fy={fy} />
-          <Footnote>{t('reconciliation.purpose')}</Footnote>
-        </>
-      )}
+      <BalanceHero
+        profile={account.profile}
+        row={row}
+        comparison={comparison}
+        isConfirmed={confirmation !== undefined}
+      />
+      {!comparison && <Footnote>{t('reconciliation.purpose')}</Footnote>}
       {hasDifference && confirmation && (
         <AdjustmentNotice account={account} confirmation={confirmation} />
       )}

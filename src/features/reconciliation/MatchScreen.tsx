@@ -34,6 +34,6 @@ export function MatchScreen({ account }: AccountScreenProps) {
   const params = useLocalSearchParams();
   const fys = listMatchableFys(account);
   const fy = fys.find((matchableFy) => matchableFy === params.fy) ?? fys[0];
-  if (fy === undefined) return <NoPastYearScreen account={account} />;
-  return <MatchForm account={account} fy={fy} />;
+  const row = account.ledger.rows.find((ledgerRow) => ledgerRow.fy === fy);
+  return row ? <MatchForm account={account} row={row} /> : <NoPastYearScreen account={account} />;
 }

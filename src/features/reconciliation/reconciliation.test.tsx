@@ -152,6 +152,37 @@ describe('after the suspected entry is fixed', () => {
   });
 });
 
+describe('a missing deposit', () => {
+  async function openDepositForm(balanceText: string) {
+    await renderApp({ url: URL, data: DEMO_FAMILY });
+    await checkBalance(balanceText);
+    await pressButton(/^Add the missing deposit/);
+  }
+
+  it('is described by its range of credit dates', async () => {
+    await renderApp({ url: URL, data: DEMO_FAMILY });
+    await checkBalance('633904');
+
+    expect(screen.getByText(/₹5,000 credited between 6.Sep.2025 and 5.Oct.2025/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['with', '633904'],
+    ['without', '633699'],
+  ])('%s interest is prefilled so that the balances agree', async (_, balanceText) => {
+    await openDepositForm(balanceText);
+    await pressButton('Save');
+
+    expect(screen.getByText('The passbook and your entries agree to the rupee.')).toBeOnTheScreen();
+  });
+
+  it('has no prefilled date when it may belong to either of two FYs', async () => {
+    await openDepositForm('634109');
+
+    expect(screen.getByRole('button', { name: /^Date credited, Today/ })).toBeOnTheScreen();
+  });
+});
+
 describe("accepting the passbook's figure", () => {
   it('shows the difference as an adjustment', async () => {
     await renderApp({ url: URL, data: ONE_DEPOSIT_DATA });

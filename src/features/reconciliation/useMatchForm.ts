@@ -7,6 +7,7 @@ import {
   compareBalance,
   getComputedClosing,
   parseRupees,
+  type AccountRow,
   type AccountSummary,
   type Fy,
   type Rupees,
@@ -18,8 +19,9 @@ import { useConfirmations } from './useConfirmations';
  * Holds the typed balance. `comparison` is derived from `account`, so it follows an entry that is
  * edited while this screen stays in the stack.
  */
-export function useMatchForm(account: AccountSummary, fy: Fy) {
+export function useMatchForm(account: AccountSummary, row: AccountRow) {
   const { t } = useTranslation();
+  const { fy } = row;
   const { saveConfirmation } = useConfirmations(account);
   const { control, formState, handleSubmit, reset } = useForm({
     defaultValues: { balanceText: '' },
@@ -39,7 +41,7 @@ export function useMatchForm(account: AccountSummary, fy: Fy) {
   );
 
   function isMatch(balance: Rupees): boolean {
-    return account.ledger.rows.some((row) => row.fy === fy && getComputedClosing(row) === balance);
+    return balance === getComputedClosing(row);
   }
 
   function startEditing(): void {
@@ -55,13 +57,13 @@ export function useMatchForm(account: AccountSummary, fy: Fy) {
     setEditedFy(null);
   }
 
-  const checkBalance = handleSubmit(async ({ balanceText }) => {
+  async function submitBalance({ balanceText }: { balanceText: string }): Promise<void> {
     const balance = parseRupees(balanceText);
     if (balance === null) return;
     Keyboard.dismiss();
     setCheckedBalance(balance);
     if (isMatch(balance)) await confirmBalance(balance);
-  });
+  }
 
   return {
     control,
@@ -69,7 +71,7 @@ export function useMatchForm(account: AccountSummary, fy: Fy) {
     /** The stored balance of `fy`, unless another one is being entered. */
     confirmation,
     comparison,
-    checkBalance: () => checkBalance(),
+    checkBalance: () => handleSubmit(submitBalance)(),
     confirmBalance,
     startEditing,
   };

@@ -56,6 +56,7 @@ export const reconciliation = {
     openEntry: 'Fix the {{date}} entry',
     showMore: 'Show more entries',
     addDeposit: 'Add the missing deposit',
+    addDepositHint: 'Use the date in the passbook',
     openYear: 'See {{fy}} month by month',
   },
   advice: {
@@ -73,7 +74,8 @@ export const reconciliation = {
     extraAmount_one: 'It may be recorded twice, or have been credited after 31 March.',
     extraAmount_other:
       'Any one of these may be recorded twice, or have been credited after 31 March.',
-    missingDeposit: 'Look in the passbook for {{amount}} that began to earn in {{month}}.',
+    missingDeposit:
+      'Look in the passbook for {{amount}} credited between {{firstDate}} and {{lastDate}}.',
     missingAmount:
       'Look for a deposit in March that is not recorded here. Check also that the line you copied is not from April.',
     uncreditedInterest:

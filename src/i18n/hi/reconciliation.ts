@@ -55,6 +55,7 @@ export const reconciliation: Translation<typeof english> = {
     openEntry: '{{date}} की एंट्री सुधारें',
     showMore: 'और एंट्री दिखाएँ',
     addDeposit: 'छूटी हुई जमा जोड़ें',
+    addDepositHint: 'तारीख पासबुक से देखकर लिखें',
     openYear: '{{fy}} का हर महीना देखें',
   },
   advice: {
@@ -70,7 +71,7 @@ export const reconciliation: Translation<typeof english> = {
     extraDeposit_other: 'हो सकता है इनमें से कोई एक दो बार दर्ज हो, या खाते में पहुँची ही न हो।',
     extraAmount_one: 'हो सकता है यह दो बार दर्ज हो, या 31 मार्च के बाद चढ़ी हो।',
     extraAmount_other: 'हो सकता है इनमें से कोई एक दो बार दर्ज हो, या 31 मार्च के बाद चढ़ी हो।',
-    missingDeposit: 'पासबुक में {{amount}} की वह जमा खोजें जिस पर {{month}} से ब्याज शुरू हुआ।',
+    missingDeposit: 'पासबुक में {{firstDate}} से {{lastDate}} के बीच {{amount}} की जमा खोजें।',
     missingAmount:
       'मार्च की कोई ऐसी जमा खोजें जो यहाँ दर्ज नहीं है। यह भी देखें कि आपने अप्रैल की लाइन का बैलेंस तो नहीं लिखा।',
     uncreditedInterest:
