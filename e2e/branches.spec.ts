@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { openApp } from './support/openApp';
 import { createUserActions } from './support/userActions';
@@ -16,18 +16,29 @@ test('finds a bank offline, starting from More', async ({ page }) => {
   await expect(page.getByRole('dialog')).toContainText('Map unavailable offline');
 });
 
-test('scrolls a long fallback list with few rows mounted', async ({ page }) => {
-  const { enterText, pressButton } = createUserActions(page);
-  const rows = page.getByRole('button', { name: /· 560\d{3}/ });
-  await openApp(page, { url: '/branches' });
-  await enterText('PIN code', '560999');
-  await pressButton('Search');
-  const firstRow = rows.filter({ hasText: '560300' });
+test.describe('a long fallback list', () => {
+  const findRows = (page: Page, name = /· 560\d{3}/) => page.getByRole('button', { name });
 
-  await firstRow.hover();
-  await page.mouse.wheel(0, 20_000);
+  test.beforeEach(async ({ page }) => {
+    const { enterText, pressButton } = createUserActions(page);
+    await openApp(page, { url: '/branches' });
+    await enterText('PIN code', '560999');
+    await pressButton('Search');
+    await findRows(page, /· 560300/).hover();
+  });
 
-  await expect(firstRow).toHaveCount(0);
-  await expect(rows.first()).toBeVisible();
-  expect(await rows.count()).toBeLessThan(60);
+  test('scrolls with few rows mounted', async ({ page }) => {
+    await page.mouse.wheel(0, 20_000);
+
+    await expect(findRows(page, /· 560300/)).toHaveCount(0);
+    await expect(findRows(page).first()).toBeVisible();
+    expect(await findRows(page).count()).toBeLessThan(60);
+  });
+
+  test('loads pages up to the farthest PIN', async ({ page }) => {
+    await expect(async () => {
+      await page.mouse.wheel(0, 20_000);
+      expect(await findRows(page, /· 560001/).count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [100] });
+  });
 });

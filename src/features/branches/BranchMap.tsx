@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -56,7 +56,6 @@ function TimedMap({ MapView, ...mapProps }: TimedMapProps) {
   const styles = useStyles();
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
-  const handleLoaded = useCallback(() => setIsLoaded(true), []);
 
   useEffect(() => {
     if (isLoaded) return;
@@ -67,7 +66,7 @@ function TimedMap({ MapView, ...mapProps }: TimedMapProps) {
   return (
     <>
       <View aria-hidden={!isLoaded} style={styles.map}>
-        <MapView {...mapProps} onLoaded={handleLoaded} />
+        <MapView {...mapProps} onLoaded={() => setIsLoaded(true)} />
       </View>
       {!isLoaded && (hasTimedOut ? <MapMessage reason="offline" /> : <MapSpinner />)}
     </>

@@ -21,15 +21,14 @@ export function BranchSheet({ branch, onClose }: { branch: Branch; onClose: () =
   const { t } = useTranslation();
   const { links } = useServices();
   const kindLabel = t(`branches.kind.${branch.officeKind ?? 'bank'}`);
-  const details = `${kindLabel} · ${formatBranchRegion(branch)} · ${branch.pin}`;
+  const details = `${kindLabel} · ${branch.pin}\n${formatBranchRegion(branch)}`;
   // The sheet's header does not scroll, so large text moves `details` into its content.
   const isLargeText = useIsLargeText();
 
   async function openDirections(): Promise<void> {
+    const url = buildDirectionsUrl(branch, Platform.OS === 'android' ? 'android' : 'ios');
     try {
-      await links.openUrl(
-        buildDirectionsUrl(branch, Platform.OS === 'android' ? 'android' : 'ios'),
-      );
+      await links.openUrl(url);
     } catch {
       showToast(t('branches.directionsFailed'), { isError: true });
     }

@@ -127,7 +127,7 @@ describe('map', () => {
     expect(screen.queryByText(OFFLINE_NOTE)).toBeNull();
   });
 
-  it('gives way to the offline note when the connection drops', async () => {
+  it('is replaced by the offline note when the connection drops', async () => {
     const { device } = await openBranch('400001', HEAD_OFFICE);
     act(() => device.setOnline(false));
 
@@ -142,9 +142,14 @@ describe('map', () => {
     expect(screen.getByTestId('map')).toBeOnTheScreen();
   });
 
+  it('shows a spinner while loading', async () => {
+    await openBranch('400001', HEAD_OFFICE, { MapView: () => null });
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   it('shows the offline note when loading times out', async () => {
     await openBranch('400001', HEAD_OFFICE, { MapView: () => null });
-    expect(screen.queryByText(OFFLINE_NOTE)).toBeNull();
     await flushUpdates(8_000);
 
     expect(screen.getByText(OFFLINE_NOTE)).toBeOnTheScreen();

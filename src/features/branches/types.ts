@@ -1,5 +1,7 @@
 export type BranchType = 'post_office' | 'bank';
 
+export type BranchFilter = BranchType | 'all';
+
 export type OfficeKind = 'head' | 'sub' | 'branch';
 
 export interface Branch {
@@ -22,5 +24,7 @@ export interface Branch {
 
 export interface BranchSearchResult {
   match: 'exact' | 'prefix' | 'none';
-  branches: Branch[];
+  branchCount: number;
+  /** Decodes the branches that pass `filter`, a whole PIN at a time, until it has `minCount`. */
+  listBranches: (filter: BranchFilter, minCount: number) => Branch[];
 }

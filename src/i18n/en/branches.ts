@@ -9,7 +9,7 @@ export const branches = {
   resultCount_other: '{{count}} branches found',
   partialList:
     'The bank list is partial. Before you visit, confirm that the branch offers the account.',
-  confirmBeforeVisit: 'Before you visit, confirm that this branch offers the account.',
+  confirmBeforeVisit: 'Before you go, ask if it offers the account.',
   filterLabel: 'Type of branch',
   type: { all: 'All', post_office: 'Post Office', bank: 'Bank' },
   kind: {
@@ -25,7 +25,7 @@ export const branches = {
   },
   noMatch: {
     title: 'Nothing found near {{pin}}',
-    message: 'Check the PIN code, or try a nearby one.',
+    message: 'Check the PIN, or try a nearby one.',
   },
   emptyFilter: {
     post_office: {
@@ -35,7 +35,7 @@ export const branches = {
     bank: {
       title: 'No bank listed here',
       message:
-        'The bank list is partial, so there may still be one. Try a nearby PIN code, or choose a post office.',
+        'The list is partial, so there may still be one. Try a nearby PIN code, or a post office.',
     },
     showAll: 'Show all',
   },
@@ -43,16 +43,16 @@ export const branches = {
     offline: { title: 'Map unavailable offline', message: 'The list works without a connection.' },
     noPoint: {
       title: 'No map location for this branch',
-      message: 'Directions searches for its name and PIN.',
+      message: 'Your maps app will search by name and PIN.',
     },
     noMap: {
       title: 'This version has no map',
-      message: 'Directions opens the branch in your maps app.',
+      message: 'Tap Directions to open your maps app.',
     },
   },
   approximate: {
     title: 'Approximate area',
-    message: 'The exact spot is not known. Directions searches for its name and PIN.',
+    message: 'The exact spot is not known, so your maps app will search by name and PIN.',
   },
   directions: 'Directions',
   directionsFailed: 'Could not open a maps app. Install one, then try again.',

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { searchBranches } from './searchBranches';
+import type { BranchFilter, BranchSearchResult } from './types';
+
+/** A prefix match holds up to 2,310 branches, which the list receives a page at a time. */
+const PAGE_SIZE = 50;
+
+interface Search extends BranchSearchResult {
+  pin: string;
+}
+
+export function useBranchSearch() {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState<Search | null>(null);
+  const [filter, setFilter] = useState<BranchFilter>('all');
+  const [minCount, setMinCount] = useState(PAGE_SIZE);
+  const branches = search?.listBranches(filter, minCount) ?? [];
+
+  function changeFilter(nextFilter: BranchFilter): void {
+    setFilter(nextFilter);
+    setMinCount(PAGE_SIZE);
+  }
+
+  /** A `pin` of `null` removes the results. */
+  function searchPin(pin: string | null): void {
+    if (pin === null) return setSearch(null);
+    const result = searchBranches(pin);
+    setSearch({ pin, ...result });
+    changeFilter('all');
+    AccessibilityInfo.announceForAccessibility(
+      t('branches.resultCount', { count: result.branchCount }),
+    );
+  }
+
+  function loadNextPage(): void {
+    const isPageFull = branches.length >= minCount;
+    if (isPageFull) setMinCount(branches.length + PAGE_SIZE);
+  }
+
+  return { search, filter, branches, searchPin, changeFilter, loadNextPage };
+}
