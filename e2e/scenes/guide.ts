@@ -8,11 +8,19 @@ export const GUIDE_SCENES: Scene[] = [
     prepare: ({ t, enterText }) => enterText(t('guide.search'), '250'),
   },
   {
+    name: 'guide-forms',
+    url: '/guide',
+    prepare: ({ t, enterText }) => enterText(t('guide.search'), 'SB-'),
+  },
+  {
     name: 'guide-no-results',
     url: '/guide',
     prepare: ({ t, enterText }) => enterText(t('guide.search'), 'zebra'),
   },
   { name: 'guide-opening', url: '/guide/opening' },
+  { name: 'guide-tax', url: '/guide/tax' },
+  { name: 'guide-revival', url: '/guide/revival' },
+  { name: 'guide-gazette', url: '/guide/gazette' },
   { name: 'guide-rate-history', url: '/guide/rateHistory' },
   { name: 'guide-calculation', url: '/guide/calculation' },
   {

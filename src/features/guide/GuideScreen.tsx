@@ -33,7 +33,7 @@ const SectionRow = memo(function SectionRow(props: { section: GuideSection; exce
   );
 });
 
-const GuideResults = memo(function GuideResults({ query }: { query: string }) {
+function GuideResults({ query }: { query: string }) {
   const { t } = useTranslation();
   const { sectionResults, forms } = useGuideSearch(query);
   if (sectionResults.length === 0 && forms.length === 0) {
@@ -68,7 +68,7 @@ const GuideResults = memo(function GuideResults({ query }: { query: string }) {
       {forms.length > 0 && <Footnote>{t('guide.formsNote')}</Footnote>}
     </>
   );
-});
+}
 
 /** Holds the query, so that a keystroke does not render the `Screen` around it. */
 function GuideSearch() {
@@ -84,7 +84,7 @@ function GuideSearch() {
         onChangeText={setQuery}
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="search"
+        enterKeyHint="search"
         trailing={
           query === '' ? (
             <Icon name="magnify" color="textSecondary" />

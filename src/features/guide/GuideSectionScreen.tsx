@@ -45,11 +45,12 @@ function SectionPage({ sectionId }: { sectionId: GuideSectionId }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const section = buildGuideSection(t, useDateFormatter(), sectionId);
+  const { actionId } = section;
   return (
     <Screen title={section.title}>
       <HeroCard>
         <View style={styles.answerLabel}>
-          <Icon name={section.icon} size={20} color="heroInterest" />
+          <Icon name={section.icon} size={20} color="onHeroSecondary" />
           <AppText variant="caption" color="onHeroSecondary">
             {t('guide.shortAnswer')}
           </AppText>
@@ -59,25 +60,15 @@ function SectionPage({ sectionId }: { sectionId: GuideSectionId }) {
         </AppText>
       </HeroCard>
       <PointList points={section.points} />
-      {sectionId === 'rateHistory' && (
-        <>
-          <Button
-            variant="tonal"
-            label={t('guide.editRates')}
-            onPress={() => router.navigate(HREFS.rates)}
-          />
-          <OfficialRateList />
-        </>
-      )}
-      <Footnote>{t('guide.source', { source: section.source })}</Footnote>
-      {section.linksToBranches && (
+      {actionId && (
         <Button
           variant="tonal"
-          icon="map-marker-outline"
-          label={t('guide.findBranch')}
-          onPress={() => router.navigate(HREFS.branches)}
+          label={t(`guide.actions.${actionId}`)}
+          onPress={() => router.navigate(HREFS[actionId])}
         />
       )}
+      {sectionId === 'rateHistory' && <OfficialRateList />}
+      <Footnote>{t('guide.source', { source: section.source })}</Footnote>
       <FormList forms={FORMS.filter(({ id }) => section.formIds?.includes(id))} />
       {section.pageIds && <OfficialPageList pageIds={section.pageIds} />}
     </Screen>

@@ -16,6 +16,8 @@ export interface GuideSection extends SectionLayout {
   id: GuideSectionId;
   title: string;
   answer: string;
+  /** Words that find the section but are never shown: synonyms, and English in other languages. */
+  keywords: string;
   points: GuidePoint[];
   source: string;
 }

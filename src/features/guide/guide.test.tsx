@@ -1,3 +1,5 @@
+import { HREFS } from '@/features/navigation';
+
 import { enterText, pressButton, pressControl, renderApp, screen } from '../../../tests/support';
 
 const SEARCH_LABEL = 'Search the rules and forms';
@@ -35,6 +37,17 @@ describe('sections', () => {
     expect(screen.getByText('9.2%')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['opening', 'Find a branch', '/branches'],
+    ['tax', 'Get a tax statement', '/tax-statement'],
+    ['rateHistory', 'Add or confirm a rate', HREFS.rates],
+  ])('links %s through "%s"', async (sectionId, label, expectedPathname) => {
+    await renderApp({ url: `/guide/${sectionId}` });
+    await pressButton(label);
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
   it('falls back to the list for an unknown section', async () => {
     await renderApp({ url: '/guide/constructor' });
 
@@ -48,7 +61,27 @@ describe('search', () => {
     await enterText(SEARCH_LABEL, ' TWINS ');
 
     expect(screen.getByText(/^Twins or triplets in the first/)).toBeOnTheScreen();
+  });
+
+  it('hides a section without a match', async () => {
+    await renderApp({ url: '/guide' });
+    await enterText(SEARCH_LABEL, 'twins');
+
     expect(screen.queryByText('Deposits')).toBeNull();
+  });
+
+  it("accepts the iOS keyboard's curly apostrophe", async () => {
+    await renderApp({ url: '/guide' });
+    await enterText(SEARCH_LABEL, 'girl’s death');
+
+    expect(screen.getByText('Premature closure')).toBeOnTheScreen();
+  });
+
+  it('finds a section by a synonym', async () => {
+    await renderApp({ url: '/guide' });
+    await enterText(SEARCH_LABEL, 'college');
+
+    expect(screen.getByText('Withdrawal')).toBeOnTheScreen();
   });
 
   it.each(['150000', '₹1,50,000', '१५००००'])('finds the amount %s', async (query) => {
@@ -65,11 +98,15 @@ describe('search', () => {
     expect(screen.getByRole('link')).toHaveTextContent(/Loan\/withdrawal/);
   });
 
-  it('finds Hindi typed without nukta or chandrabindu', async () => {
+  it.each([
+    ['without nukta or chandrabindu', 'जुडवां', 'खाता खोलना'],
+    ['in English', 'withdrawal', 'निकासी'],
+    ['in Latin letters', 'byaj', 'ब्याज'],
+  ])('finds a Hindi section from a query %s', async (_, query, expectedTitle) => {
     await renderApp({ url: '/guide', prepareDevice: (device) => (device.languageCodes = ['hi']) });
-    await enterText('नियम और फ़ॉर्म खोजें', 'जुडवां');
+    await enterText('नियम और फ़ॉर्म खोजें', query);
 
-    expect(screen.getByText('खाता खोलना')).toBeOnTheScreen();
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
   it('hides a group without a match', async () => {

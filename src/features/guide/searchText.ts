@@ -1,18 +1,21 @@
 import { normalizeDigits } from '@/domain';
 
-const NUKTA_AND_PUNCTUATION_PATTERN = /[\u093c₹,.\-()?']/g;
+const NUKTA_AND_PUNCTUATION_PATTERN = /[\u093c₹,.।\-()?'‘’"“”]/g;
+const CHANDRABINDU_PATTERN = /\u0901/g;
+const ANUSVARA = '\u0902';
 
-/** Makes spellings that people mix equal: case, digit script, grouping, nukta and nasal marks. */
+/** Makes spellings that people mix equal: case, punctuation, nukta and nasal marks. */
 export function normalizeSearchText(text: string): string {
-  return normalizeDigits(text)
+  return text
     .normalize('NFD')
     .toLowerCase()
     .replace(NUKTA_AND_PUNCTUATION_PATTERN, '')
-    .replace(/\u0901/g, '\u0902');
+    .replace(CHANDRABINDU_PATTERN, ANUSVARA);
 }
 
+/** Also converts digits to ASCII, which the guide uses in every language. */
 export function splitSearchTerms(query: string): string[] {
-  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return normalizeSearchText(normalizeDigits(query)).split(/\s+/).filter(Boolean);
 }
 
 export function includesEveryTerm(normalizedText: string, terms: readonly string[]): boolean {

@@ -12,7 +12,8 @@ export interface SectionLayout {
   tone: Tone;
   formIds?: readonly FormId[];
   pageIds?: readonly OfficialPageId[];
-  linksToBranches?: boolean;
+  /** The screen that the section's button opens. Its label is `guide.actions.<actionId>`. */
+  actionId?: 'branches' | 'rates' | 'taxStatement';
 }
 
 /** In reading order. A section's text is the strings under `guide.sections.<id>`. */
@@ -22,12 +23,12 @@ export const SECTION_LAYOUTS: Record<GuideSectionId, SectionLayout> = {
     icon: 'sprout-outline',
     tone: 'success',
     formIds: ['opening'],
-    linksToBranches: true,
+    actionId: 'branches',
   },
   deposits: { groupId: 'saving', icon: 'cash-plus', tone: 'primary', pageIds: ['summary'] },
   interest: { groupId: 'saving', icon: 'percent-outline', tone: 'warning', pageIds: ['rates'] },
   revival: { groupId: 'saving', icon: 'restore', tone: 'accent', pageIds: ['gazette'] },
-  transfer: { groupId: 'saving', icon: 'bank-transfer', tone: 'primary', linksToBranches: true },
+  transfer: { groupId: 'saving', icon: 'bank-transfer', tone: 'primary', actionId: 'branches' },
   withdrawal: {
     groupId: 'payout',
     icon: 'school-outline',
@@ -41,12 +42,18 @@ export const SECTION_LAYOUTS: Record<GuideSectionId, SectionLayout> = {
     tone: 'primary',
     formIds: ['prematureClosure'],
   },
-  tax: { groupId: 'reference', icon: 'receipt-text-outline', tone: 'success' },
+  tax: {
+    groupId: 'reference',
+    icon: 'receipt-text-outline',
+    tone: 'success',
+    actionId: 'taxStatement',
+  },
   rateHistory: {
     groupId: 'reference',
     icon: 'history',
     tone: 'warning',
     pageIds: ['rates', 'rateNotices'],
+    actionId: 'rates',
   },
   gazette: {
     groupId: 'reference',

@@ -9,18 +9,28 @@ import { buildGuideSection, type GuideSection } from './buildGuideSection';
 import { includesEveryTerm, normalizeSearchText, splitSearchTerms } from './searchText';
 import { SECTION_IDS } from './sectionLayouts';
 
+function joinSearchText(...parts: (string | undefined)[]): string {
+  return normalizeSearchText(parts.join(' '));
+}
+
 function indexSection(section: GuideSection) {
+  const { title, answer, keywords, points } = section;
   const passages = [
-    { excerpt: section.answer, searchText: `${section.title} ${section.answer}` },
-    ...section.points.map(({ title, text }) => ({ excerpt: text, searchText: `${title} ${text}` })),
-  ].map(({ excerpt, searchText }) => ({ excerpt, searchText: normalizeSearchText(searchText) }));
-  return { section, passages, searchText: passages.map((item) => item.searchText).join(' ') };
+    { excerpt: answer, searchText: joinSearchText(title, answer) },
+    ...points.map((point) => ({
+      excerpt: point.text,
+      searchText: joinSearchText(point.title, point.text),
+    })),
+  ];
+  const passageTexts = passages.map((passage) => passage.searchText);
+  return { section, passages, searchText: [...passageTexts, joinSearchText(keywords)].join(' ') };
 }
 
 function indexForm(t: TFunction, form: FormRef) {
-  const { title, purpose } = t(`guide.forms.${form.id}`, { returnObjects: true });
-  const words = [t('guide.formsHeading'), title, purpose, form.schemeNumber, form.postOfficeNumber];
-  return { form, searchText: normalizeSearchText(words.join(' ')) };
+  const { title, purpose, keywords } = t(`guide.forms.${form.id}`, { returnObjects: true });
+  const numbers = [form.schemeNumber, form.postOfficeNumber];
+  const searchText = joinSearchText(t('guide.formsHeading'), title, purpose, keywords, ...numbers);
+  return { form, searchText };
 }
 
 /** Returns the sections and forms that hold every word of `query`: all of them when it is empty. */

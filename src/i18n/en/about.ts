@@ -10,7 +10,7 @@ export const about = {
   stays: {
     records: {
       title: 'All your records',
-      text: "Names, dates, amounts, notes and plans stay out of the phone's cloud backup too. There is no sign-in, advertising or tracking.",
+      text: "Names, dates, amounts, notes and plans. Even your phone's cloud backup leaves them out. There is no sign-in, advertising or tracking.",
     },
     searches: {
       title: 'PIN searches',

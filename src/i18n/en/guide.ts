@@ -19,17 +19,37 @@ export const guide = {
   postOfficeFormNumber: '{{postOfficeNumber}} at a post office',
   verifiedOn: 'Link last verified {{date}}',
   offline: 'Connect to open official page',
-  editRates: 'Add or confirm a rate',
-  findBranch: 'Find a branch',
+  actions: {
+    branches: 'Find a branch',
+    rates: 'Add or confirm a rate',
+    taxStatement: 'Get a tax statement',
+  },
   forms: {
-    opening: { title: 'Account opening', purpose: 'To open an account for her.' },
+    opening: {
+      title: 'Account opening',
+      purpose: 'To open an account for her.',
+      keywords: 'new application',
+    },
     prematureClosure: {
       title: 'Premature closure',
       purpose: 'To close it early, on death or compassionate grounds.',
+      keywords: 'illness',
     },
-    withdrawal: { title: 'Loan/withdrawal', purpose: 'To withdraw for her education.' },
-    closure: { title: 'Closure', purpose: 'To close the account and take the balance.' },
-    nomination: { title: 'Nomination change', purpose: 'To change the nominee.' },
+    withdrawal: {
+      title: 'Loan/withdrawal',
+      purpose: 'To withdraw for her education.',
+      keywords: 'college fees',
+    },
+    closure: {
+      title: 'Closure',
+      purpose: 'To close it and take the balance.',
+      keywords: 'maturity marriage',
+    },
+    nomination: {
+      title: 'Nomination change',
+      purpose: 'To change the nominee.',
+      keywords: 'beneficiary',
+    },
   },
   pages: {
     indiaPost: 'India Post savings schemes',

@@ -2,12 +2,16 @@ export const guideSections = {
   opening: {
     title: 'Opening an account',
     answer: 'A guardian opens it before the girl turns 10, with ₹250 or more.',
+    keywords: 'eligibility age documents sisters',
     points: {
       documents: {
         title: 'What to take',
         text: 'Her birth certificate, the opening form and at least ₹250.',
       },
-      count: { title: 'How many accounts', text: 'One for each girl, and two for a family.' },
+      count: {
+        title: 'How many accounts',
+        text: 'One for each girl, and at most two for a family.',
+      },
       twins: {
         title: 'Twins or triplets',
         text: 'Twins or triplets in the first or second birth allow more accounts, on an affidavit. This does not apply to a second birth if the first left two or more surviving girls.',
@@ -39,6 +43,7 @@ export const guideSections = {
   deposits: {
     title: 'Deposits',
     answer: 'Pay ₹250 to ₹1,50,000 in each financial year, for 15 years.',
+    keywords: 'maximum payment invest tenure',
     points: {
       minimum: {
         title: 'The yearly minimum',
@@ -48,7 +53,10 @@ export const guideSections = {
         title: 'The yearly limit',
         text: '₹1,50,000 for each account. Anything above it earns nothing and is returned.',
       },
-      amount: { title: 'Each deposit', text: 'After opening, any multiple of ₹50.' },
+      amount: {
+        title: 'Each deposit',
+        text: 'After opening, any multiple of ₹50. In Tanaya, record one below ₹250 through “Copy the paper passbook”.',
+      },
       period: {
         title: 'How long',
         text: 'From the opening date to the day before its 15th anniversary. Her age does not change this.',
@@ -68,6 +76,7 @@ export const guideSections = {
   interest: {
     title: 'Interest',
     answer: 'Each month earns on its lowest balance after the 5th, so pay by the 5th.',
+    keywords: 'compounding returns',
     points: {
       rate: {
         title: 'The rate',
@@ -79,7 +88,7 @@ export const guideSections = {
       },
       timing: {
         title: 'After the 5th',
-        text: 'A later deposit earns from the next month. A withdrawal on any day lowers that month’s interest.',
+        text: "A later deposit earns from the next month. A withdrawal on any day lowers that month's interest.",
       },
       crediting: {
         title: 'Added once a year',
@@ -96,6 +105,7 @@ export const guideSections = {
   withdrawal: {
     title: 'Withdrawal',
     answer: 'Up to 50% for her education, once she turns 18 or passes 10th standard.',
+    keywords: 'college school studies partial',
     points: {
       limit: {
         title: 'How much',
@@ -119,6 +129,7 @@ export const guideSections = {
   prematureClosure: {
     title: 'Premature closure',
     answer: "Only on the girl's death, or on extreme compassionate grounds after five years.",
+    keywords: 'close early medical emergency',
     points: {
       compassionate: {
         title: 'Compassionate grounds',
@@ -134,6 +145,7 @@ export const guideSections = {
   marriageClosure: {
     title: 'Closing for marriage',
     answer: 'The account may close early if she is at least 18 on her wedding day.',
+    keywords: 'closure married',
     points: {
       window: {
         title: 'When',
@@ -149,6 +161,7 @@ export const guideSections = {
   revival: {
     title: 'Default and revival',
     answer: "For each missed year, pay a ₹50 penalty and that year's minimum.",
+    keywords: 'revive fine late inactive lapsed discontinued',
     points: {
       default: {
         title: 'What a default is',
@@ -176,6 +189,7 @@ export const guideSections = {
   transfer: {
     title: 'Transfer',
     answer: 'The account can move to any post office or authorised bank in India.',
+    keywords: 'shift moving',
     points: {
       branch: {
         title: 'Before you go',
@@ -186,11 +200,12 @@ export const guideSections = {
   },
   tax: {
     title: 'Tax (80C, EEE)',
-    answer: 'The deposit, the interest and the payout are all exempt.',
+    answer: 'The deposit, the interest and the payout are all exempt from tax.',
+    keywords: 'taxable ITR rebate',
     points: {
       deduction: {
         title: 'The deduction',
-        text: 'Deposits were deducted under Section 80C of the 1961 Act. From 1 April 2026 it is section 123 of the Income-tax Act, 2025.',
+        text: 'Deposits lower your taxable income. This was Section 80C of the 1961 Act, and is section 123 of the Income-tax Act, 2025 from 1 April 2026.',
       },
       regime: {
         title: 'Old regime only',
@@ -206,6 +221,7 @@ export const guideSections = {
   rateHistory: {
     title: 'Rate history',
     answer: 'The rate is {{rate}}% a year, confirmed through {{confirmedDate}}.',
+    keywords: 'interest past old',
     points: {
       later: {
         title: 'Later months',
@@ -217,6 +233,7 @@ export const guideSections = {
   gazette: {
     title: 'Gazette notifications',
     answer: 'The rules in force are the 2019 Scheme, G.S.R. 914(E).',
+    keywords: 'law amendment circular',
     points: {
       gsr214: {
         title: 'G.S.R. 214(E) · 2 April 2025',
@@ -242,6 +259,7 @@ export const guideSections = {
   calculation: {
     title: 'How we calculate',
     answer: "By the Scheme's rules, to the rupee. Where it is silent, we say what we chose.",
+    keywords: 'calculation formula difference',
     points: {
       calculator: {
         title: 'The Calculator',
@@ -277,7 +295,7 @@ export const guideSections = {
       },
       withdrawals: {
         title: 'Our rule: later instalments',
-        text: "What remains is the first withdrawal's limit less all withdrawals, and at most this year's 50%. It is nothing after this financial year's instalment, after the fifth year, or once the account has ended.",
+        text: "She can take the first withdrawal's limit less what she has taken so far, up to this year's 50%. Nothing remains after this financial year's instalment, after the fifth year, or once the account has ended.",
       },
       scenario: {
         title: "Our rule: the Planner's start",

@@ -5,12 +5,14 @@ export const guideSections: Translation<typeof english> = {
   opening: {
     title: 'खाता खोलना',
     answer: 'बेटी के 10 साल की होने से पहले अभिभावक ₹250 या ज़्यादा से खाता खोलते हैं।',
+    keywords:
+      'opening account eligibility age documents twins bank khata kholna umar उम्र कागज़ दस्तावेज़',
     points: {
       documents: {
         title: 'साथ क्या ले जाएँ',
         text: 'बेटी का जन्म प्रमाणपत्र, खाता खोलने का फ़ॉर्म और कम से कम ₹250।',
       },
-      count: { title: 'कितने खाते', text: 'हर बेटी का एक, और एक परिवार में दो।' },
+      count: { title: 'कितने खाते', text: 'हर बेटी का एक, और एक परिवार में ज़्यादा से ज़्यादा दो।' },
       twins: {
         title: 'जुड़वाँ या एक साथ तीन बच्चियाँ',
         text: 'पहले या दूसरे प्रसव में जुड़वाँ या एक साथ तीन बच्चियाँ हों, तो शपथपत्र पर ज़्यादा खाते खुल सकते हैं। पहले प्रसव से दो या ज़्यादा बेटियाँ जीवित हों, तो दूसरे प्रसव पर यह छूट नहीं मिलती।',
@@ -41,6 +43,7 @@ export const guideSections: Translation<typeof english> = {
   deposits: {
     title: 'जमा',
     answer: '15 साल तक हर वित्त वर्ष में ₹250 से ₹1,50,000 तक जमा करें।',
+    keywords: 'deposits minimum maximum limit maturity cheque jama अधिकतम किस्त',
     points: {
       minimum: {
         title: 'साल की न्यूनतम जमा',
@@ -50,7 +53,10 @@ export const guideSections: Translation<typeof english> = {
         title: 'साल की सीमा',
         text: 'हर खाते में ₹1,50,000। इससे ऊपर की रकम पर ब्याज नहीं मिलता और वह लौटा दी जाती है।',
       },
-      amount: { title: 'एक बार की जमा', text: 'खाता खुलने के बाद, ₹50 के गुणक में कोई भी रकम।' },
+      amount: {
+        title: 'एक बार की जमा',
+        text: 'खाता खुलने के बाद, ₹50 के गुणक (50, 100, 150…) में कोई भी रकम। तनया में ₹250 से कम की जमा “कागज़ी पासबुक उतारें” से दर्ज करें।',
+      },
       period: {
         title: 'कब तक',
         text: 'खाता खुलने के दिन से 15 साल पूरे होने के एक दिन पहले तक। बेटी की उम्र से यह नहीं बदलता।',
@@ -65,7 +71,8 @@ export const guideSections: Translation<typeof english> = {
   },
   interest: {
     title: 'ब्याज',
-    answer: 'हर महीने 5 तारीख के बाद के सबसे कम बैलेंस पर ब्याज मिलता है, इसलिए 5 तक जमा करें।',
+    answer: 'हर महीने 5 तारीख के बाद के सबसे कम बैलेंस पर ब्याज मिलता है, इसलिए 5 तारीख तक जमा करें।',
+    keywords: 'interest rate byaj',
     points: {
       rate: {
         title: 'ब्याज दर',
@@ -93,6 +100,7 @@ export const guideSections: Translation<typeof english> = {
   withdrawal: {
     title: 'निकासी',
     answer: '18 साल की होने या 10वीं पास करने पर, पढ़ाई के लिए 50% तक।',
+    keywords: 'withdrawal education college fees loan nikasi padhai पैसे निकालना कॉलेज',
     points: {
       limit: { title: 'कितनी रकम', text: 'पिछले वित्त वर्ष के अंत के बैलेंस का आधा, और फ़ीस से ज़्यादा नहीं।' },
       documents: { title: 'साथ क्या ले जाएँ', text: 'दाखिले का पत्र या फ़ीस की पर्ची, जिसमें फ़ीस लिखी हो।' },
@@ -110,6 +118,7 @@ export const guideSections: Translation<typeof english> = {
   prematureClosure: {
     title: 'समय से पहले बंद करना',
     answer: 'सिर्फ़ बेटी की मृत्यु पर, या पाँच साल बाद बहुत गंभीर हालात में।',
+    keywords: 'premature closure close death illness band इलाज',
     points: {
       compassionate: {
         title: 'गंभीर हालात',
@@ -125,6 +134,7 @@ export const guideSections: Translation<typeof english> = {
   marriageClosure: {
     title: 'शादी पर खाता बंद करना',
     answer: 'शादी के दिन बेटी कम से कम 18 साल की हो, तो खाता पहले बंद हो सकता है।',
+    keywords: 'marriage closure wedding shadi shaadi विवाह',
     points: {
       window: { title: 'कब', text: 'शादी से एक महीना पहले से लेकर तीन महीने बाद तक।' },
       otherwise: { title: 'खाता चालू रहे तो', text: 'वह खुलने के 21 साल बाद ही मैच्योर होगा।' },
@@ -134,6 +144,7 @@ export const guideSections: Translation<typeof english> = {
   revival: {
     title: 'डिफ़ॉल्ट खाता फिर चालू कराना',
     answer: 'हर छूटे साल के लिए ₹50 जुर्माना और उस साल की न्यूनतम जमा दें।',
+    keywords: 'default revival penalty fine missed jurmana पेनल्टी',
     points: {
       default: {
         title: 'डिफ़ॉल्ट क्या है',
@@ -158,6 +169,7 @@ export const guideSections: Translation<typeof english> = {
   transfer: {
     title: 'खाता ट्रांसफ़र',
     answer: 'खाता भारत के किसी भी डाकघर या अधिकृत बैंक में ले जा सकते हैं।',
+    keywords: 'transfer shift तबादला बदलना',
     points: {
       branch: {
         title: 'जाने से पहले',
@@ -169,14 +181,15 @@ export const guideSections: Translation<typeof english> = {
   tax: {
     title: 'टैक्स (80C, EEE)',
     answer: 'जमा, ब्याज और मिलने वाली रकम, तीनों पर टैक्स छूट है।',
+    keywords: 'income tax ITR इनकम',
     points: {
       deduction: {
-        title: 'कटौती',
-        text: 'जमा पर 1961 के कानून की धारा 80C में कटौती मिलती थी। 1 अप्रैल 2026 से यह आयकर अधिनियम, 2025 की धारा 123 है।',
+        title: 'जमा पर छूट',
+        text: 'जमा से आपकी टैक्स वाली आय घटती है। यह छूट 1961 के कानून की धारा 80C में थी, और 1 अप्रैल 2026 से आयकर अधिनियम, 2025 की धारा 123 में है।',
       },
       regime: {
         title: 'सिर्फ़ पुरानी व्यवस्था में',
-        text: 'कटौती सिर्फ़ पुरानी टैक्स व्यवस्था में मिलती है। ब्याज और मिलने वाली रकम दोनों व्यवस्थाओं में टैक्स-फ़्री हैं।',
+        text: 'जमा पर छूट सिर्फ़ पुरानी टैक्स व्यवस्था में मिलती है। ब्याज और मिलने वाली रकम दोनों व्यवस्थाओं में टैक्स-फ़्री हैं।',
       },
       limit: {
         title: 'सारी बचत की एक ही सीमा',
@@ -188,6 +201,7 @@ export const guideSections: Translation<typeof english> = {
   rateHistory: {
     title: 'अब तक की ब्याज दरें',
     answer: 'दर {{rate}}% सालाना है, जो {{confirmedDate}} तक पक्की है।',
+    keywords: 'interest rate history byaj',
     points: {
       later: {
         title: 'बाद के महीने',
@@ -199,6 +213,7 @@ export const guideSections: Translation<typeof english> = {
   gazette: {
     title: 'गज़ट अधिसूचनाएँ',
     answer: 'अभी 2019 की योजना, G.S.R. 914(E), लागू है।',
+    keywords: 'gazette notifications rules niyam कानून',
     points: {
       gsr214: { title: 'G.S.R. 214(E) · 2 अप्रैल 2025', text: 'नॉमिनी बदलने की फ़ीस खत्म हुई।' },
       gsr109: { title: 'G.S.R. 109(E) · 12 फ़रवरी 2024', text: 'दर 8.2% हुई।' },
@@ -208,13 +223,14 @@ export const guideSections: Translation<typeof english> = {
       gsr1003: { title: 'G.S.R. 1003(E) · 5 अक्टूबर 2018', text: 'सरकारी बचत संवर्धन सामान्य नियम।' },
       gsr617: { title: 'G.S.R. 617(E) · 5 जुलाई 2018', text: 'न्यूनतम जमा घटकर ₹250 हुई।' },
       gsr323: { title: 'G.S.R. 323(E) · 18 मार्च 2016', text: '2016 के नियम।' },
-      gsr863: { title: 'G.S.R. 863(E) · 2 दिसंबर 2014', text: 'पहले नियम।' },
+      gsr863: { title: 'G.S.R. 863(E) · 2 दिसंबर 2014', text: 'योजना के सबसे पहले नियम।' },
     },
     source: 'भारत का राजपत्र। G.S.R. 617(E) की जानकारी खबरों और गाइडों से ली गई है।',
   },
   calculation: {
     title: 'हम हिसाब कैसे लगाते हैं',
     answer: 'योजना के नियमों से, एक-एक रुपये का। जहाँ नियम कुछ नहीं कहते, वहाँ हम अपना तरीका बताते हैं।',
+    keywords: 'calculation calculator formula hisab',
     points: {
       calculator: {
         title: 'कैलकुलेटर',
@@ -250,7 +266,7 @@ export const guideSections: Translation<typeof english> = {
       },
       withdrawals: {
         title: 'हमारा नियम: आगे की किस्तें',
-        text: 'पहली निकासी की सीमा में से सारी निकासी घटाकर जो बचे, और इस साल के 50% से ज़्यादा नहीं। इस वित्त वर्ष की किस्त के बाद, पाँचवें साल के बाद या खाता खत्म होने पर कुछ नहीं।',
+        text: 'पहली निकासी की सीमा में से सारी निकासी घटाकर जो बचे, उतना निकाल सकते हैं, पर इस साल के 50% से ज़्यादा नहीं। इस वित्त वर्ष की किस्त के बाद, पाँचवें साल के बाद या खाता खत्म होने पर कुछ नहीं।',
       },
       scenario: {
         title: 'हमारा नियम: प्लानर की शुरुआत',
