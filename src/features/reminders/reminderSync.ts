@@ -28,7 +28,7 @@ function applyScheduleResult({ pendingIds, failedIds, excessIds }: ScheduleResul
   };
 }
 
-/** Stands in when the system's schedule is unreadable: only never-scheduled reminders fail. */
+/** The fallback when the system's schedule is unreadable: only never-scheduled reminders fail. */
 function inferScheduleResult(reminders: readonly Reminder[]): ScheduleResult {
   const scheduledReminders = reminders.filter(({ scheduledIds }) => scheduledIds.length > 0);
   const pendingIds = new Set(scheduledReminders.map(({ id }) => id));

@@ -253,10 +253,14 @@ describe('notification tap', () => {
 
 describe('summary on the More screen', () => {
   it.each([
-    [{}, 'Never miss the 31 March deadline'],
-    [{ reminders: [ANNUAL] }, 'Next: 1 March, for Asha'],
-    [{ reminders: [ANNUAL], permission: 'denied' }, 'Paused: notifications are off'],
-  ])('describes state %#', async (options, expected) => {
+    ['no reminder', {}, 'Never miss the 31 March deadline'],
+    ['the next reminder', { reminders: [ANNUAL] }, 'Next: 1 March, for Asha'],
+    [
+      'a denied permission',
+      { reminders: [ANNUAL], permission: 'denied' },
+      'Paused: notifications are off',
+    ],
+  ])('describes %s', async (_, options, expected) => {
     await renderReminders({ url: '/more', ...options });
 
     expect(screen.getByText(expected)).toBeOnTheScreen();

@@ -46,13 +46,13 @@ export const reminders = {
   },
   permission: {
     title: 'Notifications are off',
-    denied: 'Your reminders will not come until you allow notifications in your phone’s settings.',
+    denied: "Your reminders will not come until you allow notifications in your phone's settings.",
     undetermined: 'Your reminders will not come until you allow notifications on this phone.',
-    toast: 'Allow notifications in your phone’s settings to get reminders.',
+    toast: "Allow notifications in your phone's settings to get reminders.",
     openSettings: 'Open settings',
     allow: 'Allow',
     checkFailed: 'Your phone could not turn on notifications. Try again.',
-    settingsFailed: 'Could not open settings. Find Tanaya in your phone’s Settings app.',
+    settingsFailed: "Could not open settings. Find Tanaya in your phone's Settings app.",
   },
   permissionSheet: {
     title: 'Allow notifications',
@@ -75,8 +75,8 @@ export const reminders = {
       body: 'The financial year ends soon. Already paid? Tap to record it.',
     },
     monthly: {
-      title: 'This month’s deposit for {{name}}',
-      body: 'Pay by the 5th to earn this month’s interest. Tap to record it.',
+      title: "This month's deposit for {{name}}",
+      body: "Pay by the 5th to earn this month's interest. Tap to record it.",
     },
     fyStart: {
       title: 'A new deposit year for {{name}}',
