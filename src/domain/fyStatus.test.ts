@@ -75,6 +75,24 @@ describe('a balance brought forward', () => {
     expect(statuses['2020-21']).toBe('defaulted');
   });
 
+  describe('after the deposit period', () => {
+    const fields = { confirmedBalances: [{ fy: '2031-32', amount: 412_380 }], today: '2032-06-01' };
+
+    it('makes an empty 16th FY not recorded', () => {
+      expect(getStatuses(fields)['2029-30']).toBe('notRecorded');
+    });
+
+    it('leaves an FY that takes no deposit exempt', () => {
+      expect(getStatuses(fields)['2030-31']).toBe('exempt');
+    });
+
+    it('does not flag a 16th FY that is marked as missed', () => {
+      const statuses = getStatuses({ ...fields, profile: { missedFys: ['2029-30'] } });
+
+      expect(statuses['2029-30']).toBe('exempt');
+    });
+  });
+
   it('needs an adjustment of at least ₹250', () => {
     const statuses = getStatuses({ confirmedBalances: [{ fy: '2023-24', amount: 249 }] });
 

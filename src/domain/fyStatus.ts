@@ -1,16 +1,16 @@
 import type { Account } from './account';
 import type { AccountRow } from './accountLedger';
 import type { IsoDate } from './dates';
-import { getFyEndDate, type Fy } from './financialYear';
+import { getFyEndDate, getFyOfDate, type Fy } from './financialYear';
 import type { Rupees } from './money';
 import type { Deposit } from './records';
-import { getFyMinimum, isFyMinimumRequired, MINIMUM_DEPOSIT } from './scheme';
+import { getFyMinimum, getLastDepositDate, isFyMinimumRequired, MINIMUM_DEPOSIT } from './scheme';
 
 /**
  * An FY against its minimum deposit.
  * - `due`: the current FY, not yet paid.
  * - `revived`: defaulted, and a later deposit paid its arrears.
- * - `notRecorded`: without deposits, at or before a balance brought forward.
+ * - `notRecorded`: in the deposit period and without deposits, at or before a balance brought forward.
  * - `exempt`: after the first 15 FYs, or cut short by the account's closure.
  */
 export type FyStatus = 'paid' | 'due' | 'defaulted' | 'revived' | 'notRecorded' | 'exempt';
@@ -45,13 +45,15 @@ export function listFyStandings(
   const arrearsDeposits = deposits.filter((deposit) => deposit.revivedFys !== undefined);
   const revivedFys = new Set(arrearsDeposits.flatMap((deposit) => deposit.revivedFys ?? []));
   const broughtForwardIndex = rows.findLastIndex((row) => row.adjustment >= MINIMUM_DEPOSIT);
+  const lastDepositFy = getFyOfDate(getLastDepositDate(profile));
 
-  function getUnpaidStatus(row: AccountRow, index: number): FyStatus {
-    if (!isFyMinimumRequired(profile, row.fy)) return 'exempt';
-    if (today <= getFyEndDate(row.fy)) return 'due';
-    if (revivedFys.has(row.fy)) return 'revived';
-    const isUnknown = row.deposit === 0 && index <= broughtForwardIndex;
-    return isUnknown && !profile.missedFys?.includes(row.fy) ? 'notRecorded' : 'defaulted';
+  function getUnpaidStatus({ fy, deposit }: AccountRow, index: number): FyStatus {
+    const isRequired = isFyMinimumRequired(profile, fy);
+    if (isRequired && today <= getFyEndDate(fy)) return 'due';
+    if (isRequired && revivedFys.has(fy)) return 'revived';
+    const isUnknown = deposit === 0 && index <= broughtForwardIndex && fy <= lastDepositFy;
+    if (isUnknown && !profile.missedFys?.includes(fy)) return 'notRecorded';
+    return isRequired ? 'defaulted' : 'exempt';
   }
 
   return rows.map((row, index) => {

@@ -4,6 +4,7 @@ import { ASHA, DEMO_TODAY } from '../../../dev/demoFamily';
 import {
   ASHA_SUMMARY,
   BROUGHT_FORWARD_SUMMARY,
+  buildConfirmation,
   buildSummary,
   MEERA_SUMMARY,
 } from '../../../tests/support/accountFixtures';
@@ -34,6 +35,15 @@ describe('listPassbookYears', () => {
       isMarkedMissed: true,
       hasFigures: false,
     });
+  });
+
+  it('reports the mark on a 16th FY, which is never defaulted', () => {
+    const today = '2034-06-01';
+    const confirmedBalances = [buildConfirmation('2033-34', 600_000)];
+    const profile = setFyMissed(ASHA, '2033-34', true);
+    const years = listPassbookYears(buildSummary({ profile, confirmedBalances, today }), today);
+
+    expect(years[15].isMarkedMissed).toBe(true);
   });
 });
 

@@ -29,6 +29,7 @@ export function listPassbookYears(account: AccountSummary, today: IsoDate): Pass
     const status = standings[index]?.status ?? 'exempt';
     const isPast = row.fy < getFyOfDate(today);
     const isCredited = isPast || hasEnded;
+    const isUnpaid = status === 'defaulted' || status === 'exempt';
     const precedesFirstRecord =
       row.opening === 0 && row.deposit === 0 && index <= lastPositiveAdjustmentIndex;
     return {
@@ -38,7 +39,7 @@ export function listPassbookYears(account: AccountSummary, today: IsoDate): Pass
       accruedInterest: isCredited ? 0 : ledger.accruedInterest,
       isPast,
       isConfirmed: isCredited && confirmedBalances.some(({ fy }) => fy === row.fy),
-      isMarkedMissed: status === 'defaulted' && (profile.missedFys?.includes(row.fy) ?? false),
+      isMarkedMissed: isUnpaid && (profile.missedFys?.includes(row.fy) ?? false),
       hasFigures: status !== 'notRecorded' && !precedesFirstRecord,
     };
   });
