@@ -24,5 +24,13 @@ export const SHELL_SCENES: Scene[] = [
     url: '/profile/asha/deposit',
     prepare: ({ pressButton }) => pressButton(/, 10 .* 2027/),
   },
+  {
+    name: 'shell-toast-above-floating-button',
+    url: '/profile/meera/edit',
+    async prepare({ page, t, pressButton }) {
+      await pressButton(t('passbook.profileForm.delete.action'));
+      await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
+    },
+  },
   { name: 'shell-not-found', url: '/no-such-page' },
 ];

@@ -11,8 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from '@/theme';
 
 import { ScreenHeader, type ScreenKind } from './ScreenHeader';
+import { useToastClearance } from './ToastHost';
 
-const FLOATING_BUTTON_CLEARANCE = 96;
 /** Keeps a focused field's message visible above the keyboard. */
 const FIELD_MESSAGE_CLEARANCE = 56;
 
@@ -39,9 +39,13 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [floatingButtonHeight, setFloatingButtonHeight] = useState(0);
+  const floatingClearance = floatingButton ? floatingButtonHeight + SPACING.lg : 0;
   const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
   // The keyboard covers the navigation bar, so a tab's footer rises that much less.
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const barHeight = Math.max(insets.bottom, tabBarHeight + (footer ? footerHeight : 0));
+  useToastClearance(barHeight - insets.bottom + floatingClearance);
   const footerView = footer && (
     <View
       style={[styles.footer, { paddingBottom }]}
@@ -71,7 +75,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
             style={styles.fill}
             contentContainerStyle={styles.scrollContent}
           >
-            <View style={[styles.column, styles.content, !!floatingButton && styles.clearance]}>
+            <View style={[styles.column, styles.content, { marginBottom: floatingClearance }]}>
               {children}
             </View>
           </KeyboardAwareScrollView>
@@ -81,7 +85,10 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
         </>
       )}
       {floatingButton && (
-        <View style={[styles.floatingButton, { marginBottom: paddingBottom }]}>
+        <View
+          style={[styles.floatingButton, { marginBottom: paddingBottom }]}
+          onLayout={(event) => setFloatingButtonHeight(event.nativeEvent.layout.height)}
+        >
           {floatingButton}
         </View>
       )}
@@ -95,7 +102,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   scrollContent: { flexGrow: 1 },
   content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.md },
-  clearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.outlineVariant },
   footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
   floatingButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg, maxWidth: '90%' },

@@ -1,7 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toast, Toaster } from 'sonner-native';
+import { toast } from 'sonner-native';
 
 import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@/theme';
 
@@ -12,8 +10,6 @@ import { useIsLargeText } from './useIsLargeText';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;
-/** Clears the navigation bar or a screen's footer. */
-const BOTTOM_BAR_CLEARANCE = 92;
 
 interface ToastOptions {
   isError?: boolean;
@@ -25,7 +21,7 @@ function Snackbar({ message, isError, action }: ToastOptions & { message: string
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.frame}>
-      <View style={styles.snackbar}>
+      <View style={[styles.snackbar, isLargeText && styles.largeTextSnackbar]}>
         {isError && !isLargeText && (
           <Icon name="alert-circle-outline" size={20} color="onInverseSurface" />
         )}
@@ -61,13 +57,6 @@ export function dismissToast(): void {
   toast.dismiss();
 }
 
-export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const offset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE;
-  return <Toaster position="bottom-center" offset={offset} fullWindowOverlay={false} />;
-}
-
 const useStyles = createStylesHook(({ colors }) => ({
   frame: {
     width: '100%',
@@ -88,6 +77,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: '0 3px 8px rgba(15, 17, 25, 0.24)',
   },
+  largeTextSnackbar: { paddingVertical: SPACING.sm },
   message: { flexGrow: 1, flexBasis: 160, paddingVertical: SPACING.md },
   action: { marginRight: -SPACING.sm },
 }));

@@ -48,10 +48,11 @@ function RootContent() {
 function ThemedRoot() {
   return (
     <AppearanceProvider themeSetting={useSetting('theme')} languageCode={useSetting('language')}>
-      <OverlayHost>
-        <RootContent />
-      </OverlayHost>
-      <ToastHost />
+      <ToastHost>
+        <OverlayHost>
+          <RootContent />
+        </OverlayHost>
+      </ToastHost>
       <PrivacyCover />
     </AppearanceProvider>
   );
