@@ -5,6 +5,7 @@ import { RADIUS, SPACING, TONES, useTheme, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 import { useIsLargeText } from './useIsLargeText';
 
 const INLINE_ACTION_MAX_LENGTH = 10;
@@ -17,7 +18,10 @@ interface NoticeProps {
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
-/** A tinted banner. A short action stands beside the text, and a long one under it. */
+/**
+ * A tinted banner. A short action stands beside the text, and a long one under it. A warning is
+ * announced when it appears.
+ */
 export function Notice({
   message,
   title,
@@ -26,6 +30,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { container, content } = TONES[tone];
+  useAnnouncement(tone === 'warning' ? message : undefined);
   const isLargeText = useIsLargeText();
   const isActionInline = !isLargeText && (action?.label.length ?? 0) <= INLINE_ACTION_MAX_LENGTH;
   const buttonStyle = isActionInline ? styles.inlineAction : styles.stackedAction;
@@ -36,7 +41,7 @@ export function Notice({
     <View style={[styles.notice, { backgroundColor: useTheme().colors[container] }]}>
       <View style={styles.row}>
         {!isLargeText && <Icon name={icon} size={22} color={content} />}
-        <View aria-live="polite" style={styles.text}>
+        <View style={styles.text}>
           {title !== undefined && (
             <AppText variant="bodyStrong" color={content}>
               {title}
@@ -57,7 +62,7 @@ export function Notice({
 export function Footnote({ children }: { children: string }) {
   return (
     <View style={styles.footnote}>
-      <Icon name="information-outline" size={18} color="textSecondary" />
+      {!useIsLargeText() && <Icon name="information-outline" size={18} color="textSecondary" />}
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         {children}
       </AppText>

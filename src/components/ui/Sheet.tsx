@@ -36,8 +36,13 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The header does not scroll, so at large text sizes it starts from smaller type.
-  const titleVariant = useIsLargeText() ? 'label' : 'title';
+  // The header does not scroll, so at large text sizes it holds only the title, in smaller type.
+  const isLargeText = useIsLargeText();
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="caption" color="textSecondary">
+      {subtitle}
+    </AppText>
+  );
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -62,14 +67,10 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
               <View style={styles.handle} />
               <View style={styles.header}>
                 <View style={styles.titles}>
-                  <AppText role="heading" variant={titleVariant}>
+                  <AppText role="heading" variant={isLargeText ? 'label' : 'title'}>
                     {title}
                   </AppText>
-                  {subtitle !== undefined && (
-                    <AppText variant="caption" color="textSecondary">
-                      {subtitle}
-                    </AppText>
-                  )}
+                  {!isLargeText && subtitleText}
                 </View>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
               </View>
@@ -79,6 +80,9 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={holdsRows ? styles.rows : styles.content}
           >
+            {isLargeText && subtitleText && (
+              <View style={holdsRows && styles.rowsSubtitle}>{subtitleText}</View>
+            )}
             {children}
           </ScrollView>
           {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
@@ -116,4 +120,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md },
   footer: { paddingTop: SPACING.sm },
   rows: { paddingBottom: SPACING.lg },
+  rowsSubtitle: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 }));
