@@ -14,9 +14,9 @@ export type DateFormatter = ReturnType<typeof createDateFormatter>;
 export function createDateFormatter(language: Language) {
   const { months, shortMonths } = language.strings.calendar;
 
-  /** `3 Jan` */
+  /** `3 Jan`, with a no-break space. */
   function formatDayMonth(date: IsoDate): string {
-    return `${getDayOfMonth(date)} ${shortMonths[getMonth(date) - 1]}`;
+    return `${getDayOfMonth(date)}\u00A0${shortMonths[getMonth(date) - 1]}`;
   }
 
   /** `January` */
