@@ -9,10 +9,13 @@ export interface Theme {
   script: Script;
   colors: Colors;
   typography: Typography;
+  /** The system's text size, as a multiple of the default. */
+  fontScale: number;
 }
 
-export function createTheme(scheme: ColorScheme, script: Script): Theme {
-  return { scheme, script, colors: COLORS[scheme], typography: createTypography(script) };
+export function createTheme(scheme: ColorScheme, script: Script, fontScale = 1): Theme {
+  const typography = createTypography(script);
+  return { scheme, script, colors: COLORS[scheme], typography, fontScale };
 }
 
 export const ThemeContext = createContext(createTheme('light', 'latin'));

@@ -1,11 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  useWindowDimensions,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { SPACING, useTheme } from '@/theme';
 
@@ -21,9 +15,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField(props: TextFieldProps) {
   const { label, error, warning, hint, isInvalid, style, trailing, ...inputProps } = props;
-  const { colors, typography, scheme } = useTheme();
+  const { colors, typography, scheme, fontScale } = useTheme();
   const fieldStyles = useFieldStyles();
-  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = typography.bodyStrong;
   // The input extends under its label, so that the whole box is its touch target.

@@ -39,7 +39,7 @@ export function Button({ label, variant = 'filled', icon, color, style, ...rest 
   return (
     <Touchable
       {...rest}
-      rippleColor={`${colors[contentColor]}1F`}
+      contentColor={contentColor}
       style={[styles.button, isText && styles.textButton, { backgroundColor }, style]}
     >
       {icon && <Icon name={icon} size={20} color={contentColor} />}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { useTheme, type TextVariant } from '@/theme';
 
@@ -7,8 +7,8 @@ import { getAmountWidthEm } from './amountWidth';
 
 /** Shrinks `variant` until `text` fits on one line of the view that receives `onLayout`. */
 export function useFittedAmountStyle(text: string, variant: TextVariant) {
-  const { fontScale } = useWindowDimensions();
-  const variantStyle = useTheme().typography[variant];
+  const { fontScale, typography } = useTheme();
+  const variantStyle = typography[variant];
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const naturalWidth = getAmountWidthEm(text) * variantStyle.fontSize * fontScale;
   const scale = Math.min(1, availableWidth / naturalWidth);

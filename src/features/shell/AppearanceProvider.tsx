@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import type { ThemeSetting } from '@/domain';
@@ -26,7 +26,11 @@ export function AppearanceProvider(props: PropsWithChildren<AppearanceProviderPr
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
   const language = resolveLanguage([languageCode, ...host.getLanguageCodes()]);
-  const theme = useMemo(() => createTheme(scheme, language.script), [scheme, language.script]);
+  const { fontScale } = useWindowDimensions();
+  const theme = useMemo(
+    () => createTheme(scheme, language.script, fontScale),
+    [scheme, language.script, fontScale],
+  );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
