@@ -30,7 +30,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npx expo export --platform web && npx sirv dist --single --quiet --host 127.0.0.1 --port ${PORT}`,
+        command: `npx expo export --platform web --source-maps && npx sirv dist --single --quiet --host 127.0.0.1 --port ${PORT}`,
         cwd: 'dev',
         port: PORT,
         timeout: 900_000,

@@ -1,33 +1,39 @@
 import type { CDPSession, Page } from '@playwright/test';
 
+import { sumOwnTime } from './ownTime';
+
 /** The page has settled once it runs less than `IDLE_SCRIPT_MS` of script in one such interval. */
 const IDLE_INTERVAL_MS = 150;
 const IDLE_SCRIPT_MS = 1;
+const SAMPLING_INTERVAL_US = 250;
 
-async function readDurations(session: CDPSession) {
+async function readScriptTime(session: CDPSession) {
   const { metrics } = await session.send('Performance.getMetrics');
-  const readMs = (name) => metrics.find((metric) => metric.name === name).value * 1000;
-  return { scriptMs: readMs('ScriptDuration'), taskMs: readMs('TaskDuration') };
+  return metrics.find((metric) => metric.name === 'ScriptDuration').value * 1000;
 }
 
-async function readSettledDurations(page: Page, session: CDPSession) {
+async function readSettledScriptTime(page: Page, session: CDPSession) {
   let previous;
-  let current = await readDurations(session);
+  let current = await readScriptTime(session);
   do {
     previous = current;
     await page.waitForTimeout(IDLE_INTERVAL_MS);
-    current = await readDurations(session);
-  } while (current.scriptMs - previous.scriptMs >= IDLE_SCRIPT_MS);
+    current = await readScriptTime(session);
+  } while (current - previous >= IDLE_SCRIPT_MS);
   return current;
 }
 
 /**
- * Returns the main thread's time from `action` until the page settles: in script, and in all.
+ * Returns the script time from `action` until the page settles: all of it, and the app's own.
  * `action` must use only the raw mouse or keyboard, because a locator runs script in the page.
  */
 export async function measureScript(page: Page, session: CDPSession, action: () => Promise<void>) {
-  const before = await readSettledDurations(page, session);
+  await session.send('Profiler.enable');
+  await session.send('Profiler.setSamplingInterval', { interval: SAMPLING_INTERVAL_US });
+  const startMs = await readSettledScriptTime(page, session);
+  await session.send('Profiler.start');
   await action();
-  const after = await readSettledDurations(page, session);
-  return { scriptMs: after.scriptMs - before.scriptMs, taskMs: after.taskMs - before.taskMs };
+  const endMs = await readSettledScriptTime(page, session);
+  const { profile } = await session.send('Profiler.stop');
+  return { scriptMs: endMs - startMs, ownMs: await sumOwnTime(profile) };
 }
