@@ -1,45 +1,43 @@
-import { memo, type ComponentProps, type PropsWithChildren } from 'react';
+import { Fragment, useDeferredValue, type ComponentProps, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText, Icon } from '@/components/ui';
-import { formatNumber, formatRupees, type LedgerRow } from '@/domain';
+import { DEPOSIT_YEAR_COUNT, formatNumber, formatRupees, type LedgerRow } from '@/domain';
 import { createStylesHook, SPACING } from '@/theme';
 
-import { AMOUNT_KEYS, ROW_PADDING, type AmountKey, type TableLayout } from './tableLayout';
+import { AMOUNT_KEYS, ROW_PADDING, type TableLayout } from './tableLayout';
+
+/** About one screenful. The other rows mount after the screen has started to open. */
+const INITIAL_ROW_COUNT = 14;
 
 interface RowProps {
   layout: TableLayout;
-  /** Cancels the horizontal scroll offset, which keeps a cell at the table's left edge. */
-  pinnedStyle: ComponentProps<typeof Animated.View>['style'];
+  /** Keeps a cell at the table's left edge. Absent unless the table scrolls sideways. */
+  pinnedStyle?: ComponentProps<typeof Animated.View>['style'];
 }
 
-function getAmountCellStyle({ amountWidths, contentWidth }: TableLayout, key: AmountKey) {
-  return { width: `${(100 * amountWidths[key]) / contentWidth}%` } as const;
-}
-
-/** Animated only in a table that scrolls sideways, since each animated view is costly to mount. */
-function PinnedView(props: PropsWithChildren<RowProps & { style: StyleProp<ViewStyle> }>) {
-  const { layout, pinnedStyle, style, children } = props;
-  if (!layout.isScrollable) return <View style={style}>{children}</View>;
-  return <Animated.View style={[style, pinnedStyle]}>{children}</Animated.View>;
-}
-
-function YearCell({ isHeader, ...props }: PropsWithChildren<RowProps & { isHeader?: boolean }>) {
+/** Opaque, so that the amounts scroll behind it. */
+function YearCell(props: PropsWithChildren<RowProps & { isHeader?: boolean }>) {
+  const { layout, pinnedStyle, isHeader, children } = props;
   const styles = useStyles();
-  const { isScrollable, yearWidth } = props.layout;
-  return (
-    <PinnedView
-      {...props}
+  const cell = (
+    <AppText
+      variant={isHeader ? 'captionStrong' : 'amountCellStrong'}
+      color={isHeader ? 'textSecondary' : 'text'}
       style={[
         styles.yearCell,
         isHeader && styles.headerYearCell,
-        isScrollable && styles.pinnedEdge,
-        { width: yearWidth },
+        layout.isScrollable && styles.pinnedEdge,
+        { width: layout.yearWidth },
       ]}
-    />
+    >
+      {children}
+    </AppText>
   );
+  if (!pinnedStyle) return cell;
+  return <Animated.View style={[styles.pinned, pinnedStyle]}>{cell}</Animated.View>;
 }
 
 /** Hidden from screen readers, because each row's label names its columns. */
@@ -49,9 +47,7 @@ export function HeaderRow(props: RowProps) {
   return (
     <View aria-hidden style={styles.row}>
       <YearCell {...props} isHeader>
-        <AppText variant="captionStrong" color="textSecondary">
-          {t('ledger.columns.year')}
-        </AppText>
+        {t('ledger.columns.year')}
       </YearCell>
       {AMOUNT_KEYS.map((key) => (
         <AppText
@@ -59,7 +55,7 @@ export function HeaderRow(props: RowProps) {
           variant="captionStrong"
           color="textSecondary"
           align="right"
-          style={getAmountCellStyle(props.layout, key)}
+          style={{ width: props.layout.amountWidths[key] }}
         >
           {t(`ledger.columns.${key}`)}
         </AppText>
@@ -68,17 +64,8 @@ export function HeaderRow(props: RowProps) {
   );
 }
 
-export const YearRow = memo(function YearRow({ row, ...props }: RowProps & { row: LedgerRow }) {
-  const { t } = useTranslation();
+function YearRow({ row, label, ...props }: RowProps & { row: LedgerRow; label: string }) {
   const styles = useStyles();
-  const label = t('ledger.rowLabel', {
-    year: row.year,
-    fy: row.fy,
-    opening: formatRupees(row.opening),
-    deposit: formatRupees(row.deposit),
-    interest: formatRupees(row.interest),
-    closing: formatRupees(row.closing),
-  });
   return (
     <View
       accessible
@@ -88,7 +75,7 @@ export const YearRow = memo(function YearRow({ row, ...props }: RowProps & { row
       style={[styles.row, styles.yearRow]}
     >
       <YearCell {...props}>
-        <AppText variant="amountCellStrong">{row.year}</AppText>
+        {`${row.year}\n`}
         <AppText variant="amountCell" color="textSecondary">
           {row.fy}
         </AppText>
@@ -99,26 +86,60 @@ export const YearRow = memo(function YearRow({ row, ...props }: RowProps & { row
           variant={key === 'closing' ? 'amountCellStrong' : 'amountCell'}
           color={key === 'interest' ? 'warning' : 'text'}
           align="right"
-          style={getAmountCellStyle(props.layout, key)}
+          style={{ width: props.layout.amountWidths[key] }}
         >
           {formatNumber(row[key])}
         </AppText>
       ))}
     </View>
   );
-});
+}
 
-export function DepositsEndRow(props: RowProps) {
+function DepositsEndRow({ layout, pinnedStyle }: RowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="listitem" style={styles.markerRow}>
-      <PinnedView {...props} style={[styles.marker, { width: props.layout.viewportWidth }]}>
-        <Icon name="flag-checkered" size={16} color="onPrimaryContainer" />
-        <AppText variant="captionStrong" color="onPrimaryContainer" style={styles.markerText}>
-          {t('ledger.depositsEnd')}
-        </AppText>
-      </PinnedView>
+    <Animated.View
+      role="listitem"
+      style={[styles.marker, { width: layout.viewportWidth }, pinnedStyle]}
+    >
+      <Icon name="flag-checkered" size={16} color="onPrimaryContainer" />
+      <AppText variant="captionStrong" color="onPrimaryContainer" style={styles.markerText}>
+        {t('ledger.depositsEnd')}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+type RowListProps = RowProps & { rows: readonly LedgerRow[] };
+
+function RowGroup({ rows, ...props }: RowListProps) {
+  const { t } = useTranslation();
+  return rows.map((row) => (
+    <Fragment key={row.year}>
+      <YearRow
+        {...props}
+        row={row}
+        label={t('ledger.rowLabel', {
+          year: row.year,
+          fy: row.fy,
+          opening: formatRupees(row.opening),
+          deposit: formatRupees(row.deposit),
+          interest: formatRupees(row.interest),
+          closing: formatRupees(row.closing),
+        })}
+      />
+      {row.year === DEPOSIT_YEAR_COUNT && <DepositsEndRow {...props} />}
+    </Fragment>
+  ));
+}
+
+export function RowList({ rows, ...props }: RowListProps) {
+  const isComplete = useDeferredValue(true, false);
+  return (
+    <View role="list" style={{ width: props.layout.contentWidth }}>
+      <RowGroup {...props} rows={rows.slice(0, INITIAL_ROW_COUNT)} />
+      {isComplete && <RowGroup {...props} rows={rows.slice(INITIAL_ROW_COUNT)} />}
     </View>
   );
 }
@@ -127,22 +148,20 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   yearRow: { borderTopWidth: 1, borderColor: colors.outlineVariant },
   yearCell: {
-    zIndex: 1,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
     paddingLeft: ROW_PADDING,
     paddingVertical: SPACING.xs + 1,
     backgroundColor: colors.card,
   },
   headerYearCell: { paddingVertical: SPACING.sm + 2, backgroundColor: colors.field },
+  pinned: { zIndex: 1 },
   pinnedEdge: { borderRightWidth: 1, borderColor: colors.outlineVariant },
-  markerRow: { backgroundColor: colors.primaryContainer },
   marker: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs + 2,
     paddingHorizontal: ROW_PADDING,
     paddingVertical: SPACING.sm,
+    backgroundColor: colors.primaryContainer,
   },
   markerText: { flex: 1 },
 }));

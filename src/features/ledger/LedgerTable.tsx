@@ -1,4 +1,4 @@
-import { Fragment, useDeferredValue, useMemo, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -8,15 +8,13 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Footnote, useIsLargeText } from '@/components/ui';
-import { DEPOSIT_YEAR_COUNT, type LedgerRow } from '@/domain';
+import type { LedgerRow } from '@/domain';
 import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING, useTheme } from '@/theme';
 
-import { DepositsEndRow, HeaderRow, YearRow } from './LedgerRows';
-import { computeTableLayout } from './tableLayout';
+import { HeaderRow, RowList } from './LedgerRows';
+import { computeTableLayout, type TableLayout } from './tableLayout';
 
 const STICKY_HEADER_INDICES = [1];
-/** About one screenful. The other rows mount after the screen has started to open. */
-const INITIAL_ROW_COUNT = 12;
 
 interface LedgerTableProps {
   rows: readonly LedgerRow[];
@@ -25,27 +23,17 @@ interface LedgerTableProps {
   footer: ReactNode;
 }
 
-/** The rows under a pinned header. When too wide, they scroll sideways under the year column. */
-export function LedgerTable({ rows, summary, footer }: LedgerTableProps) {
+interface TableFrameProps extends Omit<LedgerTableProps, 'rows'> {
+  layout: TableLayout;
+  header: ReactNode;
+}
+
+/** Scrolls `children` vertically under a sticky `header`. */
+function TableFrame(props: PropsWithChildren<TableFrameProps>) {
+  const { layout, summary, header, footer, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { width, fontScale } = useWindowDimensions();
-  const fontSize = useTheme().typography.amountCell.fontSize * fontScale;
-  const layout = useMemo(
-    () => computeTableLayout(rows, Math.min(width, MAX_CONTENT_WIDTH), fontSize),
-    [rows, width, fontSize],
-  );
-
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
-  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
-  const headerStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -scrollOffset.get() }],
-  }));
-  const rowProps = { layout, pinnedStyle };
-  const rowCount = useDeferredValue(rows.length, INITIAL_ROW_COUNT);
-
   return (
     <View style={[styles.fill, { paddingHorizontal: layout.sideMargin }]}>
       {!isLargeText && <View style={styles.spaced}>{summary}</View>}
@@ -59,34 +47,52 @@ export function LedgerTable({ rows, summary, footer }: LedgerTableProps) {
           )}
         </View>
         <View style={styles.headerBackdrop}>
-          <View style={styles.header}>
-            <Animated.View style={[{ width: layout.contentWidth }, headerStyle]}>
-              <HeaderRow {...rowProps} />
-            </Animated.View>
-          </View>
+          <View style={styles.header}>{header}</View>
         </View>
-        <View style={styles.body}>
-          <Animated.ScrollView
-            horizontal
-            bounces={false}
-            overScrollMode="never"
-            scrollEnabled={layout.isScrollable}
-            scrollEventThrottle={1}
-            onScroll={handleScroll}
-          >
-            <View role="list" style={{ width: layout.contentWidth }}>
-              {rows.slice(0, rowCount).map((row) => (
-                <Fragment key={row.year}>
-                  <YearRow row={row} {...rowProps} />
-                  {row.year === DEPOSIT_YEAR_COUNT && <DepositsEndRow {...rowProps} />}
-                </Fragment>
-              ))}
-            </View>
-          </Animated.ScrollView>
-        </View>
+        <View style={styles.body}>{children}</View>
         <View style={styles.footer}>{footer}</View>
       </ScrollView>
     </View>
+  );
+}
+
+/** The amounts and their titles scroll sideways together, behind the year column. */
+function WideTable({ rows, layout, ...frameProps }: LedgerTableProps & { layout: TableLayout }) {
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
+  const headerStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -scrollOffset.get() }],
+  }));
+  const header = (
+    <Animated.View style={[{ width: layout.contentWidth }, headerStyle]}>
+      <HeaderRow layout={layout} pinnedStyle={pinnedStyle} />
+    </Animated.View>
+  );
+  return (
+    <TableFrame {...frameProps} layout={layout} header={header}>
+      <Animated.ScrollView
+        horizontal
+        bounces={false}
+        overScrollMode="never"
+        scrollEventThrottle={1}
+        onScroll={handleScroll}
+      >
+        <RowList rows={rows} layout={layout} pinnedStyle={pinnedStyle} />
+      </Animated.ScrollView>
+    </TableFrame>
+  );
+}
+
+export function LedgerTable({ rows, ...frameProps }: LedgerTableProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = useTheme().typography.amountCell.fontSize * fontScale;
+  const layout = computeTableLayout(rows, Math.min(width, MAX_CONTENT_WIDTH), fontSize);
+  if (layout.isScrollable) return <WideTable {...frameProps} rows={rows} layout={layout} />;
+  return (
+    <TableFrame {...frameProps} layout={layout} header={<HeaderRow layout={layout} />}>
+      <RowList rows={rows} layout={layout} />
+    </TableFrame>
   );
 }
 
