@@ -20,18 +20,22 @@ test('a goal is saved as a plan, and reopens after a restart', async ({ page }) 
   await expect(page.getByTestId('result-card')).toContainText('₹50,19,235');
 });
 
-test("a tap or a drag on the chart shows that year's figures", async ({ page }) => {
+test("a tap on the chart shows that year's balance", async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('slider', { name: 'Chart of' }).click({ position: { x: 5, y: 90 } });
+
+  await expect(page.getByTestId('result-card')).toContainText('₹1,62,300');
+});
+
+test('a drag across the chart shows the balance of the year where it ends', async ({ page }) => {
   await openApp(page);
   const chart = page.getByRole('slider', { name: 'Chart of' });
-
-  await chart.click({ position: { x: 5, y: 90 } });
-  await expect(page.getByTestId('result-card')).toContainText('₹1,62,300');
-
   await chart.dragTo(chart, {
     sourcePosition: { x: 5, y: 90 },
     targetPosition: { x: 220, y: 90 },
     steps: 10,
   });
+
   await expect(page.getByTestId('result-card')).toContainText('₹44,75,994');
 });
 

@@ -36,6 +36,7 @@ export const CALCULATOR_SCENES: Scene[] = [
   { name: 'calculator-first-use', data: buildAppData() },
   { name: 'calculator-with-age', prepare: (context) => enterAge(context, '2') },
   { name: 'calculator-age-warning', prepare: (context) => enterAge(context, '11') },
+  { name: 'calculator-invalid-age', prepare: (context) => enterAge(context, '45') },
   {
     name: 'calculator-editing',
     prepare: async ({ t, pressControl, enterText }) => {
@@ -53,6 +54,10 @@ export const CALCULATOR_SCENES: Scene[] = [
   {
     name: 'calculator-invalid-rate',
     prepare: ({ t, enterText }) => enterText(t('calculator.rate.label'), '25'),
+  },
+  {
+    name: 'calculator-invalid-inflation',
+    prepare: ({ t, enterText }) => enterText(t('calculator.inflation.label'), '25'),
   },
   {
     name: 'calculator-highest-rate',

@@ -34,7 +34,8 @@ function useAmountMessages(store: CalculatorStore) {
 function AmountInput(props: DepositFieldsProps & { error: string | undefined; hint: string }) {
   const { store, focusProps, error, hint } = props;
   const { t } = useTranslation();
-  const { mode, amountText } = useStore(store);
+  const mode = useStore(store, (state) => state.mode);
+  const amountText = useStore(store, (state) => state.amountText);
   return (
     <LargeAmountField
       {...focusProps}

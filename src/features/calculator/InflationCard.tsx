@@ -29,7 +29,8 @@ interface PresentValueProps {
 }
 
 function PresentValue({ store, inflationRate }: PresentValueProps) {
-  const { maturity, startFy } = useStore(store);
+  const maturity = useStore(store, (state) => state.maturity);
+  const startFy = useStore(store, (state) => state.startFy);
   const maturityMonth = getPlanAnniversaryMonth(startFy, MATURITY_YEAR_COUNT);
   const yearCount = countYearsUntil(maturityMonth, useToday());
   const presentValue =

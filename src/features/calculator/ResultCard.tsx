@@ -1,102 +1,97 @@
-import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText, FittedAmount, HeroCard, Metric, MetricRow } from '@/components/ui';
 import {
-  estimateAgeInMonth,
-  getPlanAnniversaryMonth,
-  MATURITY_YEAR_COUNT,
-  type Fy,
-  type PlanYearTotals,
-} from '@/domain';
+  AppText,
+  FittedAmount,
+  HeroCard,
+  Metric,
+  MetricRow,
+  useIsLargeText,
+} from '@/components/ui';
+import { estimateAgeInMonth, getPlanAnniversaryMonth, MATURITY_YEAR_COUNT } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { useToday } from '@/stores';
 import { SPACING, useTheme } from '@/theme';
 
-import type { CalculatorStore } from './calculatorStore';
+import { getSelectedTotals, type CalculatorStore } from './calculatorStore';
 import { GrowthChart } from './chart/GrowthChart';
 import { formatResult } from './formatResult';
 
 /** The narrowest screen, at normal text size, on which the full age phrase fits on the line. */
 const FULL_CAPTION_MIN_WIDTH = 360;
 
-interface CaptionProps {
-  year: number;
-  startFy: Fy;
-  age: number | null;
-}
-
 /** Shortens on a narrow screen, so that entering an age adds no line and moves no field. */
-const Caption = memo(function Caption({ year, startFy, age }: CaptionProps) {
+function Caption({ store }: { store: CalculatorStore }) {
   const { t } = useTranslation();
   const { formatMonthYear } = useDateFormatter();
   const { width, fontScale } = useWindowDimensions();
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const today = useToday();
+  const year = useStore(store, (state) => state.selectedYear);
+  const startFy = useStore(store, (state) => state.startFy);
+  const age = useStore(store, (state) => state.age);
   const month = getPlanAnniversaryMonth(startFy, year);
   const ageInMonth = age === null ? null : estimateAgeInMonth(age, month, today);
-  const isMaturity = year === MATURITY_YEAR_COUNT;
-  const values = {
-    figure: isMaturity ? t('calculator.result.maturity') : t('calculator.result.balance', { year }),
-    month: formatMonthYear(month),
-  };
-  const ageKey =
-    width / fontScale < FULL_CAPTION_MIN_WIDTH ? 'captionWithShortAge' : 'captionWithAge';
+  const ageKey = width / fontScale < FULL_CAPTION_MIN_WIDTH ? 'monthAndShortAge' : 'monthAndAge';
+  const title =
+    year === MATURITY_YEAR_COUNT
+      ? t('calculator.result.maturity')
+      : t('calculator.result.balance', { year });
+  const date =
+    ageInMonth === null || ageInMonth < 0
+      ? formatMonthYear(month)
+      : t(`calculator.result.${ageKey}`, { month: formatMonthYear(month), age: ageInMonth });
   return (
     <AppText variant="caption" color="onHeroSecondary">
-      {ageInMonth === null || ageInMonth < 0
-        ? t('calculator.result.caption', values)
-        : t(`calculator.result.${ageKey}`, { ...values, age: ageInMonth })}
+      {[title, date].join(separator)}
     </AppText>
   );
-});
+}
+
+function Balance({ store }: { store: CalculatorStore }) {
+  const balance = useStore(store, (state) => getSelectedTotals(state)?.balance);
+  return <FittedAmount color="onHero">{formatResult(balance)}</FittedAmount>;
+}
+
+function Total({ store, kind }: { store: CalculatorStore; kind: 'invested' | 'interest' }) {
+  const { t } = useTranslation();
+  const isMaturity = useStore(store, (state) => state.selectedYear === MATURITY_YEAR_COUNT);
+  const amount = useStore(store, (state) => getSelectedTotals(state)?.[kind]);
+  return (
+    <Metric
+      surface="hero"
+      legendColor={kind === 'invested' ? 'heroInvested' : 'heroInterest'}
+      label={isMaturity ? t(`calculator.result.${kind}`) : t(`calculator.result.${kind}SoFar`)}
+      value={formatResult(amount)}
+    />
+  );
+}
 
 /** Shows the totals at maturity, or after the year that is selected in the chart. */
 export function ResultCard({ store }: { store: CalculatorStore }) {
-  const { t } = useTranslation();
-  const { years, startFy, age } = useStore(store);
   // A long amount shrinks to fit; its line keeps one height so that the card does not jump.
-  const amountHeight =
+  const balanceHeight =
     useTheme().typography.amountHero.lineHeight * useWindowDimensions().fontScale;
-  // A selection is an element of `years`, so it lapses when an input changes.
-  const [selection, setSelection] = useState<PlanYearTotals>();
-  const totals = years?.find((yearTotals) => yearTotals === selection) ?? years?.at(-1);
-  const year = totals?.year ?? MATURITY_YEAR_COUNT;
-  const isMaturity = year === MATURITY_YEAR_COUNT;
-  const selectYear = useCallback(
-    (selectedYear: number) => setSelection(store.getState().years?.[selectedYear - 1]),
-    [store],
-  );
-
   return (
     <HeroCard testID="result-card" style={styles.card}>
       <View accessible>
-        <Caption year={year} startFy={startFy} age={age} />
-        <View style={[styles.amount, { minHeight: amountHeight }]}>
-          <FittedAmount color="onHero">{formatResult(totals?.balance)}</FittedAmount>
+        <Caption store={store} />
+        <View style={[styles.balance, { minHeight: balanceHeight }]}>
+          <Balance store={store} />
         </View>
       </View>
       <MetricRow>
-        <Metric
-          surface="hero"
-          legendColor="heroInvested"
-          label={t(isMaturity ? 'calculator.result.invested' : 'calculator.result.investedSoFar')}
-          value={formatResult(totals?.invested)}
-        />
-        <Metric
-          surface="hero"
-          legendColor="heroInterest"
-          label={t(isMaturity ? 'calculator.result.interest' : 'calculator.result.interestSoFar')}
-          value={formatResult(totals?.interest)}
-        />
+        <Total store={store} kind="invested" />
+        <Total store={store} kind="interest" />
       </MetricRow>
-      <GrowthChart years={years} selectedYear={year} onSelectYear={selectYear} />
+      <GrowthChart store={store} />
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.lg },
-  amount: { justifyContent: 'center' },
+  balance: { justifyContent: 'center' },
 });

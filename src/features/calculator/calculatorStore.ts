@@ -9,6 +9,7 @@ import {
   formatNumber,
   getFyOfDate,
   getMaximumPlanAmount,
+  MATURITY_YEAR_COUNT,
   MINIMUM_DEPOSIT,
   parsePlanAge,
   parseRate,
@@ -50,7 +51,7 @@ export function getAmountRange(mode: DepositMode) {
   return { minimum: MINIMUM_DEPOSIT, maximum: getMaximumPlanAmount(mode) };
 }
 
-/** `plan` and `years` are `null` while any input is invalid. */
+/** `plan` and `years` are `null` while any input is invalid. Resets the chart's selection. */
 function deriveState(inputs: CalculatorInputs) {
   const { mode, ageText, startFy = inputs.currentFy, rateText = `${inputs.defaultRate}%` } = inputs;
   const amountText = inputs.amountTexts[mode];
@@ -76,7 +77,13 @@ function deriveState(inputs: CalculatorInputs) {
     plan,
     years,
     maturity: years?.at(-1)?.balance,
+    selectedYear: MATURITY_YEAR_COUNT,
   };
+}
+
+/** Returns the totals after the selected year, or `undefined` while any input is invalid. */
+export function getSelectedTotals({ years, selectedYear }: ReturnType<typeof deriveState>) {
+  return years?.[selectedYear - 1];
 }
 
 function createCalculatorStore(defaults: CalculatorDefaults) {
@@ -106,7 +113,11 @@ function createCalculatorStore(defaults: CalculatorDefaults) {
     });
   }
 
-  return { ...store, changeInputs, setAmountText, setDeposit, loadPlan };
+  function selectYear(year: number): void {
+    if (store.getState().years) store.setState({ selectedYear: year });
+  }
+
+  return { ...store, changeInputs, setAmountText, setDeposit, loadPlan, selectYear };
 }
 
 /**

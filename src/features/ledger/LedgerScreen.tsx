@@ -64,10 +64,7 @@ export function LedgerScreen() {
   return (
     <Screen title={t('ledger.title')}>
       <ErrorState title={t('ledger.invalidPlan.title')} message={t('ledger.invalidPlan.message')}>
-        <Button
-          label={t('ledger.invalidPlan.action')}
-          onPress={() => router.dismissTo(HREFS.calculator)}
-        />
+        <Button label={t('calculator.open')} onPress={() => router.dismissTo(HREFS.calculator)} />
       </ErrorState>
     </Screen>
   );

@@ -33,25 +33,25 @@ export function buildLedgerDocument(plan: PlanInput, { t }: DocumentLocale): Exp
     ],
     title: t('ledger.document.title'),
     details: [
-      { label: t('ledger.document.amount'), type: 'amount', value: plan.amount },
+      { label: t('calculator.deposit.label'), type: 'amount', value: plan.amount },
       { label: t('common.mode.label'), type: 'text', value: modeLabel },
-      { label: t('ledger.document.startFy'), type: 'text', value: plan.startFy },
-      { label: t('ledger.document.rate'), type: 'percent', value: plan.rate },
+      { label: t('calculator.startYear.label'), type: 'text', value: plan.startFy },
+      { label: t('calculator.rate.label'), type: 'percent', value: plan.rate },
     ],
     figures: [
       {
-        label: t('ledger.document.invested'),
+        label: t('calculator.result.invested'),
         amount: totals.invested,
         sourceColumn: depositColumn,
       },
       {
-        label: t('ledger.document.interest'),
+        label: t('calculator.result.interest'),
         amount: totals.interest,
         sourceColumn: interestColumn,
         emphasis: 'interest',
       },
       {
-        label: t('ledger.document.maturity'),
+        label: t('calculator.result.maturity'),
         amount: totals.maturity,
         sourceColumn: closingColumn,
       },

@@ -51,13 +51,13 @@ describe('table', () => {
 
     expect(screen.getByText(/^Swipe sideways/, { includeHiddenElements: true })).toBeOnTheScreen();
   });
+});
 
-  it('leads from an invalid link to the Calculator', async () => {
-    await renderApp({ url: '/ledger?amount=13000&mode=monthly&startFy=2026-27&rate=8.2' });
-    await pressButton('Go to Calculator');
+it('leads from an invalid link to the Calculator', async () => {
+  await renderApp({ url: '/ledger?amount=13000&mode=monthly&startFy=2026-27&rate=8.2' });
+  await pressButton('Go to Calculator');
 
-    expect(getTab('Calculator')).toBeSelected();
-  });
+  expect(getTab('Calculator')).toBeSelected();
 });
 
 describe('export', () => {

@@ -21,10 +21,7 @@ export function PlansScreen() {
           title={t('plans.empty.title')}
           message={t('plans.empty.message')}
         >
-          <Button
-            label={t('plans.empty.action')}
-            onPress={() => router.dismissTo(HREFS.calculator)}
-          />
+          <Button label={t('calculator.open')} onPress={() => router.dismissTo(HREFS.calculator)} />
         </EmptyState>
       </Screen>
     );

@@ -2,9 +2,8 @@ export const calculator = {
   result: {
     maturity: 'Maturity amount',
     balance: 'Year {{year}} balance',
-    caption: '{{figure}} · {{month}}',
-    captionWithAge: '{{figure}} · {{month}}, at\u00a0about\u00a0age\u00a0{{age}}',
-    captionWithShortAge: '{{figure}} · {{month}}, age\u00a0{{age}}',
+    monthAndAge: '{{month}}, at\u00a0about\u00a0age\u00a0{{age}}',
+    monthAndShortAge: '{{month}}, age\u00a0{{age}}',
     invested: 'Total invested',
     interest: 'Total interest',
     investedSoFar: 'Invested so far',
@@ -21,7 +20,10 @@ export const calculator = {
   deposit: {
     label: 'Deposit amount',
     slider: 'Adjust the deposit',
-    caption: { monthly: 'Deposit each month, by the 5th', yearly: 'Deposit each year, by 5 April' },
+    caption: {
+      monthly: 'Deposit each month, by\u00a0the\u00a05th',
+      yearly: 'Deposit each year, by\u00a05\u00a0April',
+    },
     range: '{{minimum}} to {{maximum}}, in steps of ₹50',
   },
   startYear: {
@@ -58,6 +60,7 @@ export const calculator = {
     hint: 'What the maturity amount would buy today, if prices rise this much each year.',
     invalid: 'Enter inflation from 0 to {{maximum}}.',
   },
+  open: 'Go to Calculator',
   viewLedger: 'View Ledger',
   assumptions: {
     monthly:

@@ -34,16 +34,9 @@ export const ledger = {
     title: 'This ledger cannot be shown',
     message:
       'The link has a missing or wrong amount, rate or year. Enter your plan in the Calculator.',
-    action: 'Go to Calculator',
   },
   document: {
     title: 'Sukanya Samriddhi 21-year ledger',
     fileName: 'ledger',
-    amount: 'Deposit amount',
-    startFy: 'Start year',
-    rate: 'Interest rate',
-    invested: 'Total invested',
-    interest: 'Total interest',
-    maturity: 'Maturity amount',
   },
 } as const;

@@ -10,7 +10,6 @@ export const plans = {
   empty: {
     title: 'No saved plans yet',
     message: 'Try a deposit in the Calculator, then tap “Save as plan” to keep it here.',
-    action: 'Go to Calculator',
   },
   save: {
     title: 'Save as plan',

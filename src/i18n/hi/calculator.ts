@@ -5,9 +5,8 @@ export const calculator: Translation<typeof english> = {
   result: {
     maturity: 'मैच्योरिटी रकम',
     balance: 'साल {{year}} का बैलेंस',
-    caption: '{{figure}} · {{month}}',
-    captionWithAge: '{{figure}} · {{month}}, उम्र\u00a0करीब\u00a0{{age}}\u00a0साल',
-    captionWithShortAge: '{{figure}} · {{month}}, उम्र\u00a0{{age}}',
+    monthAndAge: '{{month}}, उम्र\u00a0करीब\u00a0{{age}}\u00a0साल',
+    monthAndShortAge: '{{month}}, उम्र\u00a0{{age}}',
     invested: 'कुल जमा',
     interest: 'कुल ब्याज',
     investedSoFar: 'तब तक जमा',
@@ -24,11 +23,11 @@ export const calculator: Translation<typeof english> = {
   deposit: {
     label: 'जमा की रकम',
     slider: 'जमा घटाएँ या बढ़ाएँ',
-    caption: { monthly: 'हर महीने 5 तारीख तक जमा', yearly: 'हर साल 5 अप्रैल तक जमा' },
+    caption: { monthly: 'हर महीने 5 तारीख तक जमा', yearly: 'हर साल 5\u00a0अप्रैल तक जमा' },
     range: '{{minimum}} से {{maximum}} तक, ₹50 के गुणक में',
   },
   startYear: {
-    label: 'पहला साल',
+    label: 'शुरू का साल',
     explanation: 'वित्त वर्ष 1 अप्रैल से 31 मार्च तक होता है।',
     upcoming: 'इस साल और आगे',
     past: 'पिछले साल',
@@ -43,7 +42,7 @@ export const calculator: Translation<typeof english> = {
     label: 'बेटी की उम्र',
     placeholder: 'चाहें तो',
     invalid: 'उम्र पूरे सालों में लिखें, 0 से {{maximum}} तक।',
-    tooOld: 'नया खाता 10 की उम्र से पहले ही खुलता है।',
+    tooOld: 'नया खाता 10 साल की उम्र से पहले खुलता है।',
   },
   goal: {
     title: 'लक्ष्य तय करें',
@@ -61,6 +60,7 @@ export const calculator: Translation<typeof english> = {
     hint: 'अगर दाम हर साल इतने बढ़ें, तो मैच्योरिटी रकम की आज की कीमत।',
     invalid: 'महंगाई दर 0 से {{maximum}} तक लिखें।',
   },
+  open: 'कैलकुलेटर पर जाएँ',
   viewLedger: 'लेजर देखें',
   assumptions: {
     monthly:

@@ -36,16 +36,9 @@ export const ledger: Translation<typeof english> = {
   invalidPlan: {
     title: 'यह लेजर नहीं खुल सकता',
     message: 'लिंक में रकम, दर या साल अधूरा या गलत है। अपना प्लान कैलकुलेटर में भरें।',
-    action: 'कैलकुलेटर पर जाएँ',
   },
   document: {
     title: 'सुकन्या समृद्धि का 21 साल का लेजर',
     fileName: 'लेजर',
-    amount: 'जमा की रकम',
-    startFy: 'शुरुआत का साल',
-    rate: 'ब्याज दर',
-    invested: 'कुल जमा',
-    interest: 'कुल ब्याज',
-    maturity: 'मैच्योरिटी की रकम',
   },
 };

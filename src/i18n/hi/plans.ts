@@ -13,7 +13,6 @@ export const plans: Translation<typeof english> = {
   empty: {
     title: 'अभी कोई प्लान सेव नहीं है',
     message: 'कैलकुलेटर में कोई रकम आज़माएँ, फिर उसे यहाँ रखने के लिए “प्लान सेव करें” दबाएँ।',
-    action: 'कैलकुलेटर पर जाएँ',
   },
   save: {
     title: 'प्लान सेव करें',

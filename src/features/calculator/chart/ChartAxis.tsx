@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { createStylesHook, SPACING } from '@/theme';
 const LAST_DEPOSIT_BAR_CENTER = (DEPOSIT_YEAR_COUNT - 0.5) / MATURITY_YEAR_COUNT;
 
 /** The labels under the bars. At large text sizes only the first and the last year fit. */
-export const ChartAxis = memo(function ChartAxis() {
+export function ChartAxis() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -31,7 +30,7 @@ export const ChartAxis = memo(function ChartAxis() {
       </AppText>
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook(({ colors }) => ({
   axis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: SPACING.sm },

@@ -1,34 +1,24 @@
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { BarChart } from 'react-native-gifted-charts';
+import { useStore } from 'zustand';
 
+import type { DepositMode } from '@/domain';
 import { useTheme } from '@/theme';
 
-import { BAR_GAP, CHART_HEIGHT, getBarPitch, type BarHeights } from './chartGeometry';
+import type { CalculatorStore } from '../calculatorStore';
+import { BAR_GAP, CHART_HEIGHT, computeBarHeights, getBarPitch } from './chartGeometry';
 
 const BAR_RADIUS = 3;
 
-interface StackedBarsProps {
-  bars: readonly BarHeights[];
+interface BarsProps {
+  mode: DepositMode;
+  rate: number;
   width: number;
 }
 
-function arePropsEqual(previous: StackedBarsProps, next: StackedBarsProps): boolean {
-  return (
-    previous.width === next.width &&
-    previous.bars.every(
-      ({ invested, interest }, index) =>
-        invested === next.bars[index]?.invested && interest === next.bars[index].interest,
-    )
-  );
-}
-
-/**
- * Renders only when a height changes. The bars' proportions depend on the rate and the mode, so
- * typing or sliding an amount normally skips this, the Calculator's costliest component.
- */
-const MemoizedBars = memo(function MemoizedBars({ bars, width }: StackedBarsProps) {
+function Bars({ mode, rate, width }: BarsProps) {
   const { colors } = useTheme();
-  const stackData = bars.map(({ invested, interest }) => ({
+  const stackData = computeBarHeights(mode, rate).map(({ invested, interest }) => ({
     // Replaces the empty `Text` that the chart would lay out under each bar.
     labelComponent: () => null,
     stacks: [
@@ -57,9 +47,14 @@ const MemoizedBars = memo(function MemoizedBars({ bars, width }: StackedBarsProp
       disableScroll
     />
   );
-}, arePropsEqual);
+}
 
-/** Draws `bars` at a lower priority than the keystroke that changed them. */
-export function StackedBars({ bars, width }: StackedBarsProps) {
-  return <MemoizedBars bars={useDeferredValue(bars)} width={width} />;
+/**
+ * The Calculator's costliest component. It does not depend on the amount, and follows the mode and
+ * the rate at a lower priority than the input that changed them.
+ */
+export function StackedBars({ store, width }: { store: CalculatorStore; width: number }) {
+  const mode = useStore(store, (state) => state.mode);
+  const rate = useStore(store, (state) => state.rate ?? state.inputs.defaultRate);
+  return <Bars mode={useDeferredValue(mode)} rate={useDeferredValue(rate)} width={width} />;
 }

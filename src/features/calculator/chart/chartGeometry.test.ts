@@ -1,29 +1,35 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { accumulatePlanLedger, computePlanLedger, type PlanInput } from '@/domain';
+import { accumulatePlanLedger, computePlanLedger } from '@/domain';
 
 import { planArbitrary } from '../../../../tests/support/planArbitrary';
 import { CHART_HEIGHT, computeBarHeights, getYearAtOffset } from './chartGeometry';
 
-const computeBars = (plan: PlanInput) =>
-  computeBarHeights(accumulatePlanLedger(computePlanLedger(plan)));
-
 describe('computeBarHeights', () => {
   it("makes the tallest bar exactly the chart's height", () => {
     fc.assert(
-      fc.property(planArbitrary, (plan) => {
-        const heights = computeBars(plan).map(({ invested, interest }) => invested + interest);
+      fc.property(planArbitrary, ({ mode, rate }) => {
+        const bars = computeBarHeights(mode, rate);
+        const heights = bars.map(({ invested, interest }) => invested + interest);
 
         expect(Math.max(...heights)).toBe(CHART_HEIGHT);
       }),
     );
   });
 
-  it('gives two amounts at one rate the same bars', () => {
-    const plan: PlanInput = { amount: 150_000, mode: 'yearly', startFy: '2026-27', rate: 8.2 };
+  it("is within 2 dp of any plan's own proportions", () => {
+    fc.assert(
+      fc.property(planArbitrary, (plan) => {
+        const years = accumulatePlanLedger(computePlanLedger(plan));
+        const scale = CHART_HEIGHT / years[20].balance;
 
-    expect(computeBars({ ...plan, amount: 40_000 })).toEqual(computeBars(plan));
+        computeBarHeights(plan.mode, plan.rate).forEach(({ invested, interest }, index) => {
+          expect(Math.abs(invested - years[index].invested * scale)).toBeLessThan(2);
+          expect(Math.abs(invested + interest - years[index].balance * scale)).toBeLessThan(2);
+        });
+      }),
+    );
   });
 });
 

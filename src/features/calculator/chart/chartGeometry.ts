@@ -1,17 +1,31 @@
-import { MATURITY_YEAR_COUNT, type PlanYearTotals } from '@/domain';
+import {
+  accumulatePlanLedger,
+  computePlanLedger,
+  getFyOfDate,
+  getMaximumPlanAmount,
+  MATURITY_YEAR_COUNT,
+  SCHEME_START_DATE,
+  type DepositMode,
+} from '@/domain';
 
 export const CHART_HEIGHT = 104;
 export const BAR_GAP = 4;
 const MIN_BAR_HEIGHT = 2;
 
 /** The heights of one bar's two segments, in whole dp. */
-export interface BarHeights {
+interface BarHeights {
   invested: number;
   interest: number;
 }
 
-/** Scales the years so that the last bar is `CHART_HEIGHT` tall. */
-export function computeBarHeights(years: readonly PlanYearTotals[]): BarHeights[] {
+/**
+ * Scales a plan's years so that the last bar is `CHART_HEIGHT` tall. The amount and the start year
+ * do not affect the proportions, so fixed values stand in for them.
+ */
+export function computeBarHeights(mode: DepositMode, rate: number): BarHeights[] {
+  const amount = getMaximumPlanAmount(mode);
+  const startFy = getFyOfDate(SCHEME_START_DATE);
+  const years = accumulatePlanLedger(computePlanLedger({ amount, mode, startFy, rate }));
   const scale = CHART_HEIGHT / Math.max(...years.map(({ balance }) => balance));
   return years.map((totals) => {
     const invested = Math.max(MIN_BAR_HEIGHT, Math.round(totals.invested * scale));
