@@ -46,6 +46,7 @@ export const REMINDERS_SCENES: Scene[] = [
     prepare: enableAnnualReminder,
   },
   { name: 'reminders-last-year', ...GRANTED, data, today: '2033-05-10' },
+  { name: 'reminders-last-deposit', url, today: '2033-05-10' },
   { name: 'reminders-matured', ...GRANTED, data, today: '2036-06-01' },
   { name: 'more-next-reminder', ...GRANTED, url: '/more', data },
 ];

@@ -75,6 +75,7 @@ function GuideSearch() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const isEmpty = query === '';
   return (
     <>
       <TextField
@@ -86,7 +87,7 @@ function GuideSearch() {
         autoCorrect={false}
         enterKeyHint="search"
         trailing={
-          query === '' ? (
+          isEmpty ? (
             <Icon name="magnify" color="textSecondary" />
           ) : (
             <IconButton icon="close" label={t('guide.clearSearch')} onPress={() => setQuery('')} />

@@ -7,38 +7,49 @@ import {
   getFyEndDate,
   getFyMinimum,
   getFyOfDate,
+  type IsoDate,
   type UpcomingReminder,
 } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { useToday } from '@/stores';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
-/** Shows the date of `next`, or without one the FY's deadline. */
-export function ReminderHero({ next }: { next?: UpcomingReminder }) {
+interface ReminderHeroProps {
+  next?: UpcomingReminder;
+  /** The last date on which any account takes a deposit. */
+  lastDepositDate: IsoDate;
+}
+
+/** Shows the date of `next`, or without one the last day to pay in this FY. */
+export function ReminderHero({ next, lastDepositDate }: ReminderHeroProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const fy = getFyOfDate(useToday());
-  const { label, date, message } = next
-    ? {
-        label: t('reminders.hero.nextLabel'),
-        date: next.date,
-        message: t('reminders.hero.nextMessage', { name: next.profile.name }),
-      }
-    : {
-        label: t('reminders.hero.deadlineLabel'),
-        date: getFyEndDate(fy),
-        message: t('reminders.hero.deadlineMessage', { minimum: formatRupees(getFyMinimum(fy)) }),
-      };
 
+  function getContent() {
+    if (next) {
+      const message = t('reminders.hero.nextMessage', { name: next.profile.name });
+      return { label: t('reminders.hero.nextLabel'), date: next.date, message };
+    }
+    if (lastDepositDate < getFyEndDate(fy)) {
+      const message = t('reminders.hero.lastDepositMessage');
+      return { label: t('reminders.hero.lastDepositLabel'), date: lastDepositDate, message };
+    }
+    const minimum = formatRupees(getFyMinimum(fy));
+    const message = t('reminders.hero.deadlineMessage', { minimum });
+    return { label: t('reminders.hero.deadlineLabel'), date: getFyEndDate(fy), message };
+  }
+
+  const { label, date, message } = getContent();
   return (
     <HeroCard style={styles.card}>
       <View style={styles.text}>
         <AppText variant="caption" color="onHeroSecondary">
           {label}
         </AppText>
-        <AppText variant="tabTitle" color="onHero">
+        <AppText variant={isLargeText ? 'title' : 'tabTitle'} color="onHero">
           {formatDate(date)}
         </AppText>
         <AppText variant="caption" color="onHeroSecondary">

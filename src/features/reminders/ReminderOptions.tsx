@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText, SegmentedControl, type ChoiceProps } from '@/components/ui';
 import { REMINDER_DAYS_OF_MONTH, REMINDER_LEAD_DAYS, type Reminder } from '@/domain';
+import { createStylesHook, SPACING } from '@/theme';
 
 interface ReminderOptionsProps {
   reminder: Reminder;
@@ -10,16 +12,16 @@ interface ReminderOptionsProps {
 
 function LabelledControl<Value>(props: ChoiceProps<Value>) {
   return (
-    <>
+    <View style={useStyles().control}>
       <AppText aria-hidden variant="caption" color="textSecondary">
         {props.label}
       </AppText>
       <SegmentedControl {...props} />
-    </>
+    </View>
   );
 }
 
-/** The choices of an enabled reminder. The 1 April reminder has none, and keeps its reason. */
+/** The choices of an enabled reminder. The 1 April reminder has none. */
 export function ReminderOptions({ reminder, onChange }: ReminderOptionsProps) {
   const { t } = useTranslation();
   switch (reminder.kind) {
@@ -48,10 +50,17 @@ export function ReminderOptions({ reminder, onChange }: ReminderOptionsProps) {
         />
       );
     case 'fyStart':
-      return (
-        <AppText variant="caption" color="textSecondary">
-          {t('reminders.fyStart.description')}
-        </AppText>
-      );
+      return null;
   }
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  control: {
+    gap: SPACING.xs,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.xs,
+    paddingBottom: SPACING.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+}));

@@ -1,24 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { SwitchRow } from '@/components/forms';
-import {
-  createReminder,
-  getLastDepositDate,
-  getNextReminderDate,
-  type Profile,
-  type Reminder,
-} from '@/domain';
+import { getLastDepositDate, getNextReminderDate, type Profile, type Reminder } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { useDateFormatter } from '@/i18n';
-import { useServices } from '@/services';
-import { putRecords, useDataState } from '@/stores';
-import { SPACING } from '@/theme';
+import { putRecords } from '@/stores';
 
 import { PermissionSheet } from './PermissionSheet';
 import { ReminderOptions } from './ReminderOptions';
 import { usePermissionActions } from './usePermissionActions';
+import { useReminder } from './useReminder';
 
 const BADGES = {
   annual: { icon: 'calendar-alert', tone: 'primary' },
@@ -34,23 +26,13 @@ interface ReminderRowProps {
   isPaused: boolean;
 }
 
-/** Returns the profile's stored reminder of `kind`, or a disabled one that is not yet stored. */
-function useReminder(profileId: string, kind: Reminder['kind']): Reminder {
-  const { idGenerator } = useServices();
-  const [newReminder] = useState(() => createReminder(idGenerator.createId(), profileId, kind));
-  const storedReminder = useDataState(({ data }) =>
-    data.reminders.find((reminder) => reminder.profileId === profileId && reminder.kind === kind),
-  );
-  return storedReminder ?? newReminder;
-}
-
 /** Only stores the reminder; `ReminderCoordinator` schedules it. */
 export function ReminderRow({ profile, kind, now, isPaused }: ReminderRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const commit = useCommit();
   const { checkPermission, requestPermission } = usePermissionActions();
-  const reminder = useReminder(profile.id, kind);
+  const reminder = useReminder(profile, kind, now);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function saveReminder(nextReminder: Reminder): Promise<boolean> {
@@ -90,11 +72,7 @@ export function ReminderRow({ profile, kind, now, isPaused }: ReminderRowProps) 
           enabled ? enableReminder() : saveReminder({ ...reminder, enabled })
         }
       />
-      {reminder.enabled && (
-        <View style={styles.options}>
-          <ReminderOptions reminder={reminder} onChange={saveReminder} />
-        </View>
-      )}
+      {reminder.enabled && <ReminderOptions reminder={reminder} onChange={saveReminder} />}
       {isSheetOpen && (
         <PermissionSheet
           reminder={reminder}
@@ -106,7 +84,3 @@ export function ReminderRow({ profile, kind, now, isPaused }: ReminderRowProps) 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md, gap: SPACING.xs },
-});

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Footnote, ListGroup, ListRow, Screen } from '@/components/ui';
+import { Button, EmptyState, Footnote, ListGroup, ListRow, Notice, Screen } from '@/components/ui';
 import {
   getAccountPhase,
+  getLastDepositDate,
+  getLaterDate,
   listUpcomingReminders,
   REMINDER_HOUR,
   REMINDER_KINDS,
@@ -55,6 +57,7 @@ function ProfileReminders(props: { profile: Profile; now: Date; isPaused: boolea
   );
 }
 
+/** `profiles` is not empty. */
 function ReminderList({ profiles }: { profiles: Profile[] }) {
   const { t } = useTranslation();
   const reminders = useCollection('reminders');
@@ -62,18 +65,29 @@ function ReminderList({ profiles }: { profiles: Profile[] }) {
   const now = useNow();
   const [next] = listUpcomingReminders({ reminders, profiles }, now);
   const isPaused = next !== undefined && missingPermission !== null;
-  const isAnyDepositing = profiles.some(
-    (profile) => getAccountPhase(profile, toIsoDate(now)) === 'depositing',
-  );
+  const lastDepositDate = profiles.map(getLastDepositDate).reduce(getLaterDate);
+  const isAnyDepositing = toIsoDate(now) <= lastDepositDate;
 
   return (
     <>
       {isPaused && <PermissionNotice permission={missingPermission} />}
-      {!isPaused && isAnyDepositing && <ReminderHero next={next} />}
+      {!isPaused && isAnyDepositing && (
+        <ReminderHero next={next} lastDepositDate={lastDepositDate} />
+      )}
       {profiles.map((profile) => (
         <ProfileReminders key={profile.id} profile={profile} now={now} isPaused={isPaused} />
       ))}
-      {isAnyDepositing && <Footnote>{t('reminders.footnote', { hour: REMINDER_HOUR })}</Footnote>}
+      {isAnyDepositing && (
+        <>
+          <Notice
+            tone="success"
+            icon="sprout-outline"
+            title={t('reminders.tip.title')}
+            message={t('reminders.tip.message')}
+          />
+          <Footnote>{t('reminders.footnote', { hour: REMINDER_HOUR })}</Footnote>
+        </>
+      )}
     </>
   );
 }

@@ -8,6 +8,8 @@ export const reminders = {
   hero: {
     deadlineLabel: 'The financial year ends on',
     deadlineMessage: 'Pay at least {{minimum}} each year.',
+    lastDepositLabel: 'Last day to deposit',
+    lastDepositMessage: 'Her 15 years of deposits end then.',
     nextLabel: 'Next reminder',
     nextMessage: 'For {{name}}',
   },
@@ -15,7 +17,7 @@ export const reminders = {
     'Reminders come at about {{hour}} am and work offline. They never show an amount or a balance.',
   annual: {
     title: 'Before 31 March',
-    description: 'Once a year, ahead of the last day to pay.',
+    description: 'Once a year, in time to pay the minimum.',
     optionLabel: 'How many days before',
     option: '{{dayCount}} days',
   },
@@ -27,12 +29,16 @@ export const reminders = {
   },
   fyStart: {
     title: 'On 1 April',
-    description:
-      '₹1.5 lakh a year paid by 5 April, not on 31 March, earns about ₹5.4 lakh more in 21 years at 8.2%.',
+    description: 'Money paid in by 5 April earns interest all year.',
+  },
+  tip: {
+    title: 'Pay early, earn more',
+    message:
+      'Pay ₹1.5 lakh each year by 5 April instead of on 31 March, and she gets about ₹5.4 lakh more after 21 years at 8.2%.',
   },
   nextDate: 'Next: {{date}}',
   paused: 'Paused until notifications are on',
-  noDateLeft: 'None left: the last day to deposit is {{date}}.',
+  noDateLeft: 'None left: deposits end on {{date}}.',
   ended: {
     depositsEnded: 'No more deposits are due',
     matured: 'This account has matured',
@@ -46,13 +52,13 @@ export const reminders = {
   },
   permission: {
     title: 'Notifications are off',
-    denied: "Your reminders will not come until you allow notifications in your phone's settings.",
+    denied: 'Your reminders will not come until you allow notifications in your phone’s settings.',
     undetermined: 'Your reminders will not come until you allow notifications on this phone.',
-    toast: "Allow notifications in your phone's settings to get reminders.",
+    toast: 'Allow notifications in your phone’s settings to get reminders.',
     openSettings: 'Open settings',
     allow: 'Allow',
     checkFailed: 'Your phone could not turn on notifications. Try again.',
-    settingsFailed: "Could not open settings. Find Tanaya in your phone's Settings app.",
+    settingsFailed: 'Could not open settings. Find Tanaya in your phone’s Settings app.',
   },
   permissionSheet: {
     title: 'Allow notifications',
@@ -75,8 +81,8 @@ export const reminders = {
       body: 'The financial year ends soon. Already paid? Tap to record it.',
     },
     monthly: {
-      title: "This month's deposit for {{name}}",
-      body: "Pay by the 5th to earn this month's interest. Tap to record it.",
+      title: 'This month’s deposit for {{name}}',
+      body: 'Pay by the 5th to earn this month’s interest. Tap to record it.',
     },
     fyStart: {
       title: 'A new deposit year for {{name}}',

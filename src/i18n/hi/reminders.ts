@@ -11,13 +11,15 @@ export const reminders: Translation<typeof english> = {
   hero: {
     deadlineLabel: 'वित्त वर्ष का आखिरी दिन',
     deadlineMessage: 'हर साल कम से कम {{minimum}} जमा करें।',
+    lastDepositLabel: 'जमा की आखिरी तारीख',
+    lastDepositMessage: 'उस दिन जमा के 15 साल पूरे होंगे।',
     nextLabel: 'अगला रिमाइंडर',
     nextMessage: '{{name}} के लिए',
   },
   footnote: 'रिमाइंडर सुबह करीब {{hour}} बजे आते हैं, बिना इंटरनेट भी। इनमें रकम या बैलेंस कभी नहीं दिखता।',
   annual: {
     title: '31 मार्च से पहले',
-    description: 'साल में एक बार, जमा की आखिरी तारीख से पहले।',
+    description: 'साल में एक बार, ताकि न्यूनतम जमा न छूटे।',
     optionLabel: 'कितने दिन पहले',
     option: '{{dayCount}} दिन',
   },
@@ -29,12 +31,16 @@ export const reminders: Translation<typeof english> = {
   },
   fyStart: {
     title: '1 अप्रैल को',
-    description:
+    description: '5 अप्रैल तक जमा रकम पर पूरे साल का ब्याज मिलता है।',
+  },
+  tip: {
+    title: 'जल्दी जमा, ज़्यादा ब्याज',
+    message:
       'हर साल ₹1.5 लाख 31 मार्च की जगह 5 अप्रैल तक जमा करें, तो 8.2% पर 21 साल में करीब ₹5.4 लाख ज़्यादा मिलते हैं।',
   },
   nextDate: 'अगला: {{date}}',
   paused: 'नोटिफ़िकेशन चालू होने तक रुका है',
-  noDateLeft: 'अब कोई बाकी नहीं: जमा की आखिरी तारीख {{date}} है।',
+  noDateLeft: 'अब नहीं आएगा: जमा {{date}} तक ही होगी।',
   ended: {
     depositsEnded: 'अब कोई जमा बाकी नहीं',
     matured: 'यह खाता मैच्योर हो चुका है',
