@@ -22,5 +22,5 @@ export async function loadFontStyles(fileSystem: FileSystem, text: string): Prom
   const fontFaces = await Promise.all(
     scripts.flatMap((script) => EMBEDDED_WEIGHTS.map((weight) => loadFontFace(script, weight))),
   );
-  return `${fontFaces.join('\n')}\nbody { font-family: ${scripts.join(', ')}, sans-serif; }`;
+  return `${fontFaces.join('\n')}\nhtml { font-family: ${scripts.join(', ')}, sans-serif; }`;
 }

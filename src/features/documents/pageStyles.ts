@@ -4,7 +4,11 @@ const colors = COLORS.light;
 
 /** A one-page document leaves a tenth of its page free, because print engines differ in scale. */
 export const PAGE_STYLES = `
-@page { size: A4; margin: 12mm 14mm; }
+@page {
+  size: A4;
+  margin: 12mm 14mm;
+  @bottom-right { content: counter(page) ' / ' counter(pages); font-size: 10px; color: ${colors.textSecondary}; }
+}
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { font-size: 11.5px; line-height: 17px; color: ${colors.text}; }

@@ -13,17 +13,22 @@ const COLUMN_PADDING_CHARACTERS = 1;
 const PAGE_MARGINS_INCHES = { left: 0.25, right: 0.25, top: 0.6, bottom: 0.6 };
 const SENTENCE_BOUNDARY_PATTERN = /(?<=[.।]) /;
 
-/** Returns the column's total as a formula with its cached value. `firstRow` is 1-based. */
-function createTotalCell(table: DocumentTable, column: DocumentColumn, firstRow: number) {
+/** Returns the column's total as a formula with its cached value. `firstRowNumber` is 1-based. */
+function createTotalCell(table: DocumentTable, column: DocumentColumn, firstRowNumber: number) {
   const cell = createValueCell(column.type, computeColumnTotal(column) ?? '');
   const columnName = loadXlsx().utils.encode_col(table.columns.indexOf(column));
-  const lastAddress = `${columnName}${firstRow + column.cells.length - 1}`;
-  const f = column.total === 'sum' ? `SUM(${columnName}${firstRow}:${lastAddress})` : lastAddress;
-  return cell && { ...cell, f };
+  const lastAddress = `${columnName}${firstRowNumber + column.cells.length - 1}`;
+  const formula =
+    column.total === 'sum' ? `SUM(${columnName}${firstRowNumber}:${lastAddress})` : lastAddress;
+  return cell && { ...cell, f: formula };
 }
 
-function buildTableRows(table: DocumentTable, firstRow: number, { t }: DocumentLocale): SheetRow[] {
-  const totalCells = table.columns.map((column) => createTotalCell(table, column, firstRow));
+function buildTableRows(
+  table: DocumentTable,
+  firstRowNumber: number,
+  { t }: DocumentLocale,
+): SheetRow[] {
+  const totalCells = table.columns.map((column) => createTotalCell(table, column, firstRowNumber));
   return [
     table.columns.map(({ type, title }) => createAlignedTextCell(type, title)),
     ...mapRows(table, ({ type }, value) => createValueCell(type, value)),
@@ -71,11 +76,11 @@ function buildSheet(table: DocumentTable, summary: SheetSummary, locale: Documen
     BLANK_ROW,
   ];
   const figureRowCount = figures.length > 0 ? figures.length + 1 : 0;
-  const headerRow = headingRows.length + figureRowCount + 1;
+  const headerRowNumber = headingRows.length + figureRowCount + 1;
   const figureRows = figures.map(({ label, amount, sourceColumn }) => [
     createTextCell(label),
     sourceColumn
-      ? createTotalCell(table, sourceColumn, headerRow + 1)
+      ? createTotalCell(table, sourceColumn, headerRowNumber + 1)
       : createValueCell('amount', amount),
   ]);
   // A cell cannot wrap without a style, so each sentence takes its own row.
@@ -86,7 +91,7 @@ function buildSheet(table: DocumentTable, summary: SheetSummary, locale: Documen
   const sheet: WorkSheet = loadXlsx().utils.aoa_to_sheet([
     ...headingRows,
     ...(figures.length > 0 ? [...figureRows, BLANK_ROW] : []),
-    ...buildTableRows(table, headerRow + 1, locale),
+    ...buildTableRows(table, headerRowNumber + 1, locale),
     BLANK_ROW,
     ...noteRows,
   ]);

@@ -8,6 +8,10 @@ const NO_AMOUNT = '—';
 
 type AmountKey = Exclude<keyof AccountRow, 'fy' | 'months'>;
 
+export function omitEmptyColumns(columns: readonly DocumentColumn[]): DocumentColumn[] {
+  return columns.filter(({ cells }) => cells.some((cell) => cell !== ''));
+}
+
 function describeEntry(t: TFunction, { kind, revivedFys = [] }: StatementEntry): string {
   return t(`statements.entryKind.${kind}`, { fys: revivedFys.join(', ') });
 }
@@ -37,9 +41,7 @@ export function buildYearTable(t: TFunction, account: AccountSummary): DocumentT
 
   function buildOptionalColumn(key: AmountKey): DocumentColumn[] {
     const cells = rows.map((row) => row[key] || '');
-    return rows.some((row) => row[key] !== 0)
-      ? [buildAmountColumn(key, { cells, total: 'sum' })]
-      : [];
+    return omitEmptyColumns([buildAmountColumn(key, { cells, total: 'sum' })]);
   }
 
   return {
@@ -105,9 +107,6 @@ export function buildEntryTable(t: TFunction, entries: readonly StatementEntry[]
   ];
   return {
     title: t('statements.account.entries'),
-    columns: [
-      ...buildEntryColumns(t, entries),
-      ...optionalColumns.filter(({ cells }) => cells.some((cell) => cell !== '')),
-    ],
+    columns: [...buildEntryColumns(t, entries), ...omitEmptyColumns(optionalColumns)],
   };
 }

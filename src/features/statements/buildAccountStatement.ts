@@ -84,7 +84,7 @@ export function buildAccountStatement(
       account.profile.name,
       account.ledgerInput.asOfDate,
     ],
-    title: t('statements.account.title'),
+    title: t('statements.account.documentTitle'),
     details: listDetails(account, locale),
     figures: listFigures(account, locale),
     tables: [buildYearTable(t, account), ...entryTables],

@@ -164,6 +164,12 @@ describe('buildTaxStatement', () => {
     ]);
   });
 
+  it('omits the account ending when no daughter has one', () => {
+    const { tables } = buildStatement('2016-17');
+
+    expect(listRows(tables[0])).toEqual([{ Daughter: 'Meera', 'Total deposited': 60_000 }]);
+  });
+
   it("omits the user's private notes", () => {
     expect(JSON.stringify(buildStatement('2026-27'))).not.toContain('From Nani');
   });

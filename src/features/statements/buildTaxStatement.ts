@@ -8,7 +8,7 @@ import type {
   ExportDocument,
 } from '@/features/documents';
 
-import { buildEntryColumns } from './accountTables';
+import { buildEntryColumns, omitEmptyColumns } from './accountTables';
 
 /** Returns the notes that follow the old-regime note, on screen and in the statement. */
 export function listLimitNotes(t: TFunction, { accounts }: TaxSummary): string[] {
@@ -51,7 +51,7 @@ export function buildTaxStatement(
   };
   const daughterTable: DocumentTable = {
     title: t('statements.tax.byDaughter'),
-    columns: [
+    columns: omitEmptyColumns([
       {
         title: t('statements.daughter'),
         type: 'prose',
@@ -63,7 +63,7 @@ export function buildTaxStatement(
         cells: accounts.map(({ profile }) => profile.accountSuffix ?? ''),
       },
       totalColumn,
-    ],
+    ]),
   };
   return {
     fileNameParts: [t('statements.tax.fileName'), fy],

@@ -4,6 +4,7 @@ export const statements = {
   statementDate: 'Statement date',
   account: {
     title: 'Account statement',
+    documentTitle: 'Sukanya Samriddhi account statement',
     sheetSubtitle: 'Every entry for {{name}}, and her balance year by year',
     fileName: 'statement',
     branch: 'Branch',
@@ -98,7 +99,7 @@ export const statements = {
     },
     emptyYear: {
       title: 'No deposits recorded in {{fy}}',
-      message: "Choose another year, or add this year's deposits in the Passbook.",
+      message: "Choose another year, or add that year's deposits in the Passbook.",
       action: 'Go to Passbook',
     },
   },

@@ -7,6 +7,7 @@ export const statements: Translation<typeof english> = {
   statementDate: 'स्टेटमेंट की तारीख',
   account: {
     title: 'खाते का स्टेटमेंट',
+    documentTitle: 'सुकन्या समृद्धि खाते का स्टेटमेंट',
     sheetSubtitle: '{{name}} की हर एंट्री और साल-दर-साल बैलेंस',
     fileName: 'स्टेटमेंट',
     branch: 'शाखा',
@@ -18,7 +19,7 @@ export const statements: Translation<typeof english> = {
     interestCredited: 'खाते में जुड़ा ब्याज',
     accruedInterest: 'ब्याज, जो जुड़ना बाकी है',
     yearByYear: 'साल-दर-साल',
-    entries: 'एंट्री',
+    entries: 'सभी एंट्री',
   },
   columns: {
     fy: 'वित्त वर्ष',
