@@ -30,6 +30,7 @@ test("enters Asha's 102 deposits in at most 12 taps and field entries", async ({
 
   await pressButton('Repeat a deposit');
   await enterText('Amount of each deposit', '5000');
+  await pressButton('Preview 102 deposits');
   await pressButton('Save 102 deposits');
   await pressButton('Done');
 

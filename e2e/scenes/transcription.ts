@@ -25,12 +25,17 @@ function enterRepeatAmount({ t, enterText }: SceneContext, amountText = '5000') 
   return enterText(t('transcription.repeat.amount'), amountText);
 }
 
+async function openPreview(context: SceneContext, count: number, amountText?: string) {
+  await enterRepeatAmount(context, amountText);
+  await context.pressButton(context.t('transcription.repeat.preview', { count }));
+}
+
 function enterDate({ t, enterText }: SceneContext, text: string) {
   return enterText(t('transcription.batch.date'), text);
 }
 
 function pressSave({ t, pressButton }: SceneContext, count: number) {
-  return pressButton(t('transcription.batch.save', { count }));
+  return pressButton(t('transcription.repeat.save', { count }));
 }
 
 const OVERVIEW_SCENES: Scene[] = [
@@ -64,41 +69,69 @@ const REPEAT_SCENES: Scene[] = [
     prepare: enterRepeatAmount,
   },
   {
+    name: 'transcription-repeat-invalid',
+    url: REPEAT_URL,
+    data: WITHOUT_RECORDS,
+    prepare: (context) => openPreview(context, 102, '275'),
+  },
+  {
     name: 'transcription-repeat-yearly',
     url: REPEAT_URL,
     data: WITHOUT_RECORDS,
     async prepare(context) {
       await enterRepeatAmount(context, '150000');
       await context.pressControl('radio', context.t('common.mode.yearly'));
-      await context.pressControl('checkbox', '2019');
     },
   },
   {
-    name: 'transcription-repeat-above-cap',
+    name: 'transcription-repeat-no-dates',
+    url: REPEAT_URL,
+    data: WITH_BALANCE,
+    today: '2026-04-02',
+    prepare: enterRepeatAmount,
+  },
+];
+
+const PREVIEW_SCENES: Scene[] = [
+  {
+    name: 'transcription-preview-filled',
     url: REPEAT_URL,
     data: WITHOUT_RECORDS,
     async prepare(context) {
-      await enterRepeatAmount(context, '14000');
+      await openPreview(context, 102);
+      await context.page.getByRole('checkbox').nth(1).click();
+    },
+  },
+  {
+    name: 'transcription-preview-above-cap',
+    url: REPEAT_URL,
+    data: WITHOUT_RECORDS,
+    async prepare(context) {
+      await openPreview(context, 102, '14000');
       await pressSave(context, 102);
     },
   },
-  { name: 'transcription-repeat-recorded', url: REPEAT_URL, prepare: enterRepeatAmount },
   {
-    name: 'transcription-repeat-edit',
+    name: 'transcription-preview-recorded',
+    url: REPEAT_URL,
+    prepare: (context) => openPreview(context, 102),
+  },
+  {
+    name: 'transcription-preview-edit',
     url: REPEAT_URL,
     data: WITHOUT_RECORDS,
     async prepare(context) {
-      await enterRepeatAmount(context);
+      await openPreview(context, 102);
       await context.pressButton(/2018, ₹5,000/);
     },
   },
   {
-    name: 'transcription-repeat-failed-write',
+    name: 'transcription-preview-failed-write',
     url: REPEAT_URL,
     data: WITH_BALANCE,
     areWritesFailing: true,
     async prepare(context) {
-      await enterRepeatAmount(context);
+      await openPreview(context, 10);
       await pressSave(context, 10);
     },
   },
@@ -166,5 +199,6 @@ export const TRANSCRIPTION_SCENES: Scene[] = [
   ...OVERVIEW_SCENES,
   ...BALANCE_SCENES,
   ...REPEAT_SCENES,
+  ...PREVIEW_SCENES,
   ...LINES_SCENES,
 ];

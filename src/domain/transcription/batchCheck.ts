@@ -40,6 +40,17 @@ export function findLineDateProblem(
   return kind === null ? null : { kind };
 }
 
+/** Checks a line's date and amount, without regard to any other deposit. */
+export function checkLine(account: AccountDates, line: BatchLine, today: IsoDate): LineCheck {
+  const { date, amount } = line;
+  const dateProblem = findLineDateProblem(account, line, today);
+  if (dateProblem) return { status: 'invalid', problem: dateProblem };
+  if (date === null || amount === null || findAmountProblem(amount, COPIED_AMOUNT_RANGE)) {
+    return { status: 'invalid', problem: { kind: 'invalidAmount', amount } };
+  }
+  return { status: 'valid', entry: { date, amount } };
+}
+
 function getEntryKey({ date, amount }: DatedAmount, dayOffset = 0): string {
   return `${getDayIndex(date) + dayOffset}/${amount}`;
 }
@@ -71,23 +82,20 @@ export function checkBatch(
   }
 
   return lines.map((line): LineCheck => {
-    const { date, amount } = line;
-    const dateProblem = findLineDateProblem(profile, line, today);
-    if (dateProblem) return { status: 'invalid', problem: dateProblem };
-    if (date === null || amount === null || findAmountProblem(amount, COPIED_AMOUNT_RANGE)) {
-      return { status: 'invalid', problem: { kind: 'invalidAmount', amount } };
-    }
+    const check = checkLine(profile, line, today);
+    if (check.status === 'invalid') return check;
 
+    const { entry } = check;
+    const { date, amount } = entry;
     const fy = getFyOfDate(date);
     const fyTotal = totalsByFy.get(fy) ?? 0;
     const room = FY_MAXIMUM - fyTotal;
     if (amount > room) return { status: 'invalid', problem: { kind: 'aboveFyMaximum', fy, room } };
 
-    const entry = { date, amount };
     const duplicate = findDuplicate(entry);
     totalsByFy.set(fy, fyTotal + amount);
     batchKeys.add(getEntryKey(entry));
-    return duplicate ? { status: 'duplicate', entry, duplicate } : { status: 'valid', entry };
+    return duplicate ? { status: 'duplicate', entry, duplicate } : check;
   });
 }
 

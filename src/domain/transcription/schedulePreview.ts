@@ -17,18 +17,18 @@ export type ScheduleOverrides = Readonly<Partial<Record<MonthIndex, ScheduleOver
 export interface SchedulePreviewRow {
   key: MonthIndex;
   date: IsoDate;
-  amount: Rupees | null;
+  amount: Rupees;
   isIncluded: boolean;
   isChanged: boolean;
   /** The date of a recorded deposit that this row likely duplicates. */
   recordedDate?: IsoDate;
-  /** Absent while the row is excluded or has no amount. */
+  /** Absent while the row is excluded. */
   check?: LineCheck;
 }
 
-interface SchedulePreviewInput {
+export interface SchedulePreviewInput {
   schedule: DepositSchedule;
-  amount: Rupees | null;
+  amount: Rupees;
   overrides: ScheduleOverrides;
 }
 
@@ -42,7 +42,7 @@ export function buildSchedulePreview(
   const rows = listScheduleDates(schedule).map((scheduledDate) => {
     const key = getMonthIndex(scheduledDate);
     const { date = scheduledDate, amount = scheduledAmount, isIncluded } = overrides[key] ?? {};
-    const recordedDate = amount === null ? undefined : findRecordedDate({ date, amount });
+    const recordedDate = findRecordedDate({ date, amount });
     return {
       key,
       date,
@@ -53,7 +53,7 @@ export function buildSchedulePreview(
     };
   });
 
-  const batchRows = rows.filter((row) => row.isIncluded && row.amount !== null);
+  const batchRows = rows.filter((row) => row.isIncluded);
   const checks = checkBatch(account, batchRows, today);
   const checksByKey = new Map(batchRows.map(({ key }, index) => [key, checks[index]]));
   return rows.map((row) => ({ ...row, check: checksByKey.get(row.key) }));

@@ -29,7 +29,7 @@ export function RecordedBalanceCard({ account, hasRecords }: RecordedBalanceCard
         <MetricRow>
           <Metric
             surface="hero"
-            label={t('transcription.overview.deposits', { count: deposits.length })}
+            label={t('transcription.depositCount', { count: deposits.length })}
             value={formatAmount(sumAmounts(deposits))}
           />
           {adjustment !== 0 && (

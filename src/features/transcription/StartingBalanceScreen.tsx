@@ -1,11 +1,10 @@
 import { Redirect } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { LargeAmountField, useDiscardGuard } from '@/components/forms';
-import { AppText, Button, Footnote, ListGroup, ListRow, Screen } from '@/components/ui';
+import { useDiscardGuard } from '@/components/forms';
+import { Button, Footnote, ListGroup, ListRow, Screen } from '@/components/ui';
 import {
   computeHighestBalance,
   formatNumber,
@@ -16,13 +15,55 @@ import {
   getStartingBalanceFy,
   parseRupees,
   type Fy,
+  type Rupees,
 } from '@/domain';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
 import { useConfirmations } from '@/features/reconciliation';
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter, useRates, useToday } from '@/stores';
 
+import { MainAmountField } from './MainAmountField';
 import { returnToOverview } from './returnToOverview';
+
+interface BalanceFormValues {
+  amountText: string;
+}
+
+interface BalanceFieldProps {
+  control: Control<BalanceFormValues>;
+  label: string;
+  /** A larger balance gets a warning, and can still be saved. */
+  highestBalance: Rupees;
+}
+
+function BalanceField({ control, label, highestBalance }: BalanceFieldProps) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control,
+    name: 'amountText',
+    rules: {
+      validate: (text) => parseRupees(text) !== null || t('transcription.balance.required'),
+    },
+  });
+  const { ref, value, onChange } = field;
+  const isTooHigh = (parseRupees(value) ?? 0) > highestBalance;
+  return (
+    <MainAmountField
+      ref={ref}
+      autoFocus
+      label={label}
+      value={value}
+      onChangeText={onChange}
+      error={fieldState.error?.message}
+      warning={
+        isTooHigh
+          ? t('transcription.balance.tooHigh', { amount: formatRupees(highestBalance) })
+          : undefined
+      }
+      hint={t('transcription.balance.hint')}
+    />
+  );
+}
 
 function StartingBalanceForm({ account, fy }: AccountScreenProps & { fy: Fy }) {
   const { t } = useTranslation();
@@ -33,30 +74,17 @@ function StartingBalanceForm({ account, fy }: AccountScreenProps & { fy: Fy }) {
   const { profile, confirmedBalances, ledger } = account;
   const previousBalance = confirmedBalances.find((confirmation) => confirmation.fy === fy);
 
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<BalanceFormValues>({
     defaultValues: { amountText: previousBalance ? formatNumber(previousBalance.amount) : '' },
   });
-  const { field, fieldState } = useController({
-    control,
-    name: 'amountText',
-    rules: {
-      validate: (text) => parseRupees(text) !== null || t('transcription.balance.required'),
-    },
-  });
-  const { ref: inputRef, value: amountText, onChange } = field;
   const { discardDialog, leaveForm } = useDiscardGuard(formState.isDirty);
 
-  const amount = parseRupees(amountText);
-  const highestBalance = useMemo(
-    () => computeHighestBalance(profile, fy, rates),
-    [profile, fy, rates],
-  );
   const row = ledger.rows.find((ledgerRow) => ledgerRow.fy === fy);
   const estimatedBalance = row ? getComputedClosing(row) : 0;
   const endDate = getFyEndDate(fy);
-  const label = t('transcription.balance.label', { date: formatDate(endDate) });
 
-  async function saveBalance() {
+  async function saveBalance({ amountText }: BalanceFormValues) {
+    const amount = parseRupees(amountText);
     if (amount === null) return;
     const isStored = await saveConfirmation(fy, amount, t('transcription.balance.saved'));
     if (isStored) leaveForm(() => returnToOverview(profile.id));
@@ -70,26 +98,11 @@ function StartingBalanceForm({ account, fy }: AccountScreenProps & { fy: Fy }) {
         <Button label={t('transcription.balance.save')} onPress={handleSubmit(saveBalance)} />
       }
     >
-      <View>
-        <AppText aria-hidden variant="label" color="textSecondary" align="center">
-          {label}
-        </AppText>
-        <LargeAmountField
-          ref={inputRef}
-          isCentered
-          autoFocus
-          label={label}
-          value={amountText}
-          onChangeText={onChange}
-          error={fieldState.error?.message}
-          warning={
-            amount !== null && amount > highestBalance
-              ? t('transcription.balance.tooHigh', { amount: formatRupees(highestBalance) })
-              : undefined
-          }
-          hint={t('transcription.balance.hint')}
-        />
-      </View>
+      <BalanceField
+        control={control}
+        label={t('transcription.balance.label', { date: formatDate(endDate) })}
+        highestBalance={computeHighestBalance(profile, fy, rates)}
+      />
       <ListGroup>
         <ListRow
           icon="book-open-variant"

@@ -22,7 +22,7 @@ export function BatchSummary({ account, lines }: BatchSummaryProps) {
     <>
       {earliestDate && <ConfirmedBalanceNotice account={account} date={earliestDate} />}
       <SectionHeader
-        title={t('transcription.overview.deposits', { count: lines.length })}
+        title={t('transcription.depositCount', { count: lines.length })}
         value={total > 0 ? formatRupees(total) : undefined}
       />
     </>

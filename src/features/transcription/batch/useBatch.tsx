@@ -1,7 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from '@/components/forms';
 import {
   getFyOfDate,
   listCheckedEntries,
@@ -15,29 +14,32 @@ import { useCommit } from '@/features/persistence';
 import { useServices } from '@/services';
 import { putRecords, removeRecords } from '@/stores';
 
-import { returnToOverview } from '../returnToOverview';
-import type { ScrollRequest } from './BatchList';
 import { DuplicatesSheet } from './DuplicatesSheet';
 
-/** Holds what both batch screens share: the payment method, scrolling, saving and leaving. */
-export function useBatch(account: AccountSummary, isDirty: boolean) {
+interface BatchOptions {
+  account: AccountSummary;
+  method: PaymentMethod;
+  /** Called with the first row that keeps the batch from being saved. */
+  scrollToRow: (index: number) => void;
+  onSaved: () => void;
+}
+
+/** Saves checked lines as deposits in one commit. Render `duplicatesSheet` in the screen. */
+export function useBatch({ account, method, scrollToRow, onSaved }: BatchOptions) {
   const { t } = useTranslation();
   const { clock, idGenerator } = useServices();
   const commit = useCommit();
-  const { discardDialog, leaveForm } = useDiscardGuard(isDirty);
   const { profile } = account;
   // Deposit ids derive from one prefix, so that a repeated save replaces the same records.
   const [idPrefix] = useState(() => `${idGenerator.createId()}_`);
-  const [method, setMethod] = useState<PaymentMethod>('cash');
-  const [scrollRequest, setScrollRequest] = useState<ScrollRequest | null>(null);
   const [unconfirmedChecks, setUnconfirmedChecks] = useState<readonly LineCheck[] | null>(null);
   const [wasRejected, setWasRejected] = useState(false);
 
   // Without this filter, a saved batch would flag itself as duplicates while its screen closes.
-  const baseAccount = useMemo(
-    () => ({ ...account, deposits: account.deposits.filter(({ id }) => !id.startsWith(idPrefix)) }),
-    [account, idPrefix],
-  );
+  const baseAccount = {
+    ...account,
+    deposits: account.deposits.filter(({ id }) => !id.startsWith(idPrefix)),
+  };
 
   async function saveEntries(entries: readonly DatedAmount[]): Promise<void> {
     setUnconfirmedChecks(null);
@@ -51,7 +53,7 @@ export function useBatch(account: AccountSummary, isDirty: boolean) {
       successMessage: t('transcription.batch.saved', { count: deposits.length }),
       undo: removeRecords('deposits', ids),
     });
-    if (isStored) leaveForm(() => returnToOverview(profile.id));
+    if (isStored) onSaved();
   }
 
   /** `rowChecks` has one item for each row of the list: `undefined` for an excluded row. */
@@ -63,9 +65,9 @@ export function useBatch(account: AccountSummary, isDirty: boolean) {
     setWasRejected(invalidIndex >= 0);
 
     if (invalidIndex >= 0) {
-      setScrollRequest({ index: invalidIndex });
+      scrollToRow(invalidIndex);
     } else if (duplicateIndex >= 0) {
-      setScrollRequest({ index: duplicateIndex });
+      scrollToRow(duplicateIndex);
       setUnconfirmedChecks(checks);
     } else {
       await saveEntries(listCheckedEntries(checks));
@@ -79,27 +81,13 @@ export function useBatch(account: AccountSummary, isDirty: boolean) {
     return count > 0 ? t('transcription.batch.invalidLines', { count }) : undefined;
   }
 
-  const overlays = (
-    <>
-      {discardDialog}
-      {unconfirmedChecks && (
-        <DuplicatesSheet
-          checks={unconfirmedChecks}
-          onSave={saveEntries}
-          onClose={() => setUnconfirmedChecks(null)}
-        />
-      )}
-    </>
+  const duplicatesSheet = unconfirmedChecks && (
+    <DuplicatesSheet
+      checks={unconfirmedChecks}
+      onSave={saveEntries}
+      onClose={() => setUnconfirmedChecks(null)}
+    />
   );
 
-  return {
-    baseAccount,
-    method,
-    setMethod,
-    scrollRequest,
-    setScrollRequest,
-    submitBatch,
-    describeRejection,
-    overlays,
-  };
+  return { baseAccount, submitBatch, describeRejection, duplicatesSheet };
 }

@@ -1,39 +1,53 @@
-import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { AmountField, FieldMessage, FieldRow, TextField } from '@/components/forms';
-import type { LineText } from '@/domain';
+import { checkLine, hasAllDateDigits, parseLine, type Profile } from '@/domain';
+import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
+
+import { useLineDescriber } from '../batch/useLineDescriber';
+import type { LineEditorState } from './lineEditor';
+import type { LineEditor } from './useLineEditor';
 
 /** At large text sizes the inputs scroll within this share of the height above the keyboard. */
 const MAX_HEIGHT_RATIO = 0.45;
 
 interface LineInputsProps {
-  draft: LineText;
-  dateRef: Ref<TextInput>;
-  amountRef: Ref<TextInput>;
-  dateError?: string;
-  amountError?: string;
+  profile: Profile;
+  editor: LineEditor;
   batchError?: string;
-  onChangeDate: (text: string) => void;
-  onChangeAmount: (text: string) => void;
-  onSubmit: () => void;
+}
+
+/** A date's error shows once it has all its digits, and any error once the draft is rejected. */
+function useDraftErrors(profile: Profile, { draft, isDraftRejected }: LineEditorState) {
+  const today = useToday();
+  const { describeProblem } = useLineDescriber(profile);
+  const check = checkLine(profile, parseLine(draft), today);
+  if (check.status !== 'invalid') return {};
+  const { problem } = check;
+  if (problem.kind === 'invalidAmount') {
+    return isDraftRejected ? { amountError: describeProblem(problem) } : {};
+  }
+  const isDateFinished = isDraftRejected || hasAllDateDigits(draft.dateText);
+  return isDateFinished ? { dateError: describeProblem(problem, draft.dateText) } : {};
 }
 
 /**
  * The only two inputs of the screen. They stay mounted outside the virtualised list, so that focus
  * moves between them without closing the keyboard.
  */
-export function LineInputs(props: LineInputsProps) {
-  const { draft, dateRef, amountRef, dateError, amountError, batchError } = props;
-  const { onChangeDate, onChangeAmount, onSubmit } = props;
+export function LineInputs({ profile, editor, batchError }: LineInputsProps) {
+  const { store, dateRef, amountRef, changeDate, changeAmount, submitInput } = editor;
   const { t } = useTranslation();
+  const state = useStore(store);
+  const { dateError, amountError } = useDraftErrors(profile, state);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_HEIGHT_RATIO;
   // `returnKeyType` is not set: iOS would add a toolbar of its own above the number pad.
-  const submitProps = { submitBehavior: 'submit', onSubmitEditing: onSubmit } as const;
+  const submitProps = { submitBehavior: 'submit', onSubmitEditing: submitInput } as const;
 
   return (
     <ScrollView
@@ -51,17 +65,17 @@ export function LineInputs(props: LineInputsProps) {
           inputMode="numeric"
           label={t('transcription.batch.date')}
           placeholder={t('transcription.lines.datePlaceholder')}
-          value={draft.dateText}
+          value={state.draft.dateText}
           isInvalid={dateError !== undefined}
-          onChangeText={onChangeDate}
+          onChangeText={changeDate}
         />
         <AmountField
           {...submitProps}
           ref={amountRef}
           label={t('transcription.batch.amount')}
-          value={draft.amountText}
+          value={state.draft.amountText}
           isInvalid={amountError !== undefined}
-          onChangeText={onChangeAmount}
+          onChangeText={changeAmount}
         />
       </FieldRow>
     </ScrollView>

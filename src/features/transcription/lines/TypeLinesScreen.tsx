@@ -1,12 +1,16 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useDiscardGuard } from '@/components/forms';
 import { Button, ButtonRow, dismissToast, Screen } from '@/components/ui';
-import { checkBatch, isBlankLine, parseLine } from '@/domain';
+import { checkBatch, isBlankLine, parseLine, type PaymentMethod } from '@/domain';
 import type { AccountScreenProps } from '@/features/navigation';
 import { useToday } from '@/stores';
 
 import { useBatch } from '../batch/useBatch';
+import { useScrollRequest } from '../batch/useScrollRequest';
+import { returnToOverview } from '../returnToOverview';
 import { LineInputs } from './LineInputs';
 import { TypedLineList } from './TypedLineList';
 import { useLineEditor } from './useLineEditor';
@@ -14,44 +18,39 @@ import { useLineEditor } from './useLineEditor';
 export function TypeLinesScreen({ account }: AccountScreenProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const editor = useLineEditor(account.profile);
-  const { lines, draft, editedKey } = editor.state;
-  const hasInput = lines.length > 0 || !isBlankLine(draft);
-  const batch = useBatch(account, hasInput);
-  const { baseAccount } = batch;
-
-  const rows = useMemo(() => lines.map((line) => ({ ...line, ...parseLine(line) })), [lines]);
-  const checks = useMemo(() => checkBatch(baseAccount, rows, today), [baseAccount, rows, today]);
+  const { profile } = account;
+  const [method, setMethod] = useState<PaymentMethod>('cash');
+  const [scrollRequest, scrollToRow] = useScrollRequest();
+  const editor = useLineEditor(profile, scrollToRow);
+  const lines = useStore(editor.store, (state) => state.lines);
+  const editedKey = useStore(editor.store, (state) => state.editedKey);
+  const hasInput = useStore(
+    editor.store,
+    (state) => state.lines.length > 0 || !isBlankLine(state.draft),
+  );
+  const { discardDialog, leaveForm } = useDiscardGuard(hasInput);
+  const batch = useBatch({
+    account,
+    method,
+    scrollToRow,
+    onSaved: () => leaveForm(() => returnToOverview(profile.id)),
+  });
 
   // The previous save's toast would cover the inputs, with its Undo over the amount.
   useEffect(() => dismissToast(), []);
 
-  function scrollToLine(index: number | null): void {
-    if (index !== null) batch.setScrollRequest({ index });
-  }
-
-  function advance(): void {
-    scrollToLine(editor.advance());
-  }
+  const rows = lines.map((line) => ({ ...line, ...parseLine(line) }));
+  const checks = checkBatch(batch.baseAccount, rows, today);
 
   async function saveLines(): Promise<void> {
     const allLines = editor.finishLines();
-    if (allLines) await batch.submitBatch(checkBatch(baseAccount, allLines.map(parseLine), today));
+    if (!allLines) return;
+    await batch.submitBatch(checkBatch(batch.baseAccount, allLines.map(parseLine), today));
   }
 
   const footer = (
     <>
-      <LineInputs
-        draft={draft}
-        dateRef={editor.dateRef}
-        amountRef={editor.amountRef}
-        dateError={editor.dateError}
-        amountError={editor.amountError}
-        batchError={batch.describeRejection(checks)}
-        onChangeDate={(text) => scrollToLine(editor.changeDate(text))}
-        onChangeAmount={editor.changeAmount}
-        onSubmit={advance}
-      />
+      <LineInputs profile={profile} editor={editor} batchError={batch.describeRejection(checks)} />
       {editedKey === null ? (
         <ButtonRow>
           <Button
@@ -60,7 +59,7 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
             disabled={!hasInput}
             onPress={saveLines}
           />
-          <Button label={t('transcription.lines.next')} onPress={advance} />
+          <Button label={t('transcription.lines.next')} onPress={editor.submitInput} />
         </ButtonRow>
       ) : (
         <ButtonRow>
@@ -69,7 +68,7 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
             label={t('transcription.lines.remove')}
             onPress={editor.removeEditedLine}
           />
-          <Button label={t('common.done')} onPress={advance} />
+          <Button label={t('common.done')} onPress={editor.submitInput} />
         </ButtonRow>
       )}
     </>
@@ -82,12 +81,13 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
         rows={rows}
         checks={checks}
         editedKey={editedKey}
-        method={batch.method}
-        scrollRequest={batch.scrollRequest}
-        onChangeMethod={batch.setMethod}
+        method={method}
+        scrollRequest={scrollRequest}
+        onChangeMethod={setMethod}
         onEdit={editor.editLine}
       />
-      {batch.overlays}
+      {batch.duplicatesSheet}
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,6 +1,4 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { PaymentMethodControl } from '@/components/forms';
 import { AppText, Footnote, ListGroup, ListRow } from '@/components/ui';
@@ -12,12 +10,12 @@ import {
   type PaymentMethod,
 } from '@/domain';
 import { useDateFormatter } from '@/i18n';
-import { SPACING } from '@/theme';
 
-import { BatchList, type ScrollRequest } from '../batch/BatchList';
+import { BatchList } from '../batch/BatchList';
 import { BatchRow } from '../batch/BatchRow';
 import { BatchSummary } from '../batch/BatchSummary';
 import { useLineDescriber } from '../batch/useLineDescriber';
+import type { ScrollRequest } from '../batch/useScrollRequest';
 import type { TypedLine } from './lineEditor';
 
 interface TypedLineListProps {
@@ -32,8 +30,7 @@ interface TypedLineListProps {
   onEdit: (line: TypedLine) => void;
 }
 
-/** Memoised, so that a keystroke in the draft renders no row. */
-export const TypedLineList = memo(function TypedLineList(props: TypedLineListProps) {
+export function TypedLineList(props: TypedLineListProps) {
   const { account, rows, checks, editedKey, method, scrollRequest, onChangeMethod, onEdit } = props;
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
@@ -60,7 +57,7 @@ export const TypedLineList = memo(function TypedLineList(props: TypedLineListPro
   }
 
   const header = (
-    <View style={styles.header}>
+    <>
       <PaymentMethodControl value={method} onChange={onChangeMethod} />
       {rows.length === 0 && (
         <ListGroup>
@@ -74,12 +71,10 @@ export const TypedLineList = memo(function TypedLineList(props: TypedLineListPro
       )}
       <Footnote>{t('transcription.lines.footnote')}</Footnote>
       {rows.length > 0 && <BatchSummary account={account} lines={rows} />}
-    </View>
+    </>
   );
 
   return (
     <BatchList rows={rows} header={header} scrollRequest={scrollRequest} renderRow={renderRow} />
   );
-});
-
-const styles = StyleSheet.create({ header: { gap: SPACING.md } });
+}

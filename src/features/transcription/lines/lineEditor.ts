@@ -8,6 +8,8 @@ export interface LineEditorState {
   lines: readonly TypedLine[];
   /** The text of the two inputs. */
   draft: LineText;
+  /** The draft was submitted with a problem, and has not changed since. */
+  isDraftRejected: boolean;
   /** The key of the line that `draft` replaces, or `null` while `draft` is a new line. */
   editedKey: number | null;
   nextKey: number;
@@ -16,9 +18,14 @@ export interface LineEditorState {
 export const EMPTY_LINE_EDITOR: LineEditorState = {
   lines: [],
   draft: { dateText: '', amountText: '' },
+  isDraftRejected: false,
   editedKey: null,
   nextKey: 0,
 };
+
+export function changeDraft(state: LineEditorState, changes: Partial<LineText>): LineEditorState {
+  return { ...state, draft: { ...state.draft, ...changes }, isDraftRejected: false };
+}
 
 /** Returns the index in `lines` that the draft takes when it is committed. */
 export function getDraftIndex({ lines, editedKey }: LineEditorState): number {

@@ -1,9 +1,9 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { createStore } from 'zustand';
 
 import {
-  COPIED_AMOUNT_RANGE,
-  findAmountProblem,
+  checkLine,
   findLineDateProblem,
   formatDateInput,
   hasAllDateDigits,
@@ -15,109 +15,97 @@ import {
 } from '@/domain';
 import { useToday } from '@/stores';
 
-import { useLineDescriber } from '../batch/useLineDescriber';
 import {
+  changeDraft,
   commitDraft,
   EMPTY_LINE_EDITOR,
   getDraftIndex,
   replaceDraft,
   startEditing,
-  type LineEditorState,
   type TypedLine,
 } from './lineEditor';
 
-/** Connects the line editor's state to its two inputs: focus, pasting and the draft's errors. */
-export function useLineEditor(profile: Profile) {
+export type LineEditor = ReturnType<typeof useLineEditor>;
+
+/**
+ * Connects the line editor's state to its two inputs: typing, pasting and focus. The state is in a
+ * store, so that a keystroke renders only the inputs. `onLineAdded` receives an index in `lines`.
+ */
+export function useLineEditor(profile: Profile, onLineAdded: (index: number) => void) {
   const today = useToday();
-  const { describeProblem } = useLineDescriber(profile);
   const dateRef = useRef<TextInput>(null);
   const amountRef = useRef<TextInput>(null);
-  const [state, setState] = useState(EMPTY_LINE_EDITOR);
-  /** Errors show for this draft object only, so that the next keystroke clears them. */
-  const [rejectedDraft, setRejectedDraft] = useState<LineText | null>(null);
-  const { draft } = state;
+  const [store] = useState(() => createStore(() => EMPTY_LINE_EDITOR));
 
-  const draftLine = parseLine(draft);
-  const dateProblem = findLineDateProblem(profile, draftLine, today);
-  const hasAmountProblem = findAmountProblem(draftLine.amount, COPIED_AMOUNT_RANGE) !== null;
-  const isRejected = draft === rejectedDraft;
-
-  function changeDraft(changes: Partial<LineText>): void {
-    setState((current) => ({ ...current, draft: { ...current.draft, ...changes } }));
+  function hasValidDate(line: LineText): boolean {
+    return findLineDateProblem(profile, parseLine(line), today) === null;
   }
 
-  function applyState(nextState: LineEditorState): void {
-    setState(nextState);
+  /** Replaces the draft with `texts`, and starts a new line. */
+  function addLines(texts: readonly LineText[]): void {
+    const firstIndex = getDraftIndex(store.getState());
+    store.setState((state) => replaceDraft(state, texts));
     dateRef.current?.focus();
+    if (texts.length > 0) onLineAdded(firstIndex + texts.length - 1);
   }
 
-  /** Returns the index of the last added line when `text` is a paste of several lines. */
-  function changeDate(text: string): number | null {
+  function changeDate(text: string): void {
     const pastedLines = splitPastedLines(text);
-    const [firstLine] = pastedLines;
-    if (pastedLines.length > 1) {
-      applyState(replaceDraft(state, pastedLines));
-      return getDraftIndex(state) + pastedLines.length - 1;
-    }
+    if (pastedLines.length > 1) return addLines(pastedLines);
 
-    const pastedLine = firstLine?.amountText ? firstLine : null;
+    const pastedLine = pastedLines.find(({ amountText }) => amountText !== '');
     const dateText = formatDateInput(pastedLine?.dateText ?? text);
-    changeDraft({ dateText });
-    if (pastedLine) changeDraft({ amountText: pastedLine.amountText });
-    const isValid = !findLineDateProblem(profile, parseLine({ ...draft, dateText }), today);
-    if (isValid && (pastedLine || hasAllDateDigits(dateText))) amountRef.current?.focus();
-    return null;
+    store.setState((state) => changeDraft(state, { ...pastedLine, dateText }));
+    const isDateComplete = pastedLine !== undefined || hasAllDateDigits(dateText);
+    if (isDateComplete && hasValidDate(store.getState().draft)) amountRef.current?.focus();
+  }
+
+  function changeAmount(amountText: string): void {
+    store.setState((state) => changeDraft(state, { amountText }));
   }
 
   /** Tells whether the draft is blank or valid. Otherwise it shows the error and focuses its input. */
   function validateDraft(): boolean {
-    if (isBlankLine(draft) || (!dateProblem && !hasAmountProblem)) return true;
-    setRejectedDraft(draft);
-    (dateProblem ? dateRef : amountRef).current?.focus();
+    const { draft } = store.getState();
+    if (isBlankLine(draft) || checkLine(profile, parseLine(draft), today).status === 'valid') {
+      return true;
+    }
+    store.setState({ isDraftRejected: true });
+    (hasValidDate(draft) ? amountRef : dateRef).current?.focus();
     return false;
   }
 
-  /** Moves to an empty amount, or commits the draft. Returns the committed line's index. */
-  function advance(): number | null {
-    if (!dateProblem && draft.amountText === '' && !amountRef.current?.isFocused()) {
+  /** Moves the focus to an empty amount, or else commits the draft. */
+  function submitInput(): void {
+    const { draft } = store.getState();
+    if (hasValidDate(draft) && draft.amountText === '' && !amountRef.current?.isFocused()) {
       amountRef.current?.focus();
-      return null;
+    } else if (validateDraft()) {
+      addLines(isBlankLine(draft) ? [] : [draft]);
     }
-    if (!validateDraft()) return null;
-    applyState(commitDraft(state));
-    return isBlankLine(draft) ? null : getDraftIndex(state);
   }
 
   /** Commits the draft and returns all lines, or `null` when the draft is invalid. */
   function finishLines(): readonly TypedLine[] | null {
     if (!validateDraft()) return null;
-    const nextState = commitDraft(state);
-    setState(nextState);
-    return nextState.lines;
+    store.setState(commitDraft);
+    return store.getState().lines;
   }
 
-  const editLine = useCallback((line: TypedLine) => {
-    setState((current) => startEditing(current, line));
-    (parseLine(line).date === null ? dateRef : amountRef).current?.focus();
-  }, []);
+  function editLine(line: TypedLine): void {
+    store.setState((state) => startEditing(state, line));
+    (hasValidDate(line) ? amountRef : dateRef).current?.focus();
+  }
 
   return {
-    state,
+    store,
     dateRef,
     amountRef,
-    dateError:
-      dateProblem && (isRejected || hasAllDateDigits(draft.dateText))
-        ? describeProblem(dateProblem, draft.dateText)
-        : undefined,
-    amountError:
-      isRejected && !dateProblem
-        ? describeProblem({ kind: 'invalidAmount', amount: draftLine.amount })
-        : undefined,
     changeDate,
-    changeAmount: (amountText: string) => changeDraft({ amountText }),
-    advance,
+    changeAmount,
+    submitInput,
     finishLines,
     editLine,
-    removeEditedLine: () => applyState(replaceDraft(state, [])),
+    removeEditedLine: () => addLines([]),
   };
 }

@@ -6,18 +6,14 @@ import { Button, Sheet } from '@/components/ui';
 import {
   formatNumber,
   getLatestCopyDate,
+  parseRupees,
   type Profile,
   type ScheduleOverride,
   type SchedulePreviewRow,
 } from '@/domain';
 import { useToday } from '@/stores';
 
-import {
-  parseCopiedAmount,
-  useAmountFieldProps,
-  useAmountForm,
-  type AmountFormValues,
-} from './useAmountForm';
+import { useAmountFieldProps, useAmountForm, type AmountFormValues } from './useAmountForm';
 
 interface EditRowFormProps {
   profile: Profile;
@@ -30,13 +26,11 @@ function EditRowForm({ profile, row, onConfirm }: EditRowFormProps) {
   const { t } = useTranslation();
   const today = useToday();
   const [date, setDate] = useState(row.date);
-  const { control, handleSubmit } = useAmountForm(
-    row.amount === null ? '' : formatNumber(row.amount),
-  );
+  const { control, handleSubmit } = useAmountForm(formatNumber(row.amount));
   const amountFieldProps = useAmountFieldProps(control);
 
   function confirmChanges({ amountText }: AmountFormValues) {
-    const amount = parseCopiedAmount(amountText);
+    const amount = parseRupees(amountText);
     const override: ScheduleOverride = { isIncluded: true };
     if (date !== row.date) override.date = date;
     if (amount !== null && amount !== row.amount) override.amount = amount;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { AppText, SplitRow, useIsLargeText } from '@/components/ui';
+import { AppText, SplitRow } from '@/components/ui';
 import {
   computeAccountLedger,
   listCheckedEntries,
@@ -19,11 +18,6 @@ interface NewBalanceRowProps {
 export function NewBalanceRow({ account, checks }: NewBalanceRowProps) {
   const { t } = useTranslation();
   const formatAmount = usePrivateAmountFormatter();
-  const isLargeText = useIsLargeText();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  // The taller footer would cover the amount field.
-  if (isLargeText && isKeyboardVisible) return null;
-
   const entries = listCheckedEntries(checks);
   if (entries.length === 0 || entries.length < checks.length) return null;
 

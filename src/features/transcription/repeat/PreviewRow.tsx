@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +19,7 @@ interface PreviewRowProps {
   profile: Profile;
   row: SchedulePreviewRow;
   onOverride: (key: MonthIndex, override: ScheduleOverride) => void;
-  onEdit: (row: SchedulePreviewRow) => void;
+  onEdit: (key: MonthIndex) => void;
 }
 
 interface RowCheckboxProps extends Pick<PreviewRowProps, 'onOverride'> {
@@ -29,9 +28,7 @@ interface RowCheckboxProps extends Pick<PreviewRowProps, 'onOverride'> {
   isIncluded: boolean;
 }
 
-/** Memoised, because a change of the amount renders every row. */
-const RowCheckbox = memo(function RowCheckbox(props: RowCheckboxProps) {
-  const { rowKey, dateText, isIncluded, onOverride } = props;
+function RowCheckbox({ rowKey, dateText, isIncluded, onOverride }: RowCheckboxProps) {
   const { t } = useTranslation();
   return (
     <Touchable
@@ -47,7 +44,7 @@ const RowCheckbox = memo(function RowCheckbox(props: RowCheckboxProps) {
       />
     </Touchable>
   );
-});
+}
 
 export function PreviewRow({ profile, row, onOverride, onEdit }: PreviewRowProps) {
   const { t } = useTranslation();
@@ -75,10 +72,10 @@ export function PreviewRow({ profile, row, onOverride, onEdit }: PreviewRowProps
         />
       }
       dateText={dateText}
-      amountText={row.amount === null ? '' : formatRupees(row.amount)}
+      amountText={formatRupees(row.amount)}
       message={describeCheck(row.check) ?? describeRowState()}
       isExcluded={!isIncluded}
-      onPress={() => onEdit(row)}
+      onPress={() => onEdit(key)}
     />
   );
 }

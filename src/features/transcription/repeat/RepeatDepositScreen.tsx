@@ -1,136 +1,67 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
-import { FieldMessage } from '@/components/forms';
-import { Button, Footnote, Screen } from '@/components/ui';
+import { useDiscardGuard } from '@/components/forms';
 import {
-  buildSchedulePreview,
   getDefaultSchedule,
+  parseRupees,
   type MonthIndex,
+  type PaymentMethod,
+  type Rupees,
   type ScheduleOverride,
   type ScheduleOverrides,
-  type SchedulePreviewRow,
 } from '@/domain';
 import type { AccountScreenProps } from '@/features/navigation';
 import { useToday } from '@/stores';
-import { SPACING } from '@/theme';
 
-import { BatchList } from '../batch/BatchList';
-import { BatchSummary } from '../batch/BatchSummary';
-import { useBatch } from '../batch/useBatch';
-import { EditRowSheet } from './EditRowSheet';
-import { NewBalanceRow } from './NewBalanceRow';
-import { PreviewRow } from './PreviewRow';
-import { RepeatAmountField } from './RepeatAmountField';
-import { ScheduleCard } from './ScheduleCard';
-import { parseCopiedAmount, useAmountForm, type AmountFormValues } from './useAmountForm';
+import { returnToOverview } from '../returnToOverview';
+import { PreviewStep } from './PreviewStep';
+import { ScheduleStep } from './ScheduleStep';
+import { useAmountForm } from './useAmountForm';
 
+/** Holds the input of both steps, so that returning to the schedule loses nothing. */
 export function RepeatDepositScreen({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const { profile } = account;
-  const { control, handleSubmit } = useAmountForm('');
-  const [previewText, setPreviewText] = useState('');
-  const amount = parseCopiedAmount(previewText);
+  const { control, handleSubmit, formState } = useAmountForm('');
   const [defaultSchedule] = useState(() => getDefaultSchedule(account, today));
   const [schedule, setSchedule] = useState(defaultSchedule);
+  const [method, setMethod] = useState<PaymentMethod>('cash');
   const [overrides, setOverrides] = useState<ScheduleOverrides>({});
-  const [editedRow, setEditedRow] = useState<SchedulePreviewRow | null>(null);
-  const isDirty =
-    previewText !== '' || schedule !== defaultSchedule || Object.keys(overrides).length > 0;
-  const batch = useBatch(account, isDirty);
-
-  const rows = useMemo(
-    () => buildSchedulePreview(batch.baseAccount, { schedule, amount, overrides }, today),
-    [batch.baseAccount, schedule, amount, overrides, today],
+  /** `null` during the schedule step. */
+  const [previewAmount, setPreviewAmount] = useState<Rupees | null>(null);
+  const { discardDialog, leaveForm } = useDiscardGuard(
+    formState.isDirty || schedule !== defaultSchedule,
   );
-  const includedRows = rows.filter((row) => row.isIncluded);
-  const depositCount = includedRows.length;
-  const checks = rows.flatMap((row) => row.check ?? []);
-  const isReversed = schedule.endDate < schedule.startDate;
-  const scheduleError =
-    rows.length === 0
-      ? t(`transcription.repeat.${isReversed ? 'endBeforeStart' : 'noDates'}`)
-      : undefined;
 
-  const overrideRow = useCallback((key: MonthIndex, override: ScheduleOverride) => {
+  function overrideRow(key: MonthIndex, override: ScheduleOverride): void {
     setOverrides((current) => ({ ...current, [key]: { ...current[key], ...override } }));
-  }, []);
-
-  const renderRow = useCallback(
-    (row: SchedulePreviewRow) => (
-      <PreviewRow profile={profile} row={row} onOverride={overrideRow} onEdit={setEditedRow} />
-    ),
-    [profile, overrideRow],
-  );
-
-  /** Rebuilds the rows from `amountText`, because the preview can lag behind the field. */
-  function saveSchedule({ amountText }: AmountFormValues): Promise<void> {
-    const input = { schedule, overrides, amount: parseCopiedAmount(amountText) };
-    const currentRows = buildSchedulePreview(batch.baseAccount, input, today);
-    return batch.submitBatch(currentRows.map((row) => row.check));
   }
 
-  const header = (
-    <View style={styles.header}>
-      <RepeatAmountField control={control} onPreviewText={setPreviewText} />
-      <ScheduleCard
-        profile={profile}
-        schedule={schedule}
-        method={batch.method}
-        error={scheduleError}
-        onChange={setSchedule}
-        onChangeMethod={batch.setMethod}
-      />
-      {rows.length > 0 && (
-        <>
-          <Footnote>{t('transcription.repeat.previewHint')}</Footnote>
-          <BatchSummary account={account} lines={includedRows} />
-        </>
-      )}
-    </View>
-  );
-
-  const footer = (
-    <>
-      <FieldMessage error={batch.describeRejection(checks)} />
-      {amount !== null && <NewBalanceRow account={batch.baseAccount} checks={checks} />}
-      <Button
-        label={
-          depositCount === 0
-            ? t('common.save')
-            : t('transcription.batch.save', { count: depositCount })
-        }
-        disabled={depositCount === 0}
-        onPress={handleSubmit(saveSchedule, () => batch.setScrollRequest({ index: null }))}
-      />
-    </>
-  );
-
   return (
-    <Screen kind="form" holdsList title={t('transcription.repeat.title')} footer={footer}>
-      <BatchList
-        rows={rows}
-        header={header}
-        scrollRequest={batch.scrollRequest}
-        keyboardDismissMode="on-drag"
-        renderRow={renderRow}
-      />
-      {editedRow && (
-        <EditRowSheet
+    <>
+      {previewAmount === null ? (
+        <ScheduleStep
           profile={profile}
-          row={editedRow}
-          onClose={() => setEditedRow(null)}
-          onConfirm={(override) => {
-            overrideRow(editedRow.key, override);
-            setEditedRow(null);
-          }}
+          amountControl={control}
+          schedule={schedule}
+          method={method}
+          onChangeSchedule={setSchedule}
+          onChangeMethod={setMethod}
+          onSubmit={handleSubmit(({ amountText }) => setPreviewAmount(parseRupees(amountText)))}
+        />
+      ) : (
+        <PreviewStep
+          account={account}
+          amount={previewAmount}
+          schedule={schedule}
+          method={method}
+          overrides={overrides}
+          onOverride={overrideRow}
+          onBack={() => setPreviewAmount(null)}
+          onSaved={() => leaveForm(() => returnToOverview(profile.id))}
         />
       )}
-      {batch.overlays}
-    </Screen>
+      {discardDialog}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACING.md } });

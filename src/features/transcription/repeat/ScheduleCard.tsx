@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -37,7 +36,7 @@ interface ScheduleCardProps {
   onChangeMethod: (method: PaymentMethod) => void;
 }
 
-export const ScheduleCard = memo(function ScheduleCard(props: ScheduleCardProps) {
+export function ScheduleCard(props: ScheduleCardProps) {
   const { profile, schedule, method, error, onChange, onChangeMethod } = props;
   const { t } = useTranslation();
   const { formatMonthName } = useDateFormatter();
@@ -62,7 +61,7 @@ export const ScheduleCard = memo(function ScheduleCard(props: ScheduleCardProps)
       />
       <FieldRow>
         <SelectField
-          label={t('transcription.repeat.day')}
+          label={t(`transcription.repeat.day.${schedule.mode}`)}
           choices={DAY_CHOICES}
           value={schedule.dayOfMonth}
           onChange={(dayOfMonth) => onChange({ ...schedule, dayOfMonth })}
@@ -95,6 +94,6 @@ export const ScheduleCard = memo(function ScheduleCard(props: ScheduleCardProps)
       <PaymentMethodControl value={method} onChange={onChangeMethod} />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({ card: { padding: SPACING.md, gap: SPACING.sm } });

@@ -1,17 +1,11 @@
 import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { COPIED_AMOUNT_RANGE, findAmountProblem, parseRupees, type Rupees } from '@/domain';
+import { COPIED_AMOUNT_RANGE, parseRupees } from '@/domain';
 import { describeAmountProblem } from '@/i18n';
 
 export interface AmountFormValues {
   amountText: string;
-}
-
-/** Returns `null` unless `text` is a valid amount for a copied deposit. */
-export function parseCopiedAmount(text: string): Rupees | null {
-  const amount = parseRupees(text);
-  return findAmountProblem(amount, COPIED_AMOUNT_RANGE) === null ? amount : null;
 }
 
 /** A form of one copied amount. */

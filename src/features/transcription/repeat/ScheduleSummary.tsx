@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon, ListGroup, ListRow } from '@/components/ui';
+import { formatRupees, type DepositSchedule, type PaymentMethod, type Rupees } from '@/domain';
+import { useDateFormatter } from '@/i18n';
+
+interface ScheduleSummaryProps {
+  amount: Rupees;
+  schedule: DepositSchedule;
+  method: PaymentMethod;
+  onEdit: () => void;
+}
+
+export function ScheduleSummary({ amount, schedule, method, onEdit }: ScheduleSummaryProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  return (
+    <ListGroup>
+      <ListRow
+        icon="repeat"
+        title={t(`common.amountPerPeriod.${schedule.mode}`, { amount: formatRupees(amount) })}
+        subtitle={t('transcription.repeat.scheduleSummary', {
+          startDate: formatDate(schedule.startDate),
+          endDate: formatDate(schedule.endDate),
+          method: t(`common.method.${method}`),
+        })}
+        trailing={<Icon name="pencil-outline" size={20} color="primary" />}
+        accessibilityHint={t('transcription.repeat.editScheduleHint')}
+        onPress={onEdit}
+      />
+    </ListGroup>
+  );
+}
