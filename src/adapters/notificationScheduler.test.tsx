@@ -136,7 +136,7 @@ describe('subscribeToTaps', () => {
     responseListeners.forEach((listener) => listener(response));
   }
 
-  function subscribe() {
+  function recordTaps() {
     const profileIds = [];
     const unsubscribe = createNotificationScheduler().subscribeToTaps((id) => profileIds.push(id));
     return { profileIds, unsubscribe };
@@ -155,38 +155,38 @@ describe('subscribeToTaps', () => {
 
   it('reports the tap that launched the app', () => {
     tapNotification();
-    expect(subscribe().profileIds).toEqual(['profile-1']);
+    expect(recordTaps().profileIds).toEqual(['profile-1']);
   });
 
   it('reports a launch tap once when it also arrives as an event', () => {
     tapNotification();
-    const { profileIds } = subscribe();
+    const { profileIds } = recordTaps();
     tapNotification();
     expect(profileIds).toEqual(['profile-1']);
   });
 
   it('does not repeat a reported tap to a later subscriber', () => {
-    const { unsubscribe } = subscribe();
+    const { unsubscribe } = recordTaps();
     tapNotification();
     unsubscribe();
-    expect(subscribe().profileIds).toEqual([]);
+    expect(recordTaps().profileIds).toEqual([]);
   });
 
   it('reports each delivery of a repeating notification', () => {
-    const { profileIds } = subscribe();
+    const { profileIds } = recordTaps();
     tapNotification({ date: 1 });
     tapNotification({ date: 2 });
     expect(profileIds).toEqual(['profile-1', 'profile-1']);
   });
 
   it('ignores a notification without a profile id', () => {
-    const { profileIds } = subscribe();
+    const { profileIds } = recordTaps();
     tapNotification({ data: {} });
     expect(profileIds).toEqual([]);
   });
 
   it('stops reporting after unsubscribe', () => {
-    const { profileIds, unsubscribe } = subscribe();
+    const { profileIds, unsubscribe } = recordTaps();
     unsubscribe();
     tapNotification();
     expect(profileIds).toEqual([]);

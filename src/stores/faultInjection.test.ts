@@ -5,18 +5,14 @@ import { failWrite } from '../../dev/fakes/fakeStorage';
 import { createTestDevice, FULL_DATA } from '../../tests/support/storeFixtures';
 import { changeSettings, putRecords, removeProfile } from './updates';
 
-async function createEmptyDevice() {
-  return createTestDevice();
-}
-
 /** Holds `FULL_DATA`, with the demo family as its previous data. */
-async function createUsedDevice() {
+async function createPopulatedDevice() {
   const device = await createTestDevice(DEMO_FAMILY);
   await (await device.launchStore()).getState().replaceAll(FULL_DATA);
   return device;
 }
 
-async function createDamagedDevice() {
+async function createCorruptDevice() {
   const device = await createTestDevice(FULL_DATA);
   device.storage.items.set('tanaya/1/deposits', '{"schemaVersion":1,"val');
   return device;
@@ -26,15 +22,19 @@ const NEW_DEPOSIT = buildDeposit('profile-1', '2025-06-01', 1_000);
 const EDITED_DEPOSIT = { ...FULL_DATA.deposits[0], amount: 7_500 };
 
 const SCENARIOS = [
-  ['first write', createEmptyDevice, (state) => state.commit(changeSettings({ theme: 'dark' }))],
-  ['add', createUsedDevice, (state) => state.commit(putRecords('deposits', [NEW_DEPOSIT]))],
-  ['edit', createUsedDevice, (state) => state.commit(putRecords('deposits', [EDITED_DEPOSIT]))],
-  ['cascade delete', createUsedDevice, (state) => state.commit(removeProfile('profile-2'))],
-  ['import', createUsedDevice, (state) => state.replaceAll(DEMO_FAMILY)],
-  ['import over damaged data', createDamagedDevice, (state) => state.replaceAll(DEMO_FAMILY)],
-  ['undoing an import', createUsedDevice, (state) => state.swapWithPrevious()],
-  ['erase', createUsedDevice, (state) => state.eraseAll()],
-  ['erase of damaged data', createDamagedDevice, (state) => state.eraseAll()],
+  ['first write', createTestDevice, (state) => state.commit(changeSettings({ theme: 'dark' }))],
+  ['add', createPopulatedDevice, (state) => state.commit(putRecords('deposits', [NEW_DEPOSIT]))],
+  [
+    'edit',
+    createPopulatedDevice,
+    (state) => state.commit(putRecords('deposits', [EDITED_DEPOSIT])),
+  ],
+  ['cascade delete', createPopulatedDevice, (state) => state.commit(removeProfile('profile-2'))],
+  ['import', createPopulatedDevice, (state) => state.replaceAll(DEMO_FAMILY)],
+  ['import over corrupt data', createCorruptDevice, (state) => state.replaceAll(DEMO_FAMILY)],
+  ['undoing an import', createPopulatedDevice, (state) => state.swapWithPrevious()],
+  ['erase', createPopulatedDevice, (state) => state.eraseAll()],
+  ['erase of corrupt data', createCorruptDevice, (state) => state.eraseAll()],
 ];
 
 /** Each injects its fault at the write numbered `faultIndex`. */
@@ -63,7 +63,7 @@ async function readState(store) {
   return { status, data, previousData: hasPreviousData ? await readPreviousData() : null };
 }
 
-async function restart(items) {
+async function readStateAfterRestart(items) {
   const restartedDevice = await createTestDevice();
   items.forEach((value, key) => restartedDevice.storage.items.set(key, value));
   return readState(await restartedDevice.launchStore());
@@ -100,7 +100,7 @@ describe.each(SCENARIOS)('%s', (_name, createDevice, runOperation) => {
     const { device, oldState, newState } = await recordRun();
 
     expect(newState).not.toEqual(oldState);
-    expect(await restart(device.storage.items)).toEqual(newState);
+    expect(await readStateAfterRestart(device.storage.items)).toEqual(newState);
   });
 
   it('is wholly old or wholly new after a crash at any write', async () => {
@@ -108,7 +108,7 @@ describe.each(SCENARIOS)('%s', (_name, createDevice, runOperation) => {
 
     expect(crashImages.length).toBeGreaterThan(0);
     for (const items of crashImages) {
-      expect([oldState, newState]).toContainEqual(await restart(items));
+      expect([oldState, newState]).toContainEqual(await readStateAfterRestart(items));
     }
   });
 
@@ -126,7 +126,7 @@ describe.each(SCENARIOS)('%s', (_name, createDevice, runOperation) => {
       const { runs } = await runWithEachFault(injectFault);
 
       for (const { device, store } of runs) {
-        expect(await restart(device.storage.items)).toEqual(await readState(store));
+        expect(await readStateAfterRestart(device.storage.items)).toEqual(await readState(store));
       }
     });
 
@@ -135,7 +135,7 @@ describe.each(SCENARIOS)('%s', (_name, createDevice, runOperation) => {
 
       for (const { device, store } of runs.filter((run) => run.problemKind !== undefined)) {
         await runOperation(store.getState());
-        expect(await restart(device.storage.items)).toEqual(newState);
+        expect(await readStateAfterRestart(device.storage.items)).toEqual(newState);
       }
     });
   });

@@ -18,8 +18,6 @@ import {
   type Snapshot,
 } from './storageFormat';
 
-export type Repository = ReturnType<typeof createRepository>;
-
 function ignoreFailure(): void {}
 
 /**
@@ -68,6 +66,7 @@ export function createRepository(storage: KeyValueStorage) {
     names: readonly CollectionName[],
     previous: Snapshot | undefined,
   ): Promise<void> {
+    if (exceedsDataLimit(data)) throw new DataError({ kind: 'storageFull' });
     const keys = await listKeys();
     const basePointer = pointer ?? EMPTY_POINTER;
     const generation = getNextGeneration([...keys, ...listReferencedKeys(basePointer)]);
@@ -75,9 +74,8 @@ export function createRepository(storage: KeyValueStorage) {
       key: getCollectionKey(generation, name),
       text: serializeCollection(data[name]),
     }));
-    if (exceedsDataLimit(data)) throw new DataError({ kind: 'storageFull' });
 
-    // The pointer precedes the first collection key, so that keys without a pointer mean damage.
+    // The pointer precedes the first collection key, so keys without a pointer are corrupt.
     if (keys.length === 0) await writePointer(EMPTY_POINTER);
     await writeItems(items);
     const nextPointer = { ...basePointer, current: { ...basePointer.current }, previous };
@@ -136,7 +134,7 @@ export function createRepository(storage: KeyValueStorage) {
     /** Makes all data unreachable in one write. `removeAllKeys`, or the next load, deletes it. */
     markErased: (): Promise<void> => writePointer(EMPTY_POINTER),
 
-    /** Call it after `markErased`. The pointer goes last, so an interruption is not damage. */
+    /** Call it after `markErased`. The pointer goes last, so an interrupted call stays loadable. */
     async removeAllKeys(): Promise<void> {
       await removeUnreferencedKeys(await listKeys(), EMPTY_POINTER);
       await storage.removeItems([POINTER_KEY]);

@@ -6,6 +6,8 @@ export const SCHEMA_VERSION = 1;
 
 /** Android cannot read back a value over about 2 MB, and holds 6 MB: three snapshots of this. */
 const MAX_DATA_BYTES = 1_500_000;
+/** The longest UTF-8 encoding of one UTF-16 code unit. */
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export const KEY_PREFIX = 'tanaya/';
 export const POINTER_KEY = `${KEY_PREFIX}pointer`;
@@ -55,25 +57,22 @@ export function getNextGeneration(keys: readonly string[]): number {
   return Math.max(EMPTY_GENERATION, ...generations.filter(Number.isInteger)) + 1;
 }
 
-export function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
-
 type Collection = AppData[CollectionName];
 
-// Collections are immutable, so a save measures only those that it writes.
-const byteCounts = new WeakMap<Collection, number>();
+// Collections are immutable, so the size check and the write share one serialization.
+const serializedCollections = new WeakMap<Collection, string>();
 
 export function serializeCollection(collection: Collection): string {
-  const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, value: collection });
-  byteCounts.set(collection, countBytes(text));
+  const text =
+    serializedCollections.get(collection) ??
+    JSON.stringify({ schemaVersion: SCHEMA_VERSION, value: collection });
+  serializedCollections.set(collection, text);
   return text;
 }
 
 export function exceedsDataLimit(data: AppData): boolean {
-  let totalBytes = 0;
-  for (const name of COLLECTION_NAMES) {
-    totalBytes += byteCounts.get(data[name]) ?? countBytes(serializeCollection(data[name]));
-  }
-  return totalBytes > MAX_DATA_BYTES;
+  const texts = COLLECTION_NAMES.map((name) => serializeCollection(data[name]));
+  const codeUnitCount = texts.reduce((total, text) => total + text.length, 0);
+  if (codeUnitCount * MAX_BYTES_PER_CODE_UNIT <= MAX_DATA_BYTES) return false;
+  return new TextEncoder().encode(texts.join('')).length > MAX_DATA_BYTES;
 }

@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { OFFICIAL_RATES } from '@/data/rates';
 import {
   listAccounts,
@@ -11,12 +9,17 @@ import {
   type IsoDate,
 } from '@/domain';
 
+/** zustand's `shallow` would build a `Map` of each array. */
+function hasSameItems(left: readonly unknown[], right: readonly unknown[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
+
 function isSameAccount(left: Account, right: Account): boolean {
   return (
     left.profile === right.profile &&
-    shallow(left.deposits, right.deposits) &&
-    shallow(left.withdrawals, right.withdrawals) &&
-    shallow(left.confirmedBalances, right.confirmedBalances)
+    hasSameItems(left.deposits, right.deposits) &&
+    hasSameItems(left.withdrawals, right.withdrawals) &&
+    hasSameItems(left.confirmedBalances, right.confirmedBalances)
   );
 }
 
@@ -33,9 +36,9 @@ export function createSummarySelector() {
     const { profiles, deposits, withdrawals, confirmedBalances, rateEntries } = data;
     const sharedInputs = [rateEntries, today];
     const inputs = [profiles, deposits, withdrawals, confirmedBalances, ...sharedInputs];
-    if (inputs.every((input, index) => input === lastInputs[index])) return summaries;
+    if (hasSameItems(inputs, lastInputs)) return summaries;
 
-    const reusableSummaries = shallow(sharedInputs, lastSharedInputs) ? summaries : [];
+    const reusableSummaries = hasSameItems(sharedInputs, lastSharedInputs) ? summaries : [];
     const rates = mergeRates(OFFICIAL_RATES, rateEntries);
     summaries = listAccounts(data).map(
       (account) =>

@@ -10,9 +10,13 @@ export function putRecords<Name extends ListName>(
   records: readonly RecordOf<Name>[],
 ): DataUpdate {
   return (data) => {
-    const allRecords: readonly { id: string }[] = [...data[listName], ...records];
-    const recordsById = new Map(allRecords.map((record) => [record.id, record]));
-    return { ...data, [listName]: [...recordsById.values()] };
+    const pendingRecords = new Map<string, object>(records.map((record) => [record.id, record]));
+    const updatedRecords = data[listName].map((storedRecord) => {
+      const replacement = pendingRecords.get(storedRecord.id);
+      if (replacement) pendingRecords.delete(storedRecord.id);
+      return replacement ?? storedRecord;
+    });
+    return { ...data, [listName]: updatedRecords.concat([...pendingRecords.values()]) };
   };
 }
 

@@ -12,8 +12,11 @@ import { DataError } from './DataError';
 
 function listNewRecords(current: readonly object[], next: readonly object[]): object[] {
   if (current === next) return [];
-  const currentRecords = new Set(current);
-  return next.filter((record) => !currentRecords.has(record));
+  // A change usually appends, so only the records after the common prefix need a lookup.
+  const prefixLength = next.findIndex((record, index) => record !== current[index]);
+  if (prefixLength === -1) return [];
+  const currentRecords = new Set(current.slice(prefixLength));
+  return next.slice(prefixLength).filter((record) => !currentRecords.has(record));
 }
 
 function hasChangedLists(currentData: AppData, nextData: AppData): boolean {

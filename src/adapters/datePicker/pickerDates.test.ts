@@ -5,7 +5,9 @@ import { addDays, toIsoDate } from '@/domain';
 
 import { toPickerDates } from './pickerDates';
 
-const isoDates = fc.integer({ min: 0, max: 20_000 }).map((count) => addDays('2000-01-01', count));
+const dateArbitrary = fc
+  .integer({ min: 0, max: 20_000 })
+  .map((count) => addDays('2000-01-01', count));
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -23,7 +25,7 @@ describe('toPickerDates', () => {
   it('keeps every calendar date east of UTC', () => {
     vi.stubEnv('TZ', 'Asia/Kolkata');
     fc.assert(
-      fc.property(isoDates, (date) => {
+      fc.property(dateArbitrary, (date) => {
         const dates = toPickerDates({ value: date, minimumDate: date, maximumDate: date });
         expect(Object.values(dates).map(toIsoDate)).toEqual([date, date, date]);
       }),

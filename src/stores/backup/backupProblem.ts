@@ -77,8 +77,8 @@ function locateReferenceProblem(data: AppData, problem: ReferenceProblem): Recor
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
     const prefix = data[listName].slice(0, middleIndex + 1);
     const prefixProblem = findIntegrityProblem({ ...data, [listName]: prefix });
-    if (prefixProblem?.kind === kind && prefixProblem.listName === listName)
-      highIndex = middleIndex;
+    const hasProblem = prefixProblem?.kind === kind && prefixProblem.listName === listName;
+    if (hasProblem) highIndex = middleIndex;
     else lowIndex = middleIndex + 1;
   }
   return locateRecord(listName, lowIndex, data[listName][lowIndex]);
