@@ -1,7 +1,7 @@
 import { DEMO_FAMILY } from '../../dev/demoFamily';
 import type { Scene } from '../support/scene';
 
-const OWN_RATES = {
+const USER_RATES_DATA = {
   ...DEMO_FAMILY,
   rateEntries: [
     { id: 'rate-1', effectiveFrom: '2027-01-01', ratePercent: 8.15 },
@@ -32,7 +32,12 @@ export const SETTINGS_SCENES: Scene[] = [
     prepare: ({ t, pressButton }) => pressButton(t('settings.erase.title')),
   },
   { name: 'settings-rates-assumed', url: '/settings/rates' },
-  { name: 'settings-rates-own', url: '/settings/rates', data: OWN_RATES, today: '2027-10-10' },
+  {
+    name: 'settings-rates-own',
+    url: '/settings/rates',
+    data: USER_RATES_DATA,
+    today: '2027-10-10',
+  },
   {
     name: 'settings-rates-confirmed',
     url: '/settings/rates',
@@ -41,8 +46,23 @@ export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'settings-rates-edit',
     url: '/settings/rates',
-    data: OWN_RATES,
+    data: USER_RATES_DATA,
     prepare: ({ pressButton }) => pressButton('7.9%'),
+  },
+  {
+    name: 'settings-rates-duplicate',
+    url: '/settings/rates',
+    data: {
+      ...DEMO_FAMILY,
+      rateEntries: [
+        ...USER_RATES_DATA.rateEntries,
+        { id: 'rate-3', effectiveFrom: '2027-04-01', ratePercent: 8.1 },
+      ],
+    },
+    async prepare({ t, pressButton }) {
+      await pressButton(t('settings.rates.add'));
+      await pressButton(t('common.save'));
+    },
   },
   {
     name: 'settings-rates-quarters',

@@ -12,7 +12,7 @@ import { ReplaceSheet } from './ReplaceSheet';
 export function PreviousDataRow() {
   const { t } = useTranslation();
   const { readPreviousData, swapWithPrevious } = useStores().dataStore.getState();
-  const reportFailure = useWriteReporter();
+  const reportWrite = useWriteReporter();
   const [previousData, setPreviousData] = useState<AppData | null>(null);
   return (
     <>
@@ -21,7 +21,7 @@ export function PreviousDataRow() {
         tone="warning"
         title={t('backup.previous.title')}
         subtitle={t('backup.previous.subtitle')}
-        onPress={() => reportFailure(readPreviousData().then(setPreviousData))}
+        onPress={() => reportWrite(readPreviousData().then(setPreviousData))}
       />
       {previousData && (
         <ReplaceSheet

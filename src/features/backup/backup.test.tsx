@@ -195,7 +195,7 @@ describe('import', () => {
 describe('recovery', () => {
   const DEPOSITS_KEY = 'tanaya/1/deposits';
 
-  async function launchDamagedApp() {
+  async function launchCorruptApp() {
     const intactItems = await buildStorageItems(DEMO_FAMILY);
     const storageItems = { ...intactItems, [DEPOSITS_KEY]: intactItems[DEPOSITS_KEY].slice(0, 99) };
     const app = await renderApp({ storageItems });
@@ -204,7 +204,7 @@ describe('recovery', () => {
   }
 
   it('writes nothing until the user confirms', async () => {
-    const { device, storageItems } = await launchDamagedApp();
+    const { device, storageItems } = await launchCorruptApp();
     await pressButton('Try again');
     await pressButton(/^Start afresh/);
     await pressButton('Cancel');
@@ -214,14 +214,14 @@ describe('recovery', () => {
   });
 
   it('says when a retry fails', async () => {
-    await launchDamagedApp();
+    await launchCorruptApp();
     await pressButton('Try again');
 
     expect(screen.getByText('Your records still could not be opened.')).toBeOnTheScreen();
   });
 
   it('opens the app when a retry succeeds', async () => {
-    const { device, intactItems } = await launchDamagedApp();
+    const { device, intactItems } = await launchCorruptApp();
     device.storage.items.set(DEPOSITS_KEY, intactItems[DEPOSITS_KEY]);
     await pressButton('Try again');
 
@@ -229,14 +229,14 @@ describe('recovery', () => {
   });
 
   it('shares every stored value as it is', async () => {
-    const { device, storageItems } = await launchDamagedApp();
+    const { device, storageItems } = await launchCorruptApp();
     await pressButton(/^Share the raw data/);
 
     expect(JSON.parse(device.files.shared[0].content)).toEqual(storageItems);
   });
 
   it('opens the app on a restored backup', async () => {
-    const { readStoredData } = await launchDamagedApp();
+    const { readStoredData } = await launchCorruptApp();
     await pressButton(/^Restore a backup/);
     await pressButton('Replace my records');
 
@@ -245,7 +245,7 @@ describe('recovery', () => {
   });
 
   it('starts afresh at the disclaimer', async () => {
-    await launchDamagedApp();
+    await launchCorruptApp();
     await pressButton(/^Start afresh/);
     await pressButton('Erase everything');
 

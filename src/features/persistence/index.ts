@@ -1,2 +1,1 @@
-export { describeDataProblem } from './describeDataProblem';
 export { useCommit, useWriteReporter } from './useCommit';

@@ -7,14 +7,18 @@ import { getQuarterStart, getRateOn, isRateAssumed } from '@/domain';
 import { useServices } from '@/services';
 import { useCollection, useRates, useToday } from '@/stores';
 
+import { getQuarterEnd } from './quarters';
+import { RateChart } from './RateChart';
+import { useConfirmedThroughText } from './useConfirmedThroughText';
+import { usePeriodFormatter } from './usePeriodFormatter';
 import { useRateActions } from './useRateActions';
-import { useRateLabels } from './useRateLabels';
 
 /** This quarter's rate. While it is assumed, one tap confirms it. */
 export function CurrentRateCard() {
   const { t } = useTranslation();
   const { idGenerator } = useServices();
-  const { formatQuarter, confirmedThroughText } = useRateLabels();
+  const { formatQuarter } = usePeriodFormatter();
+  const confirmedThroughText = useConfirmedThroughText();
   const { saveRate } = useRateActions();
   const quarter = getQuarterStart(useToday());
   const rate = getRateOn(useRates(), quarter);
@@ -38,6 +42,7 @@ export function CurrentRateCard() {
             {confirmedThroughText}
           </AppText>
         </View>
+        <RateChart lastDate={getQuarterEnd(quarter)} />
       </HeroCard>
       {isAssumed && (
         <Notice

@@ -2,25 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
-import { addDays, SCHEME_START_DATE } from '@/domain';
 
-import { useRateLabels } from './useRateLabels';
+import { listRatePeriods } from './ratePeriods';
+import { usePeriodFormatter } from './usePeriodFormatter';
 
-/** Newest first. The oldest period starts with the scheme, partway through its quarter. */
-const OFFICIAL_PERIODS = OFFICIAL_RATES.rates
-  .map(({ effectiveFrom, ratePercent }, index) => {
-    const nextDate = OFFICIAL_RATES.rates[index + 1]?.effectiveFrom;
-    return {
-      ratePercent,
-      firstDate: index === 0 ? SCHEME_START_DATE : effectiveFrom,
-      lastDate: nextDate ? addDays(nextDate, -1) : OFFICIAL_RATES.confirmedThrough,
-    };
-  })
-  .reverse();
+const { rates, confirmedThrough } = OFFICIAL_RATES;
+const OFFICIAL_PERIODS = listRatePeriods(rates, confirmedThrough).reverse();
 
 export function OfficialRateList() {
   const { t } = useTranslation();
-  const { formatPeriod } = useRateLabels();
+  const { formatPeriod } = usePeriodFormatter();
   return (
     <ListGroup title={t('settings.rates.officialHeading')}>
       {OFFICIAL_PERIODS.map(({ firstDate, lastDate, ratePercent }) => (

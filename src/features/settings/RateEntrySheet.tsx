@@ -14,8 +14,8 @@ import { useCollection, useRates, useToday } from '@/stores';
 import { listSelectableQuarters } from './quarters';
 import { RateField } from './RateField';
 import { rateTextSchema } from './rateTextSchema';
+import { usePeriodFormatter } from './usePeriodFormatter';
 import { useRateActions } from './useRateActions';
-import { useRateLabels } from './useRateLabels';
 
 export interface RateEntryTarget {
   quarter: IsoDate;
@@ -30,7 +30,7 @@ export function RateEntrySheet({
 }: RateEntryTarget & { onClose: () => void }) {
   const { t } = useTranslation();
   const { idGenerator } = useServices();
-  const { formatQuarter } = useRateLabels();
+  const { formatQuarter } = usePeriodFormatter();
   const { saveRate, deleteRate } = useRateActions();
   const [id] = useState(() => entry?.id ?? idGenerator.createId());
   const otherEntries = useCollection('rateEntries').filter((other) => other.id !== id);

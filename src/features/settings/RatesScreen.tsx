@@ -10,13 +10,13 @@ import { CurrentRateCard } from './CurrentRateCard';
 import { OfficialRateList } from './OfficialRateList';
 import { listAssumedQuarters } from './quarters';
 import { RateEntrySheet, type RateEntryTarget } from './RateEntrySheet';
-import { useRateLabels } from './useRateLabels';
+import { usePeriodFormatter } from './usePeriodFormatter';
 
 const EDIT_ICON = <Icon name="pencil-outline" size={20} color="textSecondary" />;
 
 export function RatesScreen() {
   const { t } = useTranslation();
-  const { formatQuarter } = useRateLabels();
+  const { formatQuarter } = usePeriodFormatter();
   const today = useToday();
   const rates = useRates();
   const entries = sortRates(useCollection('rateEntries')).reverse();

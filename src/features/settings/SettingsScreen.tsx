@@ -9,12 +9,12 @@ import { useSetting } from '@/stores';
 
 import { AppearanceGroup } from './AppearanceGroup';
 import { DefaultRateSheet } from './DefaultRateSheet';
-import { useRateLabels } from './useRateLabels';
+import { useConfirmedThroughText } from './useConfirmedThroughText';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const defaultRate = useSetting('defaultRate');
-  const { confirmedThroughText } = useRateLabels();
+  const confirmedThroughText = useConfirmedThroughText();
   const { isBackupDue, summary } = useBackupStatus();
   const [overlay, setOverlay] = useState<'defaultRate' | 'erase' | null>(null);
   const closeOverlay = () => setOverlay(null);

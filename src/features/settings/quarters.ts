@@ -8,7 +8,7 @@ import {
   type Rate,
 } from '@/domain';
 
-/** Lists the first days of the quarters from that of `firstDate` to that of `lastDate`, newest first. */
+/** Lists the start of each quarter that overlaps `firstDate` to `lastDate`, newest first. */
 function listQuarters(firstDate: IsoDate, lastDate: IsoDate): IsoDate[] {
   const firstQuarter = getQuarterStart(firstDate);
   const quarters: IsoDate[] = [];

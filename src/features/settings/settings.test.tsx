@@ -86,10 +86,10 @@ describe('rate history', () => {
     expect(screen.getByText('7.6%')).toBeOnTheScreen();
   });
 
-  it('starts the oldest period with the scheme', async () => {
-    await openRates();
+  it("describes the chart's range, with the user's rates", async () => {
+    await openRates([{ ...ENTRY, ratePercent: 7.25 }]);
 
-    expect(screen.getByText('Dec 2014 to Mar 2015')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Between 7.25% and 9.2% since 2014')).toBeOnTheScreen();
   });
 
   it("stores only this quarter's rate when one tap confirms it", async () => {

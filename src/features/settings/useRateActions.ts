@@ -4,13 +4,13 @@ import type { RateEntry } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { putRecords, removeRecords } from '@/stores';
 
-import { useRateLabels } from './useRateLabels';
+import { usePeriodFormatter } from './usePeriodFormatter';
 
 /** Each action offers Undo, and resolves to whether it was stored. */
 export function useRateActions() {
   const { t } = useTranslation();
   const commit = useCommit();
-  const { formatQuarter } = useRateLabels();
+  const { formatQuarter } = usePeriodFormatter();
 
   function saveRate(entry: RateEntry, replacedEntry?: RateEntry): Promise<boolean> {
     const quarter = formatQuarter(entry.effectiveFrom);

@@ -7,13 +7,13 @@ export const backup = {
   status: {
     noRecords: 'There are no records on this phone.',
     missing: 'Your records are only on this phone.',
-    outdated: 'You have made changes since.',
+    outdated: 'Your records have changed since.',
     current: 'It holds all your records.',
   },
   empty: {
     title: 'Have a backup?',
     message:
-      'Import it to get your profiles, deposits and plans on this phone. There is nothing here to back up yet.',
+      'This phone has no records yet. Import a backup to get your profiles, deposits and plans.',
   },
   onThisPhone: 'On this phone',
   restoreHeading: 'Restore',
@@ -50,7 +50,7 @@ export const backup = {
   },
   import: {
     action: 'Import a backup',
-    subtitle: 'You see what it holds first',
+    subtitle: 'See what is in it first',
     previewTitle: 'Restore this backup?',
     madeOn: 'Made on {{date}}',
     incomingTitle: 'The file holds',

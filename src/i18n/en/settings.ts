@@ -28,6 +28,10 @@ export const settings = {
     thisQuarter: 'This quarter · {{quarter}}',
     period: '{{firstMonth}} {{firstYear}} to {{lastMonth}} {{lastYear}}',
     periodInYear: '{{firstMonth}} to {{lastMonth}} {{lastYear}}',
+    chart: {
+      range: '{{lowest}}% to {{highest}}%',
+      description: 'Between {{lowest}}% and {{highest}}% since {{firstYear}}',
+    },
     assumed: {
       title: 'This rate is assumed',
       message: 'Is it still {{rate}}%? Confirm it, or add the new rate.',

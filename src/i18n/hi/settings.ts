@@ -17,8 +17,8 @@ export const settings: Translation<typeof english> = {
   theme: {
     title: 'थीम',
     system: 'फ़ोन जैसी',
-    light: 'हल्की',
-    dark: 'गहरी',
+    light: 'लाइट',
+    dark: 'डार्क',
   },
   language: {
     title: 'भाषा',
@@ -30,6 +30,10 @@ export const settings: Translation<typeof english> = {
     thisQuarter: 'यह तिमाही · {{quarter}}',
     period: '{{firstMonth}} {{firstYear}} से {{lastMonth}} {{lastYear}}',
     periodInYear: '{{firstMonth}} से {{lastMonth}} {{lastYear}}',
+    chart: {
+      range: '{{lowest}}% से {{highest}}%',
+      description: '{{firstYear}} से अब तक {{lowest}}% और {{highest}}% के बीच',
+    },
     assumed: {
       title: 'यह दर अनुमानित है',
       message: 'क्या दर अब भी {{rate}}% है? इसे पक्का करें, या नई दर जोड़ें।',

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { OFFICIAL_RATES } from '@/data/rates';
 import { getMonthIndex, getYear, type IsoDate } from '@/domain';
 import { useDateFormatter } from '@/i18n';
-import { useCollection } from '@/stores';
 
-import { getConfirmedThrough, getQuarterEnd } from './quarters';
+import { getQuarterEnd } from './quarters';
 
-export function useRateLabels() {
+export function usePeriodFormatter() {
   const { t } = useTranslation();
-  const { formatDate, formatShortMonthName } = useDateFormatter();
-  const confirmedThrough = getConfirmedThrough(OFFICIAL_RATES, useCollection('rateEntries'));
+  const { formatShortMonthName } = useDateFormatter();
 
   /** `Apr to Sep 2016`, or `Apr 2015 to Mar 2016` across years. */
   function formatPeriod(firstDate: IsoDate, lastDate: IsoDate): string {
@@ -24,11 +21,9 @@ export function useRateLabels() {
     return t(isOneYear ? 'settings.rates.periodInYear' : 'settings.rates.period', parts);
   }
 
-  return {
-    formatPeriod,
-    formatQuarter: (quarter: IsoDate) => formatPeriod(quarter, getQuarterEnd(quarter)),
-    confirmedThroughText: t('settings.rates.confirmedThrough', {
-      date: formatDate(confirmedThrough),
-    }),
-  };
+  function formatQuarter(quarter: IsoDate): string {
+    return formatPeriod(quarter, getQuarterEnd(quarter));
+  }
+
+  return { formatPeriod, formatQuarter };
 }

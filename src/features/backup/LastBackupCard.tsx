@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, HeroCard, Icon } from '@/components/ui';
+import { SPACING } from '@/theme';
+
+import { useBackupStatus } from './useBackupStatus';
+
+export function LastBackupCard() {
+  const { t } = useTranslation();
+  const { status, isBackupDue, dateText } = useBackupStatus();
+  return (
+    <HeroCard accessible>
+      <View>
+        {dateText && (
+          <AppText variant="caption" color="onHeroSecondary">
+            {t('backup.lastBackup')}
+          </AppText>
+        )}
+        <AppText variant="tabTitle" color="onHero">
+          {dateText ?? t('backup.noBackup')}
+        </AppText>
+      </View>
+      <View style={styles.status}>
+        <Icon
+          name={isBackupDue ? 'alert-outline' : 'check-circle-outline'}
+          size={20}
+          color="onHeroSecondary"
+        />
+        <AppText variant="bodySmall" color="onHeroSecondary" style={styles.statusText}>
+          {t(`backup.status.${status}`)}
+        </AppText>
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  statusText: { flex: 1 },
+});
