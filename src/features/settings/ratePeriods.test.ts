@@ -23,6 +23,12 @@ describe('listRatePeriods', () => {
     ]);
   });
 
+  it('leaves out a period that ends before the scheme starts', () => {
+    const rates = [{ effectiveFrom: '2010-01-01', ratePercent: 5 }, ...RATES];
+
+    expect(listRatePeriods(rates, '2016-06-30')[0].ratePercent).toBe(9.1);
+  });
+
   it('leaves out a rate that starts after lastDate', () => {
     expect(listRatePeriods(RATES, '2016-03-31').at(-1).ratePercent).toBe(9.2);
   });

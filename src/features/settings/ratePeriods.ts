@@ -9,7 +9,7 @@ export interface RatePeriod {
 /** Lists the periods of `sortedRates` from the scheme's start to `lastDate`, oldest first. */
 export function listRatePeriods(sortedRates: readonly Rate[], lastDate: IsoDate): RatePeriod[] {
   const rates = sortedRates.filter(({ effectiveFrom }) => effectiveFrom <= lastDate);
-  return rates.map(({ effectiveFrom, ratePercent }, index) => {
+  const periods = rates.map(({ effectiveFrom, ratePercent }, index) => {
     const nextRate = rates[index + 1];
     return {
       firstDate: getLaterDate(effectiveFrom, SCHEME_START_DATE),
@@ -17,4 +17,5 @@ export function listRatePeriods(sortedRates: readonly Rate[], lastDate: IsoDate)
       ratePercent,
     };
   });
+  return periods.filter((period) => period.lastDate >= SCHEME_START_DATE);
 }
