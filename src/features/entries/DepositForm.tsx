@@ -1,28 +1,23 @@
 import { useState } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useDiscardGuard } from '@/components/forms';
 import { Button, ButtonRow, IconButton, Screen, useIsLargeText } from '@/components/ui';
-import { parseRupees, type AccountSummary, type Deposit } from '@/domain';
+import { getEarlierDate, parseRupees, type AccountSummary, type Deposit } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { useDateFormatter } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, usePrivateAmountFormatter, useToday } from '@/stores';
 
 import { ConfirmedBalanceNotice } from './ConfirmedBalanceNotice';
-import { DepositAmountInput } from './DepositAmountInput';
+import { DepositAmountField } from './DepositAmountField';
 import { DepositDetailsCard } from './DepositDetailsCard';
-import {
-  toDeposit,
-  toDepositFormValues,
-  type DepositFormValues,
-  type DepositPrefill,
-} from './depositFormValues';
+import { toDeposit, toDepositFormValues, type DepositPrefill } from './depositFormValues';
 import { ArrearsNotice, DepositsEndedNotice, EarningFootnote } from './depositNotices';
 import { useDeleteEntry } from './useDeleteEntry';
-import { useDepositCheck } from './useDepositCheck';
+import { useDepositChecks } from './useDepositChecks';
 
 interface DepositFormProps {
   account: AccountSummary;
@@ -42,26 +37,23 @@ export function DepositForm({ account, storedDeposit, prefill }: DepositFormProp
   const deleteEntry = useDeleteEntry();
   const { profile } = account;
   const [id, setId] = useState(() => storedDeposit?.id ?? idGenerator.createId());
-  const { control, handleSubmit, formState, getValues, reset, setFocus } = useForm({
+  const { control, formState, getValues, reset, setFocus } = useForm({
     defaultValues: toDepositFormValues(account, storedDeposit ?? prefill),
   });
-  const { isDirty, isSubmitted } = formState;
-  const { discardDialog, leaveForm } = useDiscardGuard(isDirty);
-  const [amountText, chosenDate] = useWatch({ control, name: ['amountText', 'chosenDate'] });
-  const amount = parseRupees(amountText);
+  const [showsAllErrors, setShowsAllErrors] = useState(false);
+  const { discardDialog, leaveForm } = useDiscardGuard(formState.isDirty);
+  const chosenDate = useWatch({ control, name: 'chosenDate' });
   const date = chosenDate ?? today;
-  const draft = { id, amount, date, isEdit: storedDeposit !== undefined };
-  const check = useDepositCheck(account, draft);
-  const earliestDate = storedDeposit && storedDeposit.date < date ? storedDeposit.date : date;
+  const checks = useDepositChecks(account, { id, date, isEdit: storedDeposit !== undefined });
 
-  async function storeDeposit({ method, note }: DepositFormValues): Promise<boolean> {
-    if (check.dateError) {
+  async function storeDeposit(): Promise<boolean> {
+    const { amountText, method, note } = getValues();
+    const amount = parseRupees(amountText);
+    if (checks.dateError || amount === null || checks.findAmountError(amount)) {
+      setShowsAllErrors(true);
       // On a small screen the keyboard covers the date field.
-      Keyboard.dismiss();
-      return false;
-    }
-    if (amount === null || check.amountError) {
-      setFocus('amountText');
+      if (checks.dateError) Keyboard.dismiss();
+      else setFocus('amountText');
       return false;
     }
     const createdAt = storedDeposit?.createdAt ?? clock.getNow().toISOString();
@@ -76,12 +68,13 @@ export function DepositForm({ account, storedDeposit, prefill }: DepositFormProp
   }
 
   async function saveAndClose(): Promise<void> {
-    if (await handleSubmit(storeDeposit)()) leaveForm();
+    if (await storeDeposit()) leaveForm();
   }
 
   async function saveAndAddAnother(): Promise<void> {
-    if (!(await handleSubmit(storeDeposit)())) return;
+    if (!(await storeDeposit())) return;
     setId(idGenerator.createId());
+    setShowsAllErrors(false);
     setFocus('amountText');
     reset({ ...getValues(), amountText: '', note: '' });
   }
@@ -124,30 +117,25 @@ export function DepositForm({ account, storedDeposit, prefill }: DepositFormProp
       }
     >
       {!storedDeposit && <DepositsEndedNotice account={account} />}
-      <Controller
+      <DepositAmountField
         control={control}
-        name="amountText"
-        render={({ field: { ref, value, onChange } }) => (
-          <DepositAmountInput
-            ref={ref}
-            value={value}
-            onChangeText={onChange}
-            account={account}
-            check={check}
-            hasQuickAmounts={!storedDeposit}
-            isSubmitted={isSubmitted}
-            autoFocus={!storedDeposit && !prefill?.amount && account.phase === 'depositing'}
-          />
-        )}
+        account={account}
+        checks={checks}
+        hasQuickAmounts={!storedDeposit}
+        showsAllErrors={showsAllErrors}
+        autoFocus={!storedDeposit && !prefill?.amount && account.phase === 'depositing'}
       />
-      <ConfirmedBalanceNotice account={account} date={earliestDate} />
+      <ConfirmedBalanceNotice
+        account={account}
+        date={getEarlierDate(date, storedDeposit?.date ?? date)}
+      />
       <DepositDetailsCard
         control={control}
         minimumDate={profile.accountOpenDate}
-        dateError={isSubmitted || chosenDate !== null ? check.dateError : undefined}
+        dateError={showsAllErrors || chosenDate !== null ? checks.dateError : undefined}
       />
-      {!check.dateError && <EarningFootnote date={date} />}
-      {storedDeposit && <ArrearsNotice deposit={storedDeposit} draft={draft} />}
+      {!checks.dateError && <EarningFootnote date={date} />}
+      {storedDeposit && <ArrearsNotice control={control} deposit={storedDeposit} date={date} />}
       {isLargeText && addAnotherButton}
       {discardDialog}
     </Screen>

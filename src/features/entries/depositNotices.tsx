@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Footnote, Notice } from '@/components/ui';
@@ -8,13 +9,14 @@ import {
   getLastDepositDate,
   getMonthIndex,
   keepValidRevivedFys,
+  parseRupees,
   type Deposit,
   type IsoDate,
 } from '@/domain';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
 import { useDateFormatter } from '@/i18n';
 
-import type { DepositDraft } from './useDepositCheck';
+import type { DepositFormValues } from './depositFormValues';
 
 export function EarningFootnote({ date }: { date: IsoDate }) {
   const { t } = useTranslation();
@@ -42,13 +44,20 @@ export function DepositsEndedNotice({ account: { profile, phase } }: AccountScre
   );
 }
 
-/** Names the years whose arrears `deposit` pays, or those that `draft` would no longer pay. */
-export function ArrearsNotice({ deposit, draft }: { deposit: Deposit; draft: DepositDraft }) {
+interface ArrearsNoticeProps {
+  control: Control<DepositFormValues>;
+  deposit: Deposit;
+  /** The date in the form. */
+  date: IsoDate;
+}
+
+/** Names the years whose arrears `deposit` pays, or those that its edit would no longer pay. */
+export function ArrearsNotice({ control, deposit, date }: ArrearsNoticeProps) {
   const { t } = useTranslation();
+  const amount = parseRupees(useWatch({ control, name: 'amountText' })) ?? deposit.amount;
   const { revivedFys = [] } = deposit;
   if (revivedFys.length === 0) return null;
-  const amount = draft.amount ?? deposit.amount;
-  const keptFys = keepValidRevivedFys(revivedFys, { amount, date: draft.date });
+  const keptFys = keepValidRevivedFys(revivedFys, { amount, date });
   const lostFys = revivedFys.filter((fy) => !keptFys.includes(fy));
   if (lostFys.length > 0) {
     return <Notice message={t('passbook.depositForm.arrears.lost', { fys: lostFys.join(', ') })} />;

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordedEntry } from '@/domain';
@@ -9,14 +8,11 @@ import { putRecords, removeRecords } from '@/stores';
 export function useDeleteEntry() {
   const { t } = useTranslation();
   const commit = useCommit();
-  return useCallback(
-    ({ kind, record }: RecordedEntry): Promise<boolean> => {
-      const listName = kind === 'deposit' ? 'deposits' : 'withdrawals';
-      return commit(removeRecords(listName, [record.id]), {
-        successMessage: t(`passbook.entries.deleted.${kind}`),
-        undo: putRecords(listName, [record]),
-      });
-    },
-    [t, commit],
-  );
+  return function deleteEntry({ kind, record }: RecordedEntry): Promise<boolean> {
+    const listName = kind === 'deposit' ? 'deposits' : 'withdrawals';
+    return commit(removeRecords(listName, [record.id]), {
+      successMessage: t(`passbook.entries.deleted.${kind}`),
+      undo: putRecords(listName, [record]),
+    });
+  };
 }
