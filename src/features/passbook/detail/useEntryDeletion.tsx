@@ -21,8 +21,8 @@ export function useEntryDeletion(account: Account) {
     const confirmedBalances = allConfirmedBalances.filter(
       ({ profileId }) => profileId === entry.record.profileId,
     );
-    if (listConfirmationsFromDate({ confirmedBalances }, entry.date).length > 0)
-      setPendingEntry(entry);
+    const isConfirmed = listConfirmationsFromDate({ confirmedBalances }, entry.date).length > 0;
+    if (isConfirmed) setPendingEntry(entry);
     else await deleteEntry(entry);
   }
 

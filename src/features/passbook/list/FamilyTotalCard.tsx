@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, FittedAmount, HeroCard, Metric, MetricRow } from '@/components/ui';
+import { AppText, FittedAmount, HeroCard } from '@/components/ui';
 import { sumFamilyTotals, type AccountSummary } from '@/domain';
 import { usePrivateAmountFormatter } from '@/stores';
+
+import { HeroMetrics } from '../HeroMetrics';
 
 /** Renders nothing when every account is closed. */
 export function FamilyTotalCard({ accounts }: { accounts: readonly AccountSummary[] }) {
@@ -11,7 +13,13 @@ export function FamilyTotalCard({ accounts }: { accounts: readonly AccountSummar
   const formatAmount = usePrivateAmountFormatter();
   const totals = sumFamilyTotals(accounts);
   if (totals.accountCount === 0) return null;
-  const otherColumns = (['adjustment', 'withdrawal'] as const).filter((name) => totals[name] !== 0);
+  const metrics = [
+    { label: t('passbook.list.deposited'), amount: totals.deposit },
+    { label: t('passbook.list.interestCredited'), amount: totals.interest, isInterest: true },
+    ...(['adjustment', 'withdrawal'] as const)
+      .filter((column) => totals[column] !== 0)
+      .map((column) => ({ label: t(`passbook.figures.${column}`), amount: totals[column] })),
+  ];
 
   return (
     <HeroCard>
@@ -21,31 +29,7 @@ export function FamilyTotalCard({ accounts }: { accounts: readonly AccountSummar
         </AppText>
         <FittedAmount color="onHero">{formatAmount(totals.balance)}</FittedAmount>
       </View>
-      <MetricRow>
-        <Metric
-          surface="hero"
-          label={t('passbook.list.deposited')}
-          value={formatAmount(totals.deposit)}
-        />
-        <Metric
-          surface="hero"
-          label={t('passbook.list.interestCredited')}
-          value={formatAmount(totals.interest)}
-          valueColor="heroInterest"
-        />
-      </MetricRow>
-      {otherColumns.length > 0 && (
-        <MetricRow>
-          {otherColumns.map((name) => (
-            <Metric
-              key={name}
-              surface="hero"
-              label={t(`passbook.figures.${name}`)}
-              value={formatAmount(totals[name])}
-            />
-          ))}
-        </MetricRow>
-      )}
+      <HeroMetrics metrics={metrics} />
     </HeroCard>
   );
 }

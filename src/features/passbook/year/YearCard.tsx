@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { AppText, Card, Icon, SplitRow, Touchable } from '@/components/ui';
+import { AppText, Card, Icon, Touchable } from '@/components/ui';
 import type { PassbookYear } from '@/domain';
 import { getProfileScreenHref } from '@/features/navigation';
-import { SPACING } from '@/theme';
+import { usePrivateAmountFormatter } from '@/stores';
+import { createStylesHook, SPACING } from '@/theme';
 
+import { listYearFigures } from './listYearFigures';
 import { DefaultedChip, YearChips } from './YearChips';
-import { YearFigures } from './YearFigures';
 
 interface YearCardProps {
   profileId: string;
@@ -16,31 +18,59 @@ interface YearCardProps {
 }
 
 export const YearCard = memo(function YearCard({ profileId, year }: YearCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatAmount = usePrivateAmountFormatter();
   const yearHref = getProfileScreenHref(profileId, 'year', { fy: year.fy });
   return (
     <Card holdsRows>
       <Touchable onPress={() => router.navigate(yearHref)} style={styles.content}>
         <View style={styles.heading}>
-          <SplitRow style={styles.title}>
-            <AppText variant="bodyStrong">{year.fy}</AppText>
+          <View style={[styles.row, styles.title]}>
+            <AppText variant="bodyStrong" style={styles.fy}>
+              {year.fy}
+            </AppText>
             <YearChips year={year} />
-          </SplitRow>
+          </View>
           <Icon name="chevron-right" size={20} color="textSecondary" />
         </View>
-        <YearFigures year={year} />
+        {listYearFigures(t, year).map(({ label, amount, isInterest, isBalance }) => (
+          <View key={label} style={isBalance ? [styles.row, styles.balance] : styles.row}>
+            <AppText
+              variant={isBalance ? 'label' : 'bodySmall'}
+              color={isBalance ? 'text' : 'textSecondary'}
+            >
+              {label}
+            </AppText>
+            <AppText
+              variant={isBalance ? 'amount' : 'amountCell'}
+              color={isInterest ? 'warning' : 'text'}
+              style={styles.amount}
+            >
+              {formatAmount(amount)}
+            </AppText>
+          </View>
+        ))}
       </Touchable>
       {year.status === 'defaulted' && (
-        <View style={styles.defaulted}>
-          <DefaultedChip profileId={profileId} />
-        </View>
+        <DefaultedChip profileId={profileId} style={styles.defaultedChip} />
       )}
     </Card>
   );
 });
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+const useStyles = createStylesHook(({ colors }) => ({
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.xs },
   heading: { minHeight: SPACING.xl, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  title: { flex: 1 },
-  defaulted: { paddingHorizontal: SPACING.lg },
-});
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flex: 1, rowGap: SPACING.xs },
+  fy: { marginRight: 'auto' },
+  amount: { marginLeft: 'auto' },
+  balance: {
+    marginTop: SPACING.xs,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+  defaultedChip: { paddingHorizontal: SPACING.lg },
+}));

@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { StatusChip } from '@/components/ui';
 import type { PassbookYear } from '@/domain';
 import { getProfileScreenHref } from '@/features/navigation';
-import { SPACING } from '@/theme';
 
-/** The states of `year` that need no action. */
+/** The states of `year` that need no action, as children of the parent's row. */
 export function YearChips({ year: { status, isConfirmed, isCredited } }: { year: PassbookYear }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.chips}>
+    <>
       {!isCredited && <StatusChip tone="primary" label={t('passbook.year.current')} />}
       {status === 'notRecorded' && (
         <StatusChip tone="neutral" label={t('passbook.year.notRecorded')} />
@@ -26,14 +25,14 @@ export function YearChips({ year: { status, isConfirmed, isCredited } }: { year:
           label={t('passbook.year.confirmed')}
         />
       )}
-    </View>
+    </>
   );
 }
 
-export function DefaultedChip({ profileId }: { profileId: string }) {
+export function DefaultedChip({ profileId, style }: { profileId: string; style?: ViewStyle }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.chips}>
+    <View style={[styles.row, style]}>
       <StatusChip
         tone="warning"
         icon="alert-outline"
@@ -44,6 +43,4 @@ export function DefaultedChip({ profileId }: { profileId: string }) {
   );
 }
 
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.xs },
-});
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, Card, EmptyState, ListRow, Screen, SplitRow } from '@/components/ui';
+import { Button, Card, EmptyState, ListRow, Screen } from '@/components/ui';
 import { listPassbookYears } from '@/domain';
 import {
   getProfileHref,
@@ -10,12 +10,11 @@ import {
 } from '@/features/navigation';
 import { useToday } from '@/stores';
 
-import { InterestWorking } from './InterestWorking';
+import { InterestBreakdown } from './InterestBreakdown';
 import { MissedYearCard } from './MissedYearCard';
-import { DefaultedChip, YearChips } from './YearChips';
-import { YearFigures } from './YearFigures';
+import { YearSummaryCard } from './YearSummaryCard';
 
-/** The FY that the `fy` parameter names, with the working of its interest. */
+/** The FY that the `fy` parameter names, with the calculation of its interest. */
 export function YearScreen({ account }: AccountScreenProps) {
   const { t } = useTranslation();
   const { fy } = useLocalSearchParams<{ fy?: string }>();
@@ -41,19 +40,7 @@ export function YearScreen({ account }: AccountScreenProps) {
 
   return (
     <Screen title={t('passbook.year.title', { fy: year.fy })}>
-      <Card>
-        <SplitRow>
-          <AppText variant="bodyStrong">{profile.name}</AppText>
-          <YearChips year={year} />
-        </SplitRow>
-        <YearFigures year={year} />
-        {!year.hasFigures && (
-          <AppText variant="bodySmall" color="textSecondary">
-            {t('passbook.year.noFigures', { fy: year.fy })}
-          </AppText>
-        )}
-        {year.status === 'defaulted' && <DefaultedChip profileId={profile.id} />}
-      </Card>
+      <YearSummaryCard profile={profile} year={year} />
       {(year.status === 'notRecorded' || year.isMarkedMissed) && (
         <MissedYearCard profile={profile} year={year} />
       )}
@@ -70,7 +57,7 @@ export function YearScreen({ account }: AccountScreenProps) {
           />
         </Card>
       )}
-      {year.hasFigures && <InterestWorking profile={profile} year={year} />}
+      {year.hasFigures && <InterestBreakdown profile={profile} year={year} />}
     </Screen>
   );
 }

@@ -69,6 +69,13 @@ describe('year screen', () => {
     return renderApp({ url: `/profile/asha/year?fy=${fy}`, data, today });
   }
 
+  it('shows the closing balance and the figures that add up to it', async () => {
+    await openYear('2025-26');
+
+    expect(screen.getByText('₹5,034')).toBeOnTheScreen();
+    expect(screen.getByText('₹34')).toBeOnTheScreen();
+  });
+
   it("shows a month's lowest balance, rate and interest", async () => {
     await openYear('2025-26');
 

@@ -24,7 +24,7 @@ import { useCollection, useSetting } from '@/stores';
 import { MonthTable } from './MonthTable';
 
 /** Shows how the months of `year` add up to its interest. */
-export function InterestWorking({ profile, year }: { profile: Profile; year: PassbookYear }) {
+export function InterestBreakdown({ profile, year }: { profile: Profile; year: PassbookYear }) {
   const { t } = useTranslation();
   const rateEntries = useCollection('rateEntries');
   const amountsHidden = useSetting('amountsHidden');
