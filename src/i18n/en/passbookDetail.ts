@@ -2,10 +2,10 @@ export const passbookDetail = {
   detail: {
     balance: 'Estimated balance',
     labelWithSuffix: '{{label}} · account ending {{suffix}}',
-    accrued: '<interest>+ {{amount}}</interest> earned since {{month}}, added on 31 March',
+    accrued: '<interest>+ {{amount}}</interest> earned since {{month}}, added on 31\u00A0March',
     accruedUntilMaturity:
       '<interest>+ {{amount}}</interest> earned since {{month}}, added at maturity',
-    noAccruedInterest: 'Interest is added every 31 March',
+    noAccruedInterest: 'Interest is added every 31\u00A0March',
     missedMessage: 'The account is in default, but still earns interest.',
     revive: 'Revive',
     addDeposit: 'Add deposit',
@@ -94,9 +94,9 @@ export const passbookDetail = {
     openRates: 'Rates',
     rounding:
       'Before any rounding, the months add up to {{exact}}. That is rounded once, to the nearest rupee: {{rounded}}.',
-    rule: 'Each month earns a twelfth of the rate on its lowest balance from the close of the {{day}}th to the end of the month.',
+    rule: 'Each month earns a twelfth of the yearly rate on its lowest balance from the close of the {{day}}th to the end of the month.',
     ruleWithChange:
-      'Each month earns a twelfth of the rate on its lowest balance from the close of the {{day}}th (the {{laterDay}}th from January) to the end of the month.',
+      'Each month earns a twelfth of the yearly rate on its lowest balance from the close of the {{day}}th (the {{laterDay}}th from January) to the end of the month.',
     missing: {
       title: 'No such year in this account',
       message: 'Choose a year under “Year by year” in her passbook.',

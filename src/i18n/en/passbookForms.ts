@@ -25,7 +25,7 @@ export const passbookForms = {
       name: 'Enter her name.',
       tooLong: 'Use at most {{maximum}} characters.',
       dob: 'Choose her date of birth.',
-      accountSuffix: 'Enter just the last 4 digits, or leave this empty.',
+      accountSuffix: 'Enter just the last 4 digits of the account number, or leave this empty.',
       accountCloseDate: 'Choose the day the account was closed.',
       closedBeforeOpening: 'Choose a day after the opening date.',
       closedAfterMaturity:

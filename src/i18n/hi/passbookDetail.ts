@@ -5,10 +5,10 @@ export const passbookDetail: Translation<typeof english> = {
   detail: {
     balance: 'अनुमानित बैलेंस',
     labelWithSuffix: '{{label}} · खाता ••{{suffix}}',
-    accrued: '<interest>+ {{amount}}</interest> ब्याज {{month}} से बना, 31 मार्च को जुड़ेगा',
+    accrued: '<interest>+ {{amount}}</interest> ब्याज {{month}} से बना, 31\u00A0मार्च को जुड़ेगा',
     accruedUntilMaturity:
       '<interest>+ {{amount}}</interest> ब्याज {{month}} से बना, मैच्योरिटी पर जुड़ेगा',
-    noAccruedInterest: 'ब्याज हर 31 मार्च को जुड़ता है',
+    noAccruedInterest: 'ब्याज हर 31\u00A0मार्च को जुड़ता है',
     missedMessage: 'खाता डिफ़ॉल्ट में है, पर ब्याज मिल रहा है।',
     revive: 'चालू कराएँ',
     addDeposit: 'जमा जोड़ें',
@@ -31,7 +31,7 @@ export const passbookDetail: Translation<typeof english> = {
   thisYear: {
     title: 'इस साल · {{fy}}',
     ofMaximum: '(सीमा {{maximum}})',
-    paid: 'न्यूनतम {{amount}} जमा',
+    paid: 'न्यूनतम {{amount}} जमा हुए',
     due: 'न्यूनतम {{amount}} बाकी',
     advice: {
       limitReached: 'इस साल की पूरी सीमा जमा हो चुकी है।',
@@ -69,7 +69,7 @@ export const passbookDetail: Translation<typeof english> = {
     confirmed: 'मिलान पक्का',
     noFigures: '{{fy}} की जमा यहाँ दर्ज नहीं है। आगे लाए गए बैलेंस में वह जमा और उसका ब्याज पहले से शामिल है।',
     markMissed: 'यह साल छूट गया था',
-    markMissedHint: 'कागज़ी पासबुक में इस साल कोई जमा न हो, तो इसे चालू करें।',
+    markMissedHint: 'कागज़ी पासबुक में इस साल कोई जमा न हो, तो इसे ऑन करें।',
     match: 'इस साल का मिलान करें',
     matchHint: 'कागज़ी पासबुक में छपे बैलेंस से मिलाएँ',
     monthsTitle: 'हर महीने का ब्याज',
@@ -87,15 +87,15 @@ export const passbookDetail: Translation<typeof english> = {
     },
     assumedRate: '{{rate}} अनुमानित',
     assumedMessage_one:
-      '{{count}} महीने में आखिरी ज्ञात दर लगी है। उस तिमाही की दर घोषित होने पर उसे पक्का करें।',
+      '{{count}} महीने में पिछली दर ही लगी है। उस तिमाही की दर घोषित होने पर उसे पक्का करें।',
     assumedMessage_other:
-      '{{count}} महीनों में आखिरी ज्ञात दर लगी है। हर तिमाही की दर घोषित होने पर उसे पक्का करें।',
+      '{{count}} महीनों में पिछली दर ही लगी है। हर तिमाही की दर घोषित होने पर उसे पक्का करें।',
     openRates: 'ब्याज दरें',
     rounding:
       'बिना राउंड किए इन महीनों का जोड़ {{exact}} है। इसे एक ही बार, नज़दीकी रुपये तक राउंड किया जाता है: {{rounded}}।',
-    rule: 'हर महीने {{day}} तारीख की शाम से महीने के अंत तक के सबसे कम बैलेंस पर दर का बारहवाँ हिस्सा मिलता है।',
+    rule: 'हर महीने {{day}} तारीख की शाम से महीने के अंत तक के सबसे कम बैलेंस पर सालाना ब्याज दर का बारहवाँ हिस्सा मिलता है।',
     ruleWithChange:
-      'हर महीने {{day}} तारीख (जनवरी से {{laterDay}} तारीख) की शाम से महीने के अंत तक के सबसे कम बैलेंस पर दर का बारहवाँ हिस्सा मिलता है।',
+      'हर महीने {{day}} तारीख (जनवरी से {{laterDay}} तारीख) की शाम से महीने के अंत तक के सबसे कम बैलेंस पर सालाना ब्याज दर का बारहवाँ हिस्सा मिलता है।',
     missing: {
       title: 'इस खाते में यह साल नहीं है',
       message: 'उसकी पासबुक में “साल-दर-साल” से कोई साल चुनें।',
