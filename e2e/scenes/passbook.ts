@@ -6,6 +6,7 @@ import {
   buildAppData,
   buildDeposit,
   DEMO_FAMILY,
+  DEMO_TODAY,
   MEERA,
   MEERA_DEPOSITS,
 } from '../../dev/demoFamily';
@@ -29,6 +30,8 @@ const LONG_CONTENT = buildAppData({
   ),
 });
 
+const ARREARS_DEPOSIT = buildDeposit(MEERA.id, '2026-06-02', 250, { revivedFys: ['2023-24'] });
+
 /** Meera's account with every kind of entry and every state of a year. */
 const MIXED_HISTORY = buildAppData({
   profiles: [{ ...MEERA, missedFys: ['2021-22'] }],
@@ -37,11 +40,15 @@ const MIXED_HISTORY = buildAppData({
     buildDeposit(MEERA.id, '2022-04-04', 60_000),
     buildDeposit(MEERA.id, '2024-04-04', 60_000, { method: 'cheque' }),
     buildDeposit(MEERA.id, '2025-04-04', 60_000, { method: 'online' }),
-    buildDeposit(MEERA.id, '2026-06-02', 250, { revivedFys: ['2023-24'] }),
+    ARREARS_DEPOSIT,
   ],
   withdrawals: [
     { id: 'fees', profileId: MEERA.id, amount: 120_000, date: '2026-10-12', note: 'College fees' },
   ],
+});
+
+const NEWBORN = buildAppData({
+  profiles: [{ ...ASHA, dob: '2026-11-20', accountOpenDate: DEMO_TODAY }],
 });
 
 const CLOSED_ACCOUNT = {
@@ -87,6 +94,7 @@ function saveDeposit(amountText: string): Scene['prepare'] {
 const LIST_SCENES: Scene[] = [
   { name: 'passbook-list', url: '/passbook' },
   { name: 'passbook-list-empty', url: '/passbook', data: buildAppData() },
+  { name: 'passbook-list-newborn', url: '/passbook', data: NEWBORN },
   { name: 'passbook-list-hidden', url: '/passbook', data: HIDDEN_AMOUNTS },
   { name: 'passbook-list-long-name', url: '/passbook', data: LONG_CONTENT },
   { name: 'passbook-list-brought-forward', url: '/passbook', data: MIXED_HISTORY },
@@ -97,6 +105,7 @@ const LIST_SCENES: Scene[] = [
 const DETAIL_SCENES: Scene[] = [
   { name: 'passbook-detail', url: ASHA_URL },
   { name: 'passbook-detail-empty', url: ASHA_URL, data: buildAppData({ profiles: [ASHA] }) },
+  { name: 'passbook-detail-newborn', url: ASHA_URL, data: NEWBORN },
   { name: 'passbook-detail-long-name', url: ASHA_URL, data: LONG_CONTENT },
   { name: 'passbook-detail-mixed', url: MEERA_URL, data: MIXED_HISTORY },
   { name: 'passbook-detail-years', url: MEERA_URL, data: MIXED_HISTORY, prepare: showYears },
@@ -134,6 +143,8 @@ const DETAIL_SCENES: Scene[] = [
 const YEAR_SCENES: Scene[] = [
   { name: 'passbook-year', url: `${ASHA_URL}/year?fy=2025-26` },
   { name: 'passbook-year-assumed', url: `${ASHA_URL}/year?fy=2026-27`, today: '2027-03-10' },
+  { name: 'passbook-year-long-name', url: `${ASHA_URL}/year?fy=2018-19`, data: LONG_CONTENT },
+  { name: 'passbook-year-confirmed', url: `${MEERA_URL}/year?fy=2022-23`, data: MIXED_HISTORY },
   { name: 'passbook-year-defaulted', url: `${MEERA_URL}/year?fy=2020-21` },
   { name: 'passbook-year-not-recorded', url: `${MEERA_URL}/year?fy=2019-20`, data: MIXED_HISTORY },
   { name: 'passbook-year-missing', url: `${ASHA_URL}/year?fy=1999-00` },
@@ -148,6 +159,15 @@ const PROFILE_FORM_SCENES: Scene[] = [
       await chooseDate(t('passbook.profileForm.dob'), '2012-05-01');
       await enterText(t('passbook.profileForm.accountSuffix'), '48');
       await pressButton(t('common.save'));
+    },
+  },
+  {
+    name: 'passbook-profile-discard',
+    url: '/passbook',
+    prepare: async ({ t, enterText, pressButton }) => {
+      await pressButton(t('passbook.list.addDaughter'));
+      await enterText(t('passbook.profileForm.name'), 'Tara');
+      await pressButton(t('common.close'));
     },
   },
   { name: 'passbook-profile-closed', url: `${MEERA_URL}/edit`, data: CLOSED_ACCOUNT },
@@ -179,6 +199,12 @@ const DEPOSIT_FORM_SCENES: Scene[] = [
     url: `${ASHA_URL}/deposit`,
     areWritesFailing: true,
     prepare: saveDeposit('5000'),
+  },
+  { name: 'passbook-deposit-limit-reached', url: `${ASHA_URL}/deposit`, data: LONG_CONTENT },
+  {
+    name: 'passbook-deposit-arrears',
+    url: `${MEERA_URL}/deposit?depositId=${ARREARS_DEPOSIT.id}`,
+    data: MIXED_HISTORY,
   },
   { name: 'passbook-deposit-ended', url: `${MEERA_URL}/deposit`, today: '2031-06-01' },
   { name: 'passbook-deposit-edit', url: `${ASHA_URL}/deposit?depositId=${ASHA_DEPOSITS[101].id}` },
