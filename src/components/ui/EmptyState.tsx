@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   title: { marginTop: SPACING.sm },
-  actions: { marginTop: SPACING.sm, gap: SPACING.sm, maxWidth: '100%' },
+  actions: { marginTop: SPACING.sm, gap: SPACING.sm, minWidth: 180, maxWidth: '100%' },
 });
