@@ -6,6 +6,7 @@ import { RADIUS, SPACING, TOUCH_TARGET, useTheme, type ColorName } from '@/theme
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type PressHandler } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANTS = {
   filled: { container: 'primary', content: 'onPrimary' },
@@ -29,9 +30,10 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Unlike Paper's button, it is 48 dp tall and wraps its label at large text sizes. */
+/** Unlike Paper's button, it is 48 dp tall and gives large text all its width, wrapped. */
 export function Button({ label, variant = 'filled', icon, color, style, ...rest }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isText = VARIANTS[variant].container === null;
   const { container, content } = rest.disabled ? DISABLED_COLORS : VARIANTS[variant];
   const contentColor = color ?? content;
@@ -42,7 +44,7 @@ export function Button({ label, variant = 'filled', icon, color, style, ...rest 
       contentColor={contentColor}
       style={[styles.button, isText && styles.textButton, { backgroundColor }, style]}
     >
-      {icon && <Icon name={icon} size={20} color={contentColor} />}
+      {icon && !isLargeText && <Icon name={icon} size={20} color={contentColor} />}
       <AppText
         variant={isText ? 'label' : 'bodyStrong'}
         color={contentColor}

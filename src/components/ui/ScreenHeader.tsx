@@ -36,7 +36,7 @@ export function ScreenHeader({ title, kind, actions }: ScreenHeaderProps) {
         role="heading"
         variant={hasLargeTitle ? variants.large : variants.regular}
         numberOfLines={2}
-        style={styles.title}
+        style={[styles.title, !actions && styles.lastTitle]}
       >
         {title}
       </AppText>
@@ -58,4 +58,5 @@ const styles = StyleSheet.create({
   },
   largeTitleHeader: { paddingLeft: SPACING.lg },
   title: { flex: 1, minWidth: 0 },
+  lastTitle: { marginRight: SPACING.md },
 });
