@@ -40,6 +40,11 @@ export const PLANNER_SCENES: Scene[] = [
   { name: 'planner-eligible', url: MEERA_URL },
   { name: 'planner-withdrawn', url: MEERA_URL, data: FAMILY_WITH_WITHDRAWAL },
   { name: 'planner-long-name', url: ASHA_URL, data: FAMILY_WITH_LONG_NAME },
+  {
+    name: 'planner-amounts-hidden',
+    url: MEERA_URL,
+    data: { ...FAMILY_WITH_WITHDRAWAL, settings: { ...DEMO_FAMILY.settings, amountsHidden: true } },
+  },
   { name: 'planner-deposits-ended', url: MEERA_URL, today: '2035-06-01' },
   { name: 'planner-matured', url: MEERA_URL, today: '2036-06-01' },
   {
@@ -58,7 +63,19 @@ export const PLANNER_SCENES: Scene[] = [
       await enterText(t('planner.editor.rate'), '82');
     },
   },
+  { name: 'planner-rate-sheet', url: MEERA_URL, today: '2035-06-01', prepare: openScenarioSheet },
   { name: 'planner-what-if-sheet', url: ASHA_URL, prepare: openWithdrawalSheet },
+  {
+    name: 'planner-what-if-invalid',
+    url: ASHA_URL,
+    prepare: async (context) => {
+      const { t, enterText, pressButton } = context;
+      await openWithdrawalSheet(context);
+      await pressButton(t('planner.editor.apply'));
+      await openWithdrawalSheet(context);
+      await enterText(t('planner.whatIf.amount'), '2000000');
+    },
+  },
   {
     name: 'planner-what-if-years',
     url: MEERA_URL,

@@ -46,6 +46,13 @@ function checkBalance(text: string): Scene['prepare'] {
   };
 }
 
+function choosePaymentDate(date: string): Scene['prepare'] {
+  return async ({ t, pressButton, chooseDate }) => {
+    await pressButton(t('revival.action.record'));
+    await chooseDate(t('revival.payment.date'), date);
+  };
+}
+
 const recordPayment: Scene['prepare'] = async ({ t, pressButton }) => {
   await pressButton(t('revival.action.record'));
   await pressButton(t('common.save'));
@@ -98,10 +105,13 @@ const REVIVE_SCENES: Scene[] = [
     name: 'revive-payment-in-confirmed-year',
     url: REVIVE_URL,
     data: CONFIRMED_DATA,
-    prepare: async ({ t, pressButton, chooseDate }) => {
-      await pressButton(t('revival.action.record'));
-      await chooseDate(t('revival.payment.date'), '2025-06-10');
-    },
+    prepare: choosePaymentDate('2025-06-10'),
+  },
+  {
+    name: 'revive-payment-no-room',
+    url: REVIVE_URL,
+    data: buildMeeraData([buildDeposit(MEERA.id, '2024-05-04', 90_000)]),
+    prepare: choosePaymentDate('2024-08-01'),
   },
   {
     name: 'revive-mark-sheet',

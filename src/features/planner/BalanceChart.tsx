@@ -47,8 +47,8 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
     width: labelWidth,
     left: Math.min(Math.max(marker.x - labelWidth / 2, 0), width - labelWidth),
     ...(isLabelAbove
-      ? { bottom: CHART_HEIGHT - marker.y + SPACING.sm }
-      : { top: marker.y + SPACING.sm }),
+      ? { bottom: CHART_HEIGHT - marker.y + SPACING.md }
+      : { top: marker.y + SPACING.md }),
   };
 
   return (

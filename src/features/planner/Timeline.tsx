@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { ListGroup, ListRow, type ListRowProps } from '@/components/ui';
+import { AppText, ListGroup, ListRow, type ListRowProps } from '@/components/ui';
 import {
   computeWithdrawalLimit,
   listMilestones,
@@ -14,6 +15,9 @@ import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import type { PlannerResult } from './usePlannerResult';
+
+/** The narrowest window, in dp at the default text size, that fits an amount beside a row's text. */
+const INLINE_AMOUNT_MIN_WIDTH = 384;
 
 const APPEARANCES: Record<MilestoneKind, Pick<ListRowProps, 'icon' | 'tone'>> = {
   lastDeposit: { icon: 'flag-checkered', tone: 'primary' },
@@ -41,13 +45,15 @@ function MilestoneRow({ account, result, milestone }: TimelineProps & { mileston
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const isAmountInline = width / fontScale >= INLINE_AMOUNT_MIN_WIDTH;
   const { kind } = milestone;
   const today = account.ledgerInput.asOfDate;
   // A deposit is still accepted on the last deposit day itself.
   const isPast = kind === 'lastDeposit' ? milestone.date < today : milestone.date <= today;
   const date = formatDate(milestone.date);
 
-  function getDetails(): Partial<ListRowProps> {
+  function getDetails(): Pick<ListRowProps, 'subtitle' | 'value' | 'onPress'> {
     if (kind === 'marriageClosure') {
       return {
         subtitle: t('planner.timeline.marriage', { date }),
@@ -61,15 +67,19 @@ function MilestoneRow({ account, result, milestone }: TimelineProps & { mileston
     return { subtitle: t('planner.timeline.canTake', { date }), value: formatAmount(limit) };
   }
 
+  const { subtitle = date, value, onPress } = getDetails();
   return (
     <ListRow
       accessible
       icon={APPEARANCES[kind].icon}
       tone={isPast ? 'neutral' : APPEARANCES[kind].tone}
       title={t(`planner.timeline.${isPast ? 'past' : 'upcoming'}.${kind}`)}
-      subtitle={date}
-      {...getDetails()}
-    />
+      subtitle={subtitle}
+      value={isAmountInline ? value : undefined}
+      onPress={onPress}
+    >
+      {!isAmountInline && value !== undefined && <AppText variant="amount">{value}</AppText>}
+    </ListRow>
   );
 }
 

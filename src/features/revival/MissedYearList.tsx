@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow } from '@/components/ui';
+import { Footnote, ListGroup, ListRow } from '@/components/ui';
 import { formatRupees, type AccountSummary } from '@/domain';
 import { usePrivateAmountFormatter } from '@/stores';
 
@@ -10,20 +10,23 @@ export function MissedYearList({ account }: { account: AccountSummary }) {
   const defaults = account.standings.filter(({ status }) => status === 'defaulted');
   if (defaults.length === 0) return null;
   return (
-    <ListGroup title={t('revival.missedYears.title', { count: defaults.length })}>
-      {defaults.map(({ fy, minimum, paidTowardMinimum }) => (
-        <ListRow
-          key={fy}
-          accessible
-          icon="calendar-remove-outline"
-          tone="warning"
-          title={fy}
-          subtitle={t('revival.missedYears.paid', {
-            amount: formatAmount(paidTowardMinimum),
-            minimum: formatRupees(minimum),
-          })}
-        />
-      ))}
-    </ListGroup>
+    <>
+      <ListGroup title={t('revival.missedYears.title', { count: defaults.length })}>
+        {defaults.map(({ fy, minimum, paidTowardMinimum }) => (
+          <ListRow
+            key={fy}
+            accessible
+            icon="calendar-remove-outline"
+            tone="warning"
+            title={fy}
+            subtitle={t('revival.missedYears.paid', {
+              amount: formatAmount(paidTowardMinimum),
+              minimum: formatRupees(minimum),
+            })}
+          />
+        ))}
+      </ListGroup>
+      {account.phase === 'depositing' && <Footnote>{t('revival.stillEarns')}</Footnote>}
+    </>
   );
 }

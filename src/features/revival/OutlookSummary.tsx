@@ -72,7 +72,6 @@ export function OutlookSummary({ account, outlook }: OutlookSummaryProps) {
           <Footnote>{t('revival.quote.mayRise')}</Footnote>
         </>
       )}
-      <Footnote>{t('revival.stillEarns')}</Footnote>
     </>
   );
 }

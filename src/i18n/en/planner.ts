@@ -15,11 +15,11 @@ export const planner = {
         'She turns 18 on <bold>{{date}}</bold>. It opens then, or when she completes 10th standard.',
       tenthPassed:
         'She has completed 10th standard, so withdrawals are open. She turns 18 on <bold>{{date}}</bold>.',
-      adult: 'She turned 18 on <bold>{{date}}</bold>, so withdrawals are open.',
+      adult: 'She turned 18 on <bold>{{date}}</bold> and can withdraw.',
     },
     previousBalance: 'Balance, {{date}}',
     half: '50% of that',
-    withdrawn: 'Withdrawn so far',
+    withdrawn: 'Taken so far',
     remaining: 'Left this year',
     zeroLimit: {
       noPreviousBalance: 'No balance in previous year',
@@ -83,14 +83,14 @@ export const planner = {
   timeline: {
     upcoming: {
       lastDeposit: 'Last day to deposit',
-      marriageClosure: 'Earliest closure for marriage',
+      marriageClosure: 'Closure for marriage',
       eighteenthBirthday: 'She turns 18',
       maturity: 'Account matures',
       closure: 'Account closes',
     },
     past: {
       lastDeposit: 'Deposits ended',
-      marriageClosure: 'Can be closed for marriage',
+      marriageClosure: 'Closure for marriage',
       eighteenthBirthday: 'She turned 18',
       maturity: 'Account matured',
       closure: 'Account closed',
@@ -120,7 +120,7 @@ export const planner = {
     same: 'No difference',
     before: 'At maturity, before',
     withdrawn: 'She takes out',
-    lostInterest: 'Interest it would have earned',
+    lostInterest: 'Interest lost',
     after: 'At maturity, now',
     reset: 'Reset changes',
   },

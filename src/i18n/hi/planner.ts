@@ -83,14 +83,14 @@ export const planner: Translation<typeof english> = {
   timeline: {
     upcoming: {
       lastDeposit: 'जमा का आखिरी दिन',
-      marriageClosure: 'शादी के लिए बंद कराने की पहली तारीख',
+      marriageClosure: 'शादी के लिए बंद कराना',
       eighteenthBirthday: '18 साल की होगी',
       maturity: 'खाते की मैच्योरिटी',
       closure: 'खाता बंद होगा',
     },
     past: {
       lastDeposit: 'जमा का समय पूरा हुआ',
-      marriageClosure: 'शादी के लिए बंद कराने की छूट',
+      marriageClosure: 'शादी के लिए बंद कराना',
       eighteenthBirthday: '18 साल की हुई',
       maturity: 'खाता मैच्योर हुआ',
       closure: 'खाता बंद हुआ',
@@ -120,7 +120,7 @@ export const planner: Translation<typeof english> = {
     same: 'कोई फ़र्क नहीं',
     before: 'मैच्योरिटी पर, पहले',
     withdrawn: 'निकासी',
-    lostInterest: 'उस पर जो ब्याज मिलता',
+    lostInterest: 'ब्याज का नुकसान',
     after: 'मैच्योरिटी पर, अब',
     reset: 'बदलाव हटाएँ',
   },
