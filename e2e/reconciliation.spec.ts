@@ -16,11 +16,11 @@ test('a lost month is traced to its deposit, fixed and confirmed', async ({ page
   await chooseDate('Date credited', '2025-04-08');
   await pressButton('Save');
   await expect(page.getByRole('textbox', { name: 'Printed balance' })).toHaveValue('₹1,61,275');
-  await pressButton('Mark this year as confirmed');
+  await pressButton('Confirm this year');
   await expect(page.getByText('Matches your entries')).toBeVisible();
 
   await page.reload();
-  await expect(page.getByText('2025-26 · ₹1,61,275')).toBeVisible();
+  await expect(page.getByText('2025-26: ₹1,61,275')).toBeVisible();
 });
 
 test("reviving Meera's account for ₹850 raises her balance by ₹750", async ({ page }) => {

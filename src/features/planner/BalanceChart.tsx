@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { AppText, useIsLargeText } from '@/components/ui';
@@ -37,11 +37,11 @@ function useStrokes() {
 
 function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const strokes = useStrokes();
   const { recordedLine, projectedLine, area, marker } = computeChartGeometry(curve, width);
   const hasProjection = curve.projected.length > 0;
-  const labelWidth = TODAY_LABEL_WIDTH * useWindowDimensions().fontScale;
+  const labelWidth = TODAY_LABEL_WIDTH * fontScale;
   const isLabelAbove = marker.y > CHART_HEIGHT / 3;
   const labelFrame = {
     width: labelWidth,
@@ -86,7 +86,6 @@ function LegendItem({ series }: { series: keyof BalanceCurve }) {
 }
 
 function YearLabel({ year }: { year: number }) {
-  if (useIsLargeText()) return null;
   return (
     <AppText variant="caption" color="onHeroSecondary">
       {year}
@@ -107,6 +106,8 @@ export function BalanceChart({ account, finalLedger }: BalanceChartProps) {
   const [width, setWidth] = useState(0);
   const curve = buildBalanceCurve(account, finalLedger);
   const hasProjection = curve.projected.length > 0;
+  // At large text sizes the legend takes the whole line.
+  const showsYears = !useIsLargeText() || !hasProjection;
   const endDate = getAccountEndDate(account.profile);
   const description = t(`planner.chart.${hasProjection ? 'description' : 'endedDescription'}`, {
     balance: formatAmount(account.ledger.balance),
@@ -120,12 +121,14 @@ export function BalanceChart({ account, finalLedger }: BalanceChartProps) {
         {width > 0 && <Plot curve={curve} width={width} />}
       </View>
       <View style={styles.axis}>
-        <YearLabel year={getYear(account.profile.accountOpenDate)} />
-        <View style={styles.legend}>
-          <LegendItem series="recorded" />
-          {hasProjection && <LegendItem series="projected" />}
-        </View>
-        <YearLabel year={getYear(endDate)} />
+        {showsYears && <YearLabel year={getYear(account.profile.accountOpenDate)} />}
+        {hasProjection && (
+          <View style={styles.legend}>
+            <LegendItem series="recorded" />
+            <LegendItem series="projected" />
+          </View>
+        )}
+        {showsYears && <YearLabel year={getYear(endDate)} />}
       </View>
     </View>
   );
@@ -134,7 +137,7 @@ export function BalanceChart({ account, finalLedger }: BalanceChartProps) {
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT, marginTop: -SPACING.sm },
   todayLabel: { position: 'absolute' },
-  axis: { flexDirection: 'row', marginBottom: -SPACING.xs },
+  axis: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -SPACING.xs },
   legend: {
     flex: 1,
     flexDirection: 'row',

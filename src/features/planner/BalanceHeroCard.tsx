@@ -26,7 +26,11 @@ export function BalanceHeroCard(props: BalanceHeroCardProps) {
   return (
     <HeroCard>
       <View accessible style={styles.figure}>
-        <AppText variant="caption" color="onHeroSecondary" style={styles.caption}>
+        <AppText
+          variant="caption"
+          color="onHeroSecondary"
+          style={action !== undefined && styles.captionBesideAction}
+        >
           {caption}
         </AppText>
         <FittedAmount color="onHero">{formatAmount(finalLedger.balance)}</FittedAmount>
@@ -47,6 +51,6 @@ export function BalanceHeroCard(props: BalanceHeroCardProps) {
 
 const styles = StyleSheet.create({
   figure: { gap: 2 },
-  caption: { marginRight: TOUCH_TARGET - SPACING.md },
+  captionBesideAction: { marginRight: TOUCH_TARGET - SPACING.md },
   action: { position: 'absolute', top: SPACING.xs, right: SPACING.sm },
 });

@@ -1,20 +1,13 @@
-import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AmountField,
-  DepositModeControl,
-  FieldMessage,
-  FieldRow,
-  TextField,
-} from '@/components/forms';
-import { AppText, Sheet, useIsLargeText } from '@/components/ui';
+import { AmountField, DepositModeControl } from '@/components/forms';
+import { Sheet } from '@/components/ui';
 import {
   convertScenarioAmount,
   formatNumber,
   formatRupees,
   getMaximumPlanAmount,
-  getQuarterStart,
   MINIMUM_DEPOSIT,
   parseRupees,
   type AccountSummary,
@@ -22,42 +15,11 @@ import {
   type Scenario,
   type WithdrawalPlan,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
 
-import { parseScenarioForm, toScenarioFormValues, type ScenarioFormValues } from './scenarioForm';
+import { PercentFields } from './PercentFields';
+import { parseScenarioForm, toScenarioFormValues } from './scenarioForm';
 import { SheetResult } from './SheetResult';
 import { computeFinalBalance } from './usePlannerResult';
-
-interface ScenarioPercentFieldProps {
-  control: Control<ScenarioFormValues>;
-  name: 'increase' | 'rate';
-  error: string | undefined;
-}
-
-/** Shows its own error only when stacked. Side by side, the fields share one message line. */
-function ScenarioPercentField({ control, name, error }: ScenarioPercentFieldProps) {
-  const { t } = useTranslation();
-  const isStacked = useIsLargeText();
-  return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field }) => (
-        <TextField
-          label={t(`planner.editor.${name}`)}
-          inputMode={name === 'rate' ? 'decimal' : 'numeric'}
-          selectTextOnFocus
-          value={field.value}
-          onChangeText={field.onChange}
-          isInvalid={error !== undefined}
-          accessibilityHint={error}
-          error={isStacked ? error : undefined}
-          trailing={<AppText color="textSecondary">%</AppText>}
-        />
-      )}
-    />
-  );
-}
 
 interface ScenarioSheetProps {
   account: AccountSummary;
@@ -70,8 +32,6 @@ interface ScenarioSheetProps {
 export function ScenarioSheet(props: ScenarioSheetProps) {
   const { account, scenario, withdrawalPlan, onApply, onClose } = props;
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
-  const isStacked = useIsLargeText();
   const defaultValues = toScenarioFormValues(scenario);
   const { control, setValue, handleSubmit, formState } = useForm({ defaultValues });
   const values = { ...defaultValues, ...useWatch({ control }) };
@@ -82,7 +42,6 @@ export function ScenarioSheet(props: ScenarioSheetProps) {
     minimum: formatRupees(MINIMUM_DEPOSIT),
     maximum: formatRupees(getMaximumPlanAmount(values.mode)),
   });
-  const rateStartDate = getQuarterStart(account.ledgerInput.asOfDate, 1);
 
   function changeMode(mode: DepositMode): void {
     if (mode === values.mode) return;
@@ -121,15 +80,11 @@ export function ScenarioSheet(props: ScenarioSheetProps) {
           />
         </>
       )}
-      <FieldRow>
-        {acceptsDeposits && (
-          <ScenarioPercentField control={control} name="increase" error={errors.increase} />
-        )}
-        <ScenarioPercentField control={control} name="rate" error={errors.rate} />
-      </FieldRow>
-      <FieldMessage
-        error={isStacked ? undefined : (errors.increase ?? errors.rate)}
-        hint={t('planner.editor.rateHint', { date: formatDate(rateStartDate) })}
+      <PercentFields
+        account={account}
+        control={control}
+        increaseError={errors.increase}
+        rateError={errors.rate}
       />
     </Sheet>
   );

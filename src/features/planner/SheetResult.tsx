@@ -45,7 +45,9 @@ export function SheetResult({ label, amount, onApply }: SheetResultProps) {
         </FittedAmount>
       </View>
       {isLargeText ? (
-        <IconButton {...applyProps} icon="check-bold" color="onHero" />
+        <View style={styles.iconButton}>
+          <IconButton {...applyProps} icon="check-bold" color="hero" />
+        </View>
       ) : (
         <HeroButton {...applyProps} />
       )}
@@ -64,4 +66,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.hero,
   },
   result: { flex: 1 },
+  iconButton: { borderRadius: RADIUS.full, backgroundColor: colors.onHero },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -22,7 +22,7 @@ export function BalanceHero({ isConfirmed, ...source }: HeroSource & { isConfirm
 
   return (
     <HeroCard>
-      <View accessible>
+      <View accessible style={styles.figure}>
         <SplitRow>
           <AppText variant="bodySmall" color="onHeroSecondary">
             {caption}
@@ -45,3 +45,5 @@ export function BalanceHero({ isConfirmed, ...source }: HeroSource & { isConfirm
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ figure: { gap: 2 } });

@@ -27,7 +27,7 @@ export function ConfirmedYearList({ account }: { account: AccountSummary }) {
             key={id}
             icon={isMatch ? 'check-decagram-outline' : 'scale-balance'}
             tone={isMatch ? 'success' : 'primary'}
-            title={`${fy} · ${formatAmount(amount)}`}
+            title={`${fy}: ${formatAmount(amount)}`}
             subtitle={t(`reconciliation.confirmedYears.${isMatch ? 'matched' : direction}`, {
               amount: formatAmount(Math.abs(adjustment)),
             })}

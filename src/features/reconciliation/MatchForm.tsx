@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField, useDiscardGuard } from '@/components/forms';
-import { Button, ButtonRow, Card, Footnote, goBack, Screen } from '@/components/ui';
+import { Button, Card, Footnote, goBack, Screen } from '@/components/ui';
 import {
   getClosingBalanceDate,
   listMatchableFys,
@@ -18,21 +18,10 @@ import { ConfirmedYearList } from './ConfirmedYearList';
 import { PrintedBalanceField } from './PrintedBalanceField';
 import { useMatchForm, type MatchFormState } from './useMatchForm';
 
-function MatchActions({ form }: { form: MatchFormState }) {
+function FooterButton({ form }: { form: MatchFormState }) {
   const { t } = useTranslation();
   const { confirmation, comparison } = form;
-  if (confirmation) {
-    return (
-      <ButtonRow>
-        <Button
-          variant="tonal"
-          label={t('reconciliation.action.change')}
-          onPress={form.startEditing}
-        />
-        <Button label={t('common.done')} onPress={goBack} />
-      </ButtonRow>
-    );
-  }
+  if (confirmation) return <Button label={t('common.done')} onPress={goBack} />;
   return comparison ? (
     <Button
       label={t('reconciliation.action.confirm')}
@@ -60,7 +49,7 @@ export function MatchForm({ account, row }: { account: AccountSummary; row: Acco
   }));
   const hasDifference = comparison !== null && comparison.difference !== 0;
   // Accept is not in the footer, where a double tap on Check would press it.
-  const footer = hasDifference && !confirmation ? undefined : <MatchActions form={form} />;
+  const footer = hasDifference && !confirmation ? undefined : <FooterButton form={form} />;
 
   return (
     <Screen title={t('reconciliation.title')} footer={footer}>
@@ -71,7 +60,13 @@ export function MatchForm({ account, row }: { account: AccountSummary; row: Acco
           value={fy}
           onChange={(value) => router.setParams({ fy: value })}
         />
-        {!confirmation && (
+        {confirmation ? (
+          <Button
+            variant="tonal"
+            label={t('reconciliation.action.change')}
+            onPress={form.startEditing}
+          />
+        ) : (
           <PrintedBalanceField
             form={form}
             closingDate={closingDate}

@@ -68,7 +68,7 @@ describe('checking a printed balance', () => {
     await renderApp({ url: URL, data: DEMO_FAMILY });
     await checkBalance('628699');
 
-    expect(screen.getByText('2025-26 · ₹6,28,699')).toBeOnTheScreen();
+    expect(screen.getByText('2025-26: ₹6,28,699')).toBeOnTheScreen();
   });
 
   it.each(['', '628699.50'])('asks for whole rupees in place of "%s"', async (text) => {
@@ -146,7 +146,7 @@ describe('after the suspected entry is fixed', () => {
   it('the year can be confirmed', async () => {
     const { readStoredData } = await renderApp({ url: URL, data: ONE_DEPOSIT_DATA });
     await fixDepositDate();
-    await pressButton('Mark this year as confirmed');
+    await pressButton('Confirm this year');
 
     expect((await readStoredData()).confirmedBalances).toMatchObject([{ amount: 161_275 }]);
   });
@@ -163,7 +163,7 @@ describe('a missing deposit', () => {
     await renderApp({ url: URL, data: DEMO_FAMILY });
     await checkBalance('633904');
 
-    expect(screen.getByText(/₹5,000 credited between 6.Sep.2025 and 5.Oct.2025/)).toBeOnTheScreen();
+    expect(screen.getByText(/₹5,000 credited between 6 Sep 2025 and 5 Oct 2025/)).toBeOnTheScreen();
   });
 
   it.each([

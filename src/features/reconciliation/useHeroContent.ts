@@ -61,11 +61,11 @@ export function useHeroContent({ profile, row, comparison }: HeroSource): HeroCo
     };
   }
 
-  const { fy, printedBalance, computedBalance, difference } = comparison;
+  const { printedBalance, computedBalance, difference } = comparison;
   const isMatch = difference === 0;
   const amountText = formatAmount(isMatch ? printedBalance : Math.abs(difference));
   return {
-    caption: t(`reconciliation.summary.${isMatch ? 'closing' : 'difference'}`, { fy }),
+    caption: t(`reconciliation.summary.${isMatch ? 'closing' : 'difference'}`),
     amountText,
     explanation: t(`reconciliation.difference.${getDifferenceKind(comparison)}`, {
       amount: amountText,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, useIsLargeText } from '@/components/ui';
+import { AppText, SplitRow } from '@/components/ui';
 import {
   formatRupees,
   getFyOfDate,
@@ -13,20 +13,18 @@ import { usePrivateAmountFormatter } from '@/stores';
 import { createStylesHook, SPACING } from '@/theme';
 
 function QuoteLine({ label, detail, amount }: { label: string; detail?: string; amount: Rupees }) {
-  const styles = useStyles();
   const formatAmount = usePrivateAmountFormatter();
-  const isLargeText = useIsLargeText();
   return (
-    <View accessible style={!isLargeText && styles.line}>
-      <View style={!isLargeText && styles.text}>
+    <View accessible>
+      <SplitRow>
         <AppText variant="bodyStrong">{label}</AppText>
-        {detail !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {detail}
-          </AppText>
-        )}
-      </View>
-      <AppText variant="amount">{formatAmount(amount)}</AppText>
+        <AppText variant="amount">{formatAmount(amount)}</AppText>
+      </SplitRow>
+      {detail !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -62,7 +60,5 @@ export function QuoteLines({ quote }: { quote: RevivalQuote }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   lines: { gap: SPACING.md },
-  line: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1 },
   divider: { height: 1, backgroundColor: colors.outlineVariant },
 }));

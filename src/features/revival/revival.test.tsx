@@ -26,16 +26,14 @@ async function recordPayment(date?: string) {
 }
 
 describe('the quote', () => {
-  it.each([
-    '₹850',
-    "₹750 of it goes into Meera's balance",
-    'Last date to revive: 3 Mar 2030',
-    ...MISSED_FYS,
-  ])('for Meera shows "%s"', async (text) => {
-    await renderApp({ url: URL, data: DEMO_FAMILY });
+  it.each(['₹850', "₹750 of it goes into Meera's balance", 'Revive by 3 Mar 2030', ...MISSED_FYS])(
+    'for Meera shows "%s"',
+    async (text) => {
+      await renderApp({ url: URL, data: DEMO_FAMILY });
 
-    expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
-  });
+      expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+    },
+  );
 
   it('is ₹2,200 in July 2021 for defaults in 2017-18 to 2020-21', async () => {
     const data = buildAppData({

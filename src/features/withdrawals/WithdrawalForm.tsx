@@ -105,9 +105,6 @@ export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps
         error={showsAmountError ? amountError : undefined}
         hint={allowedAmount > 0 ? limitHint : undefined}
       />
-      {warnings.length > 0 && (
-        <Notice title={t('withdrawals.warningTitle')} message={warnings.join(' ')} />
-      )}
       {allowedAmount > 0 && (
         <ChipRow isCentered>
           <Chip
@@ -116,6 +113,9 @@ export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps
             onPress={() => amountField.onChange(formatNumber(allowedAmount))}
           />
         </ChipRow>
+      )}
+      {warnings.length > 0 && (
+        <Notice title={t('withdrawals.warningTitle')} message={warnings.join(' ')} />
       )}
       <ConfirmedBalanceNotice account={account} date={earliestDate} />
       <Card>

@@ -52,7 +52,7 @@ describe('recording a withdrawal', () => {
 
   it('offers the limit as the amount', async () => {
     await openNewForm();
-    await pressButton('The most allowed');
+    await pressButton('Use the full limit');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹4,61,702');
   });
@@ -61,7 +61,7 @@ describe('recording a withdrawal', () => {
     await openNewForm({ withdrawals: [SAVED_WITHDRAWAL] });
     await chooseDate('Date withdrawn', '2026-10-01');
 
-    expect(screen.queryByText('The most allowed')).toBeNull();
+    expect(screen.queryByText('Use the full limit')).toBeNull();
   });
 
   it('keeps the amount when the write fails', async () => {

@@ -138,7 +138,7 @@ export const planner = {
     amount: 'Total to take out',
     limitHint: 'She can take up to {{limit}} in {{fy}}.',
     aboveLimit: 'The rules allow at most {{limit}} in {{fy}}.',
-    useLimit: 'The most allowed',
+    useLimit: 'Use the full limit',
     year: 'Year',
     instalments: 'Taken as',
     instalmentCount_one: 'One sum',

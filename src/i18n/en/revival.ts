@@ -8,7 +8,7 @@ export const revival = {
     today: 'Take to the counter',
     fromDate: 'Take to the counter from {{date}}',
     balanceIncrease: "{{amount}} of it goes into {{name}}'s balance",
-    lastDate: 'Last date to revive: {{date}}',
+    lastDate: 'Revive by {{date}}',
     mayRise: 'Each further missed year adds to this amount.',
     arrears: 'Arrears',
     arrearsDetail_one: 'The minimum for {{count}} missed year',

@@ -4,7 +4,7 @@ export const withdrawals = {
   amount: 'Amount',
   date: 'Date withdrawn',
   limitHint: 'She can take up to {{limit}} in {{fy}}',
-  useLimit: 'The most allowed',
+  useLimit: 'Use the full limit',
   footnote: 'This only records a withdrawal made at the post office or bank. No money is moved.',
   saved: 'Withdrawal of {{amount}} saved for {{date}}',
   delete: 'Delete withdrawal',
