@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import type { PressHandler } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ConfirmDialogProps {
   title: string;
@@ -27,12 +28,14 @@ export function ConfirmDialog(props: PropsWithChildren<ConfirmDialogProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A long name in the title would otherwise break mid-word at large text sizes.
+  const titleVariant = useIsLargeText() ? 'bodyStrong' : 'title';
   const marginVertical = Math.max(insets.top, insets.bottom) + SPACING.lg;
   return (
     <Overlay label={title} placement="center" onClose={onCancel}>
       <Animated.View entering={FadeIn.duration(150)} style={[styles.dialog, { marginVertical }]}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={titleVariant}>
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>

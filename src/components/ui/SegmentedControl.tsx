@@ -8,10 +8,14 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 
+const CHECK_MARK_SIZE = 16;
+
 /** Material's segmented button, 48 dp tall, and stacked at large text sizes. */
 export function SegmentedControl<Value>({ label, choices, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
   const isStacked = useIsLargeText();
+  // A third of a narrow screen is too little for both a label and the check mark.
+  const widensSelection = !isStacked && choices.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, !isStacked && styles.row]}>
       {choices.map((choice, index) => {
@@ -27,9 +31,10 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
               !isStacked && styles.rowSegment,
               index > 0 && (isStacked ? styles.topDivider : styles.leftDivider),
               isSelected && styles.selectedSegment,
+              isSelected && widensSelection && styles.widenedSegment,
             ]}
           >
-            {isSelected && <Icon name="check" size={16} color="onPrimaryContainer" />}
+            {isSelected && <Icon name="check" size={CHECK_MARK_SIZE} color="onPrimaryContainer" />}
             <AppText
               variant="label"
               color={isSelected ? 'onPrimaryContainer' : 'text'}
@@ -62,7 +67,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.xs,
     borderColor: colors.outline,
   },
-  rowSegment: { flex: 1 },
+  rowSegment: { flexGrow: 1, flexBasis: 0 },
+  widenedSegment: { flexBasis: CHECK_MARK_SIZE },
   leftDivider: { borderLeftWidth: 1 },
   topDivider: { borderTopWidth: 1 },
   selectedSegment: { backgroundColor: colors.primaryContainer },
