@@ -17,7 +17,7 @@ export function AccountStatementSheet({ account, onClose }: AccountStatementShee
   return (
     <ExportSheet
       title={t('statements.account.title')}
-      subtitle={t('statements.account.sheetSubtitle', { name: account.profile.name })}
+      subtitle={t('statements.account.sheetSubtitle')}
       buildDocument={(locale) => buildAccountStatement(account, rateEntries, locale)}
       onClose={onClose}
     />

@@ -12,7 +12,7 @@ import {
   MetricRow,
   Notice,
 } from '@/components/ui';
-import { TAX_DEDUCTION_LIMIT, type AccountDeposits, type TaxSummary } from '@/domain';
+import { formatRupees, TAX_DEDUCTION_LIMIT, type AccountDeposits, type TaxSummary } from '@/domain';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import { listLimitNotes } from './buildTaxStatement';
@@ -21,7 +21,8 @@ function DeductionCard({ summary }: { summary: TaxSummary }) {
   const { t } = useTranslation();
   const formatAmount = usePrivateAmountFormatter();
   const { deposited, deductible, section } = summary;
-  const isAboveLimit = deposited > TAX_DEDUCTION_LIMIT;
+  const excess = deposited - deductible;
+  const isAboveLimit = excess > 0;
   return (
     <HeroCard>
       <View accessible testID="tax-deduction">
@@ -39,7 +40,7 @@ function DeductionCard({ summary }: { summary: TaxSummary }) {
         <Metric
           surface="hero"
           label={t(isAboveLimit ? 'statements.tax.aboveLimit' : 'statements.tax.limit')}
-          value={formatAmount(isAboveLimit ? deposited - TAX_DEDUCTION_LIMIT : TAX_DEDUCTION_LIMIT)}
+          value={isAboveLimit ? formatAmount(excess) : formatRupees(TAX_DEDUCTION_LIMIT)}
         />
       </MetricRow>
     </HeroCard>

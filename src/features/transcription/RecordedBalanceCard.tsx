@@ -50,7 +50,7 @@ export function RecordedBalanceCard({ account, hasRecords }: RecordedBalanceCard
         </MetricRow>
       ) : (
         <AppText variant="bodySmall" color="onHeroSecondary">
-          {t('transcription.overview.nothingRecorded')}
+          {t('transcription.overview.introduction')}
         </AppText>
       )}
     </HeroCard>

@@ -66,7 +66,7 @@ describe('start from a balance', () => {
     expect((await app.readStoredData()).confirmedBalances).toEqual([CONFIRMED_BALANCE]);
   });
 
-  it('leaves no toast over the inputs of Type the lines', async () => {
+  it('leaves no Undo on the Type the lines screen', async () => {
     await openScreen('copy-balance');
     await enterText(BALANCE_LABEL, '628699');
     await pressButton('Save balance');

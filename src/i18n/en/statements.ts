@@ -5,7 +5,7 @@ export const statements = {
   account: {
     title: 'Account statement',
     documentTitle: 'Sukanya Samriddhi account statement',
-    sheetSubtitle: 'Every entry for {{name}}, and her balance year by year',
+    sheetSubtitle: 'Every entry, and her balance year by year',
     fileName: 'statement',
     branch: 'Branch',
     openedOn: 'Opened on',
@@ -62,10 +62,10 @@ export const statements = {
     documentTitle: 'Sukanya Samriddhi deposits, {{fy}}',
     fileName: 'tax statement',
     share: 'Share statement',
-    sheetSubtitle: 'Every deposit of {{fy}}, with the amount you can deduct',
+    sheetSubtitle: 'Every deposit of {{fy}}, and the deduction',
     deductibleUnder: {
-      section80C: 'Deductible under Section 80C',
-      section123: 'Deductible under Section 123',
+      section80C: 'Deductible under Section\u00A080C',
+      section123: 'Deductible under Section\u00A0123',
     },
     section: 'Section',
     sectionName: {

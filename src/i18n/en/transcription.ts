@@ -1,11 +1,11 @@
 export const transcription = {
+  depositCount_zero: 'No deposits',
   depositCount_one: '{{count}} deposit',
   depositCount_other: '{{count}} deposits',
   overview: {
     title: 'Copy the paper passbook',
     balance: "{{name}}'s balance so far",
-    nothingRecorded:
-      'Nothing recorded yet. Keep her passbook beside you: this takes a few minutes.',
+    introduction: 'Keep her passbook beside you. This takes a few minutes.',
     interest: 'Interest credited',
     broughtForward: 'Brought forward',
     chooseMethod: 'Choose a way to start',
@@ -48,7 +48,7 @@ export const transcription = {
     preview_one: 'Preview {{count}} deposit',
     preview_other: 'Preview {{count}} deposits',
     previewTitle: 'Check the deposits',
-    scheduleSummary: '{{startDate}} to {{endDate}} · {{method}}',
+    period: '{{startDate}} to {{endDate}}',
     editScheduleHint: 'Changes the amount or the dates',
     previewHint: 'Untick a deposit you missed, or tap one to change it.',
     include: 'Deposit of {{date}}',
@@ -68,6 +68,7 @@ export const transcription = {
     emptyMessage:
       'Type 03042019 for 3 April 2019, then the amount, then Next. You can also paste many lines into Date.',
     footnote: 'Copy deposits only. Tanaya works out the interest lines.',
+    method: 'Paid by, for all lines',
     datePlaceholder: 'DD/MM/YYYY',
     noDate: 'No date',
     next: 'Next',

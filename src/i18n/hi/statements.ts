@@ -8,7 +8,7 @@ export const statements: Translation<typeof english> = {
   account: {
     title: 'खाते का स्टेटमेंट',
     documentTitle: 'सुकन्या समृद्धि खाते का स्टेटमेंट',
-    sheetSubtitle: '{{name}} की हर एंट्री और साल-दर-साल बैलेंस',
+    sheetSubtitle: 'हर एंट्री और साल-दर-साल बैलेंस',
     fileName: 'स्टेटमेंट',
     branch: 'शाखा',
     openedOn: 'खाता खुला',

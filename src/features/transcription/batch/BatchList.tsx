@@ -26,7 +26,7 @@ export function BatchList<Row extends { key: number }>(props: BatchListProps<Row
     void listRef.current?.scrollToIndex({ index: scrollRequest.index, viewPosition: 0.5 });
   }, [scrollRequest]);
 
-  // At large text sizes an amount wraps under its date, so a divider shows where each row ends.
+  // At large text sizes an amount is under its date, so a divider shows where each row ends.
   const segmentStyle = useIsLargeText() && styles.dividedSegment;
   const lastIndex = rows.length - 1;
 
@@ -55,5 +55,7 @@ export function BatchList<Row extends { key: number }>(props: BatchListProps<Row
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  dividedSegment: { borderBottomWidth: 1 },
+
+  // Without the segment's overlap, in which the next row would cover the divider.
+  dividedSegment: { borderBottomWidth: 1, marginBottom: 0 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Icon, SplitRow, Touchable, useIsLargeText } from '@/components/ui';
+import { AppText, Icon, Touchable, useIsLargeText } from '@/components/ui';
 import { createStylesHook, SPACING, TONES, TOUCH_TARGET } from '@/theme';
 
 import type { LineMessage } from './useLineDescriber';
@@ -38,7 +38,7 @@ export function BatchRow(props: BatchRowProps) {
         style={styles.target}
       >
         <View style={styles.text}>
-          <SplitRow style={styles.cells}>
+          <View style={!isLargeText && styles.cells}>
             <AppText variant="bodyStrong" color={color} style={styles.cell}>
               {dateText}
             </AppText>
@@ -49,7 +49,7 @@ export function BatchRow(props: BatchRowProps) {
             >
               {amountText}
             </AppText>
-          </SplitRow>
+          </View>
           {message && (
             <View style={styles.message}>
               {message.tone !== 'neutral' && !isLargeText && (
@@ -82,7 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  cells: { rowGap: 0 },
+  cells: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   cell: { flexShrink: 1 },
   excludedAmount: { textDecorationLine: 'line-through' },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

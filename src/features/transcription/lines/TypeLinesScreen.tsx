@@ -36,11 +36,10 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
     onSaved: () => leaveForm(() => returnToOverview(profile.id)),
   });
 
-  // The previous save's toast would cover the inputs, with its Undo over the amount.
+  // The previous save's Undo would sit just above the inputs, where it is tapped by mistake.
   useEffect(() => dismissToast(), []);
 
-  const rows = lines.map((line) => ({ ...line, ...parseLine(line) }));
-  const checks = checkBatch(batch.baseAccount, rows, today);
+  const checks = checkBatch(batch.baseAccount, lines.map(parseLine), today);
 
   async function saveLines(): Promise<void> {
     const allLines = editor.finishLines();
@@ -78,7 +77,7 @@ export function TypeLinesScreen({ account }: AccountScreenProps) {
     <Screen kind="form" holdsList title={t('transcription.lines.title')} footer={footer}>
       <TypedLineList
         account={account}
-        rows={rows}
+        lines={lines}
         checks={checks}
         editedKey={editedKey}
         method={method}

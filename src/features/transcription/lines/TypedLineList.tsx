@@ -1,27 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { PaymentMethodControl } from '@/components/forms';
-import { AppText, Footnote, ListGroup, ListRow } from '@/components/ui';
-import {
-  formatRupees,
-  type AccountSummary,
-  type BatchLine,
-  type LineCheck,
-  type PaymentMethod,
-} from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { Footnote, ListGroup, ListRow, SectionHeader } from '@/components/ui';
+import { parseLine, type AccountSummary, type LineCheck, type PaymentMethod } from '@/domain';
 
 import { BatchList } from '../batch/BatchList';
-import { BatchRow } from '../batch/BatchRow';
 import { BatchSummary } from '../batch/BatchSummary';
-import { useLineDescriber } from '../batch/useLineDescriber';
 import type { ScrollRequest } from '../batch/useScrollRequest';
 import type { TypedLine } from './lineEditor';
+import { TypedLineRow } from './TypedLineRow';
 
 interface TypedLineListProps {
   account: AccountSummary;
-  rows: readonly (TypedLine & BatchLine)[];
-  /** One for each of `rows`. */
+  lines: readonly TypedLine[];
+  /** One for each of `lines`. */
   checks: readonly LineCheck[];
   editedKey: number | null;
   method: PaymentMethod;
@@ -30,51 +23,53 @@ interface TypedLineListProps {
   onEdit: (line: TypedLine) => void;
 }
 
-export function TypedLineList(props: TypedLineListProps) {
-  const { account, rows, checks, editedKey, method, scrollRequest, onChangeMethod, onEdit } = props;
+function Instructions() {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
-  const { describeCheck } = useLineDescriber(account.profile);
-  const editingMessage = { tone: 'neutral', text: t('transcription.lines.editing') } as const;
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="dialpad"
+          tone="accent"
+          title={t('transcription.lines.emptyTitle')}
+          subtitle={t('transcription.lines.emptyMessage')}
+        />
+      </ListGroup>
+      <Footnote>{t('transcription.lines.footnote')}</Footnote>
+    </>
+  );
+}
 
-  function renderRow(row: TypedLine & BatchLine, index: number) {
-    const { key, date, amount, dateText, amountText } = row;
-    const isEdited = key === editedKey;
+export function TypedLineList(props: TypedLineListProps) {
+  const { account, lines, checks, editedKey, method, scrollRequest, onChangeMethod, onEdit } =
+    props;
+  const { t } = useTranslation();
+
+  function renderRow(line: TypedLine, index: number) {
     return (
-      <BatchRow
-        leading={
-          <AppText variant="amountCell" color="textSecondary">
-            {index + 1}
-          </AppText>
-        }
-        dateText={date === null ? dateText || t('transcription.lines.noDate') : formatDate(date)}
-        amountText={amount === null ? amountText : formatRupees(amount)}
-        message={describeCheck(checks[index], dateText) ?? (isEdited ? editingMessage : undefined)}
-        isSelected={isEdited}
-        onPress={() => onEdit({ key, dateText, amountText })}
+      <TypedLineRow
+        profile={account.profile}
+        line={line}
+        lineNumber={index + 1}
+        check={checks[index]}
+        isEdited={line.key === editedKey}
+        onEdit={onEdit}
       />
     );
   }
 
   const header = (
     <>
-      <PaymentMethodControl value={method} onChange={onChangeMethod} />
-      {rows.length === 0 && (
-        <ListGroup>
-          <ListRow
-            icon="dialpad"
-            tone="accent"
-            title={t('transcription.lines.emptyTitle')}
-            subtitle={t('transcription.lines.emptyMessage')}
-          />
-        </ListGroup>
-      )}
-      <Footnote>{t('transcription.lines.footnote')}</Footnote>
-      {rows.length > 0 && <BatchSummary account={account} lines={rows} />}
+      {lines.length === 0 && <Instructions />}
+      <View>
+        <SectionHeader title={t('transcription.lines.method')} />
+        <PaymentMethodControl value={method} onChange={onChangeMethod} />
+      </View>
+      {lines.length > 0 && <BatchSummary account={account} lines={lines.map(parseLine)} />}
     </>
   );
 
   return (
-    <BatchList rows={rows} header={header} scrollRequest={scrollRequest} renderRow={renderRow} />
+    <BatchList rows={lines} header={header} scrollRequest={scrollRequest} renderRow={renderRow} />
   );
 }

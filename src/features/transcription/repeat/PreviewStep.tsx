@@ -53,7 +53,7 @@ export function PreviewStep(props: PreviewStepProps) {
 
   const header = (
     <>
-      <ScheduleSummary amount={amount} schedule={schedule} method={method} onEdit={onBack} />
+      <ScheduleSummary amount={amount} schedule={schedule} onEdit={onBack} />
       <Footnote>{t('transcription.repeat.previewHint')}</Footnote>
       <BatchSummary account={account} lines={includedRows} />
     </>

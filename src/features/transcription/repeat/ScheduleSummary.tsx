@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListGroup, ListRow } from '@/components/ui';
-import { formatRupees, type DepositSchedule, type PaymentMethod, type Rupees } from '@/domain';
+import { formatRupees, type DepositSchedule, type Rupees } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 
 interface ScheduleSummaryProps {
   amount: Rupees;
   schedule: DepositSchedule;
-  method: PaymentMethod;
   onEdit: () => void;
 }
 
-export function ScheduleSummary({ amount, schedule, method, onEdit }: ScheduleSummaryProps) {
+export function ScheduleSummary({ amount, schedule, onEdit }: ScheduleSummaryProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   return (
@@ -19,10 +18,9 @@ export function ScheduleSummary({ amount, schedule, method, onEdit }: ScheduleSu
       <ListRow
         icon="repeat"
         title={t(`common.amountPerPeriod.${schedule.mode}`, { amount: formatRupees(amount) })}
-        subtitle={t('transcription.repeat.scheduleSummary', {
+        subtitle={t('transcription.repeat.period', {
           startDate: formatDate(schedule.startDate),
           endDate: formatDate(schedule.endDate),
-          method: t(`common.method.${method}`),
         })}
         trailing={<Icon name="pencil-outline" size={20} color="primary" />}
         accessibilityHint={t('transcription.repeat.editScheduleHint')}
