@@ -35,6 +35,7 @@ export function DepositAmountField(props: DepositAmountFieldProps) {
   const amount = parseRupees(value);
   const error = findAmountError(amount);
   const visibleError = showsAllErrors || error?.kind === 'aboveCap' ? error : null;
+  const label = t('passbook.depositForm.amount');
   const period = fy === getFyOfDate(useToday()) ? 'thisYear' : 'otherYear';
   const roomHint = t(`passbook.depositForm.${amount === null ? 'room' : 'leaves'}.${period}`, {
     amount: formatAmount(room - (amount ?? 0)),
@@ -47,11 +48,11 @@ export function DepositAmountField(props: DepositAmountFieldProps) {
         ref={ref}
         isCentered
         autoFocus={autoFocus}
-        label={t('passbook.depositForm.amount')}
+        label={label}
         value={value}
         onChangeText={onChange}
         error={visibleError?.message}
-        hint={dateError ? undefined : roomHint}
+        hint={dateError ? label : roomHint}
       />
       {visibleError?.kind === 'belowMinimum' && (
         <Button

@@ -3,21 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField, NoteField, PaymentMethodControl } from '@/components/forms';
 import { Card } from '@/components/ui';
-import type { IsoDate } from '@/domain';
+import { getEarlierDate, getLastDepositDate, type Profile } from '@/domain';
 import { useToday } from '@/stores';
 
 import type { DepositFormValues } from './depositFormValues';
 
 interface DepositDetailsCardProps {
   control: Control<DepositFormValues>;
-  minimumDate: IsoDate;
+  profile: Profile;
   dateError?: string;
 }
 
 /** The date, the mode of payment and the note. */
-export function DepositDetailsCard({ control, minimumDate, dateError }: DepositDetailsCardProps) {
+export function DepositDetailsCard({ control, profile, dateError }: DepositDetailsCardProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const maximumDate = getEarlierDate(today, getLastDepositDate(profile));
+  // After the deposit period the user must choose a date.
+  const defaultDate = maximumDate === today ? today : undefined;
   return (
     <Card>
       <Controller
@@ -26,11 +29,11 @@ export function DepositDetailsCard({ control, minimumDate, dateError }: DepositD
         render={({ field: { value, onChange } }) => (
           <DateField
             label={t('passbook.depositForm.date')}
-            value={value ?? today}
+            value={value ?? defaultDate}
             onChange={onChange}
             today={today}
-            minimumDate={minimumDate}
-            maximumDate={today}
+            minimumDate={profile.accountOpenDate}
+            maximumDate={maximumDate}
             error={dateError}
           />
         )}

@@ -131,7 +131,7 @@ export function DepositForm({ account, storedDeposit, prefill }: DepositFormProp
       />
       <DepositDetailsCard
         control={control}
-        minimumDate={profile.accountOpenDate}
+        profile={profile}
         dateError={showsAllErrors || chosenDate !== null ? checks.dateError : undefined}
       />
       {!checks.dateError && <EarningFootnote date={date} />}

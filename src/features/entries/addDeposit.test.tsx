@@ -186,7 +186,21 @@ describe('add deposit after the deposit period', () => {
     expect(screen.getByText('The 15 years of deposits are over')).toBeOnTheScreen();
   });
 
-  it('refuses a later date with the reason', async () => {
+  it('starts without a date', async () => {
+    await openAddForm({}, '2033-08-03');
+
+    expect(screen.getByText('Choose a date')).toBeOnTheScreen();
+  });
+
+  it('does not offer a later date', async () => {
+    await openAddForm({}, '2033-08-03');
+    await pressButton(/^Date credited, /);
+    await enterText('YYYY-MM-DD', '2033-08-03');
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  it('names the last day when no date is chosen', async () => {
     await openAddForm({}, '2033-08-03');
     await saveAmount('5000');
 
