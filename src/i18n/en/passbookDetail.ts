@@ -72,7 +72,9 @@ export const passbookDetail = {
     markMissed: 'This year was missed',
     markMissedHint: 'Turn on if her paper passbook shows no deposit in this year.',
     match: 'Match this year',
-    matchHint: 'Compare with her paper passbook',
+    matchHint: 'With her paper passbook',
+    recordedOnly:
+      'The interest below counts only what is recorded here. “Brought forward” is the difference from her paper passbook.',
     monthsTitle: 'Interest, month by month',
     columns: {
       month: 'Month',

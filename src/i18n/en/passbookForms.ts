@@ -78,7 +78,7 @@ export const passbookForms = {
       depositsEnded: 'The 15 years of deposits are over',
       matured: 'This account has matured',
       closed: 'This account is closed',
-      message: 'It takes no new deposits. You can still record one made by {{date}}.',
+      message: 'You can still record a deposit that was made by {{date}}.',
     },
     errors: {
       aboveCap: 'That is over the {{maximum}} limit for {{fy}}. Up to {{room}} still fits.',

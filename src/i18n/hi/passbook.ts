@@ -14,9 +14,9 @@ export const passbook: Translation<typeof english> = {
     savedFor_other: '{{count}} बेटियों के लिए बचत',
     deposited: 'कुल जमा',
     interestCredited: 'मिला हुआ ब्याज',
-    infantAndOpening: '1 साल से कम · खाता {{date}} से',
-    ageAndOpening_one: '{{count}} साल · खाता {{date}} से',
-    ageAndOpening_other: '{{count}} साल · खाता {{date}} से',
+    infantAndOpening: '1 साल से कम · खाता {{date}}\u00A0से',
+    ageAndOpening_one: '{{count}} साल · खाता {{date}}\u00A0से',
+    ageAndOpening_other: '{{count}} साल · खाता {{date}}\u00A0से',
     thisYear: 'इस साल {{amount}}',
     nothingThisYear: 'इस साल अभी जमा नहीं',
     roomLeft: '{{amount}} की सीमा बाकी',
@@ -38,9 +38,9 @@ export const passbook: Translation<typeof english> = {
   phase: {
     depositsEnded: {
       chip: 'जमा अवधि पूरी',
-      summary: '{{date}} को मैच्योरिटी तक ब्याज मिलता रहेगा',
+      summary: 'मैच्योरिटी ({{date}}) तक ब्याज मिलता रहेगा',
       title: 'जमा के 15 साल पूरे हुए',
-      message: 'आखिरी दिन {{lastDepositDate}} था। {{date}} को मैच्योरिटी तक बैलेंस पर ब्याज मिलता रहेगा।',
+      message: 'आखिरी दिन {{lastDepositDate}} था। मैच्योरिटी ({{date}}) तक बैलेंस पर ब्याज मिलता रहेगा।',
     },
     matured: {
       chip: 'मैच्योर हुआ',
@@ -51,11 +51,11 @@ export const passbook: Translation<typeof english> = {
     },
     closed: {
       chip: 'बंद',
-      summary: '{{date}} को बंद हुआ · परिवार के कुल में शामिल नहीं',
+      summary: '{{date}} को बंद हुआ · कुल बचत में शामिल नहीं',
       balance: 'बंद होने पर अनुमानित बैलेंस',
       title: '{{date}} को बंद हुआ',
       message:
-        'उसकी एंट्री आपके रिकॉर्ड के लिए यहीं रहेंगी। इस खाते के रिमाइंडर नहीं आते और यह परिवार के कुल में शामिल नहीं है।',
+        'उसकी एंट्री आपके रिकॉर्ड के लिए यहीं रहेंगी। इस खाते के रिमाइंडर नहीं आते और यह कुल बचत में शामिल नहीं है।',
     },
   },
   figures: {

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const passbookDetail: Translation<typeof english> = {
   detail: {
     balance: 'अनुमानित बैलेंस',
-    labelWithSuffix: '{{label}} · खाता ••{{suffix}}',
+    labelWithSuffix: '{{label}} · खाता\u00A0••{{suffix}}',
     accrued: '<interest>+ {{amount}}</interest> ब्याज {{month}} से बना, 31\u00A0मार्च को जुड़ेगा',
     accruedUntilMaturity:
       '<interest>+ {{amount}}</interest> ब्याज {{month}} से बना, मैच्योरिटी पर जुड़ेगा',
@@ -71,7 +71,9 @@ export const passbookDetail: Translation<typeof english> = {
     markMissed: 'यह साल छूट गया था',
     markMissedHint: 'कागज़ी पासबुक में इस साल कोई जमा न हो, तो इसे ऑन करें।',
     match: 'इस साल का मिलान करें',
-    matchHint: 'कागज़ी पासबुक में छपे बैलेंस से मिलाएँ',
+    matchHint: 'कागज़ी पासबुक के बैलेंस से',
+    recordedOnly:
+      'नीचे का ब्याज सिर्फ़ यहाँ दर्ज रकम पर है। कागज़ी पासबुक से जो फ़र्क है, वह “आगे लाया गया” में है।',
     monthsTitle: 'हर महीने का ब्याज',
     columns: {
       month: 'महीना',
@@ -79,7 +81,7 @@ export const passbookDetail: Translation<typeof english> = {
       rate: 'दर',
       interest: 'ब्याज',
     },
-    monthSentence: 'सबसे कम बैलेंस {{balance}}, दर {{rate}}, ब्याज {{interest}}',
+    monthSentence: 'सबसे कम बैलेंस {{balance}}, दर\u00A0{{rate}}, ब्याज\u00A0{{interest}}',
     monthState: {
       beforeOpening: 'खाता खुलने से पहले',
       pending: 'महीना पूरा होने पर गिना जाएगा',
@@ -98,8 +100,8 @@ export const passbookDetail: Translation<typeof english> = {
       'हर महीने {{day}} तारीख (जनवरी से {{laterDay}} तारीख) की शाम से महीने के अंत तक के सबसे कम बैलेंस पर सालाना ब्याज दर का बारहवाँ हिस्सा मिलता है।',
     missing: {
       title: 'इस खाते में यह साल नहीं है',
-      message: 'उसकी पासबुक में “साल-दर-साल” से कोई साल चुनें।',
-      action: 'उसकी पासबुक खोलें',
+      message: 'बेटी की पासबुक में “साल-दर-साल” से कोई साल चुनें।',
+      action: 'बेटी की पासबुक खोलें',
     },
   },
 };

@@ -3,11 +3,11 @@ import type { Translation } from '../translation';
 
 export const passbookForms: Translation<typeof english> = {
   profileForm: {
-    editTitle: 'प्रोफ़ाइल बदलें',
+    editTitle: 'प्रोफ़ाइल एडिट करें',
     name: 'नाम',
     dob: 'जन्म की तारीख',
     accountOpenDate: 'खाता खुलने की तारीख',
-    accountOpenDateHint: 'उसकी कागज़ी पासबुक में छपी तारीख चुनें।',
+    accountOpenDateHint: 'कागज़ी पासबुक में छपी तारीख चुनें।',
     accountSuffix: 'आखिरी 4 अंक (ज़रूरी नहीं)',
     accountSuffixHint: 'खाता नंबर के सिर्फ़ आखिरी 4 अंक लिखें।',
     branchName: 'शाखा का नाम (ज़रूरी नहीं)',
@@ -16,7 +16,7 @@ export const passbookForms: Translation<typeof english> = {
     isClosed: 'खाता समय से पहले बंद हुआ',
     isClosedHint: 'इससे ब्याज और रिमाइंडर रुक जाते हैं',
     accountCloseDate: 'बंद होने की तारीख',
-    privacy: 'उसकी जानकारी इसी फ़ोन पर रहती है।',
+    privacy: 'बेटी की जानकारी इसी फ़ोन पर रहती है।',
     saved: 'प्रोफ़ाइल सेव हो गई',
     warnings: {
       notAfterBirth:
@@ -78,10 +78,11 @@ export const passbookForms: Translation<typeof english> = {
       depositsEnded: 'जमा के 15 साल पूरे हुए',
       matured: 'यह खाता मैच्योर हो चुका है',
       closed: 'यह खाता बंद है',
-      message: 'इसमें नई जमा नहीं होती। {{date}} तक की गई जमा आप अब भी दर्ज कर सकते हैं।',
+      message: '{{date}} तक की गई जमा आप अब भी दर्ज कर सकते हैं।',
     },
     errors: {
-      aboveCap: 'यह {{fy}} की {{maximum}} की सीमा से ज़्यादा है। अभी {{room}} तक जमा हो सकते हैं।',
+      aboveCap:
+        'इससे {{fy}} की कुल जमा {{maximum}} की सीमा पार कर जाएगी। अभी {{room}} तक जमा हो सकते हैं।',
       capReached: '{{fy}} की {{maximum}} की सीमा पूरी हो चुकी है। उस साल में और जमा नहीं हो सकती।',
       belowMinimum: 'कम से कम {{minimum}} लिखें। इससे छोटी एंट्री कागज़ी पासबुक से उतारें।',
       overdrawn: '{{fy}} में बैलेंस शून्य से कम हो जाएगा। पहले उस साल की निकासी बदलें।',

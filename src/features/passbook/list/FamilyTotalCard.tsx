@@ -13,12 +13,15 @@ export function FamilyTotalCard({ accounts }: { accounts: readonly AccountSummar
   const formatAmount = usePrivateAmountFormatter();
   const totals = sumFamilyTotals(accounts);
   if (totals.accountCount === 0) return null;
+  const { deposit, interest, adjustment, withdrawal } = totals;
+  const optionalMetrics = [
+    { label: t('passbook.figures.adjustment'), amount: adjustment },
+    { label: t('passbook.figures.withdrawal'), amount: -withdrawal },
+  ];
   const metrics = [
-    { label: t('passbook.list.deposited'), amount: totals.deposit },
-    { label: t('passbook.list.interestCredited'), amount: totals.interest, isInterest: true },
-    ...(['adjustment', 'withdrawal'] as const)
-      .filter((column) => totals[column] !== 0)
-      .map((column) => ({ label: t(`passbook.figures.${column}`), amount: totals[column] })),
+    { label: t('passbook.list.deposited'), amount: deposit },
+    { label: t('passbook.list.interestCredited'), amount: interest, isInterest: true },
+    ...optionalMetrics.filter(({ amount }) => amount !== 0),
   ];
 
   return (

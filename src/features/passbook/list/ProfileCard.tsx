@@ -101,6 +101,6 @@ export function ProfileCard({ account, index }: { account: AccountSummary; index
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginRight: -SPACING.sm },
   stackedBalance: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start' },
 });

@@ -37,6 +37,7 @@ export function InterestBreakdown({ profile, year }: { profile: Profile; year: P
 
   return (
     <>
+      {year.adjustment !== 0 && <Footnote>{t('passbook.year.recordedOnly')}</Footnote>}
       <View>
         <SectionHeader title={t('passbook.year.monthsTitle')} />
         <MonthTable months={months} assumedMonths={assumedMonths} />

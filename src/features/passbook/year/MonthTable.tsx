@@ -112,9 +112,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   header: { backgroundColor: colors.field },
   divider: { marginTop: -1, borderTopWidth: 1, borderColor: colors.outlineVariant },
-  month: { flex: 3 },
-  lowestBalance: { flex: 6, textAlign: 'right' },
-  rate: { flex: 4, textAlign: 'right' },
-  interest: { flex: 6, textAlign: 'right' },
+  month: { flex: 4 },
+  lowestBalance: { flex: 7, textAlign: 'right' },
+  rate: { flex: 6, textAlign: 'right' },
+  interest: { flex: 7, textAlign: 'right' },
   reason: { flexShrink: 1 },
 }));

@@ -61,7 +61,7 @@ export const YearCard = memo(function YearCard({ profileId, year }: YearCardProp
 
 const useStyles = createStylesHook(({ colors }) => ({
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.xs },
-  heading: { minHeight: SPACING.xl, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  heading: { minHeight: SPACING.xxl, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   title: { flex: 1, rowGap: SPACING.xs },
   fy: { marginRight: 'auto' },
@@ -72,5 +72,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.outlineVariant,
   },
-  defaultedChip: { paddingHorizontal: SPACING.lg },
+  defaultedChip: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 }));

@@ -111,6 +111,12 @@ describe('year screen', () => {
     expect(screen.queryByText(/assumed/)).toBeNull();
   });
 
+  it('explains that the months leave out an amount brought forward', async () => {
+    await openYear('2025-26', { confirmedBalances: [CONFIRMATION] });
+
+    expect(screen.getByText(/^The interest below counts only/)).toBeOnTheScreen();
+  });
+
   it('links to matching that year', async () => {
     await openYear('2025-26');
     await pressButton('Match this year');
