@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, HeroCard, Icon } from '@/components/ui';
+import { AppText, HeroCard, Icon, useIsLargeText } from '@/components/ui';
 import { SPACING } from '@/theme';
 
 import { useBackupStatus } from './useBackupStatus';
@@ -9,6 +9,8 @@ import { useBackupStatus } from './useBackupStatus';
 export function LastBackupCard() {
   const { t } = useTranslation();
   const { status, isBackupDue, dateText } = useBackupStatus();
+  const isLargeText = useIsLargeText();
+  const icon = isBackupDue ? 'alert-outline' : 'check-circle-outline';
   return (
     <HeroCard accessible>
       <View>
@@ -17,16 +19,12 @@ export function LastBackupCard() {
             {t('backup.lastBackup')}
           </AppText>
         )}
-        <AppText variant="tabTitle" color="onHero">
+        <AppText variant={isLargeText ? 'title' : 'tabTitle'} color="onHero">
           {dateText ?? t('backup.noBackup')}
         </AppText>
       </View>
       <View style={styles.status}>
-        <Icon
-          name={isBackupDue ? 'alert-outline' : 'check-circle-outline'}
-          size={20}
-          color="onHeroSecondary"
-        />
+        {!isLargeText && <Icon name={icon} size={20} color="onHeroSecondary" />}
         <AppText variant="bodySmall" color="onHeroSecondary" style={styles.statusText}>
           {t(`backup.status.${status}`)}
         </AppText>

@@ -62,7 +62,10 @@ export function RecoveryScreen() {
       {importOverlay}
       {isEraseOpen && (
         <EraseDialog onClose={() => setIsEraseOpen(false)}>
-          <Notice message={t('backup.recovery.eraseWarning')} />
+          <Notice
+            message={t('backup.recovery.eraseWarning')}
+            action={{ label: t('backup.recovery.share'), onPress: shareRawData }}
+          />
         </EraseDialog>
       )}
     </Screen>

@@ -50,6 +50,9 @@ export function ReplaceSheet(props: ReplaceSheetProps) {
       {...sheetProps}
       footer={<Button label={t(`backup.replace.${confirmLabel}`)} onPress={confirmReplacement} />}
     >
+      {/* A permanent loss comes first, so that it is read without scrolling. */}
+      {isUnreadable && <Notice message={t('backup.replace.unreadableNote')} />}
+      {isUndoable && discardsPreviousData && <Notice message={t('backup.replace.discardNote')} />}
       <RecordSummary
         title={incomingTitle}
         data={incomingData}
@@ -64,10 +67,7 @@ export function ReplaceSheet(props: ReplaceSheetProps) {
           tone="warning"
         />
       )}
-      {isUndoable && discardsPreviousData && <Notice message={t('backup.replace.discardNote')} />}
-      {isUnreadable ? (
-        <Notice message={t('backup.replace.unreadableNote')} />
-      ) : (
+      {!isUnreadable && (
         <Footnote>
           {t(isUndoable ? 'backup.replace.undoableNote' : 'backup.replace.emptyNote')}
         </Footnote>

@@ -134,7 +134,7 @@ describe('import', () => {
 
   it('is undone from its toast', async () => {
     const { readStoredData } = await pickFile();
-    await pressButton('Replace my records');
+    await pressButton('Replace records');
     await pressButton('Undo');
 
     expect(await readStoredData()).toEqual(DEMO_FAMILY);
@@ -142,9 +142,9 @@ describe('import', () => {
 
   it('is undone later from the screen', async () => {
     const { readStoredData } = await pickFile();
-    await pressButton('Replace my records');
+    await pressButton('Replace records');
     await pressButton(/^Bring back replaced records/);
-    await pressButton('Replace my records');
+    await pressButton('Replace records');
 
     expect(await readStoredData()).toEqual(DEMO_FAMILY);
   });
@@ -152,7 +152,7 @@ describe('import', () => {
   it('warns that a second import discards the records that the first replaced', async () => {
     await pickFile();
     expect(screen.queryByText(/gone for good/)).toBeNull();
-    await pressButton('Replace my records');
+    await pressButton('Replace records');
     await pressButton(/^Import a backup/);
 
     expect(screen.getByText(/gone for good/)).toBeOnTheScreen();
@@ -161,7 +161,7 @@ describe('import', () => {
   it("schedules the file's reminders on this phone", async () => {
     const { device } = await pickFile();
     device.notifications.permission = 'granted';
-    await pressButton('Replace my records');
+    await pressButton('Replace records');
 
     expect([...device.notifications.scheduled.values()]).toContainEqual(
       expect.objectContaining({ profileId: 'profile-1' }),
@@ -171,7 +171,7 @@ describe('import', () => {
   it('changes nothing, and says so, when a write fails midway', async () => {
     const { device, readStoredData } = await pickFile();
     device.storage.beforeWrite = (key) => key.endsWith('/plans') && failWrite(key);
-    await pressButton('Replace my records');
+    await pressButton('Replace records');
 
     expect(screen.getByText(/^Could not save, so nothing was changed/)).toBeOnTheScreen();
     expect(await readStoredData()).toEqual(DEMO_FAMILY);
@@ -235,10 +235,18 @@ describe('recovery', () => {
     expect(JSON.parse(device.files.shared[0].content)).toEqual(storageItems);
   });
 
+  it('offers the raw data before a fresh start', async () => {
+    const { device } = await launchCorruptApp();
+    await pressButton(/^Start afresh/);
+    await pressButton('Share the raw data');
+
+    expect(device.files.shared).toHaveLength(1);
+  });
+
   it('opens the app on a restored backup', async () => {
     const { readStoredData } = await launchCorruptApp();
     await pressButton(/^Restore a backup/);
-    await pressButton('Replace my records');
+    await pressButton('Replace records');
 
     expect(getTab('Calculator')).toBeSelected();
     expect((await readStoredData()).profiles).toEqual(BACKUP_V1.data.profiles);

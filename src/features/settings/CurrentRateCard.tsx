@@ -47,8 +47,8 @@ export function CurrentRateCard() {
       {isAssumed && (
         <Notice
           icon="clock-outline"
-          title={t('settings.rates.assumed.title')}
-          message={t('settings.rates.assumed.message', { rate })}
+          title={t('settings.rates.assumed.title', { rate })}
+          message={t('settings.rates.assumed.message')}
           action={{ label: t('settings.rates.assumed.confirm'), onPress: confirmRate }}
         />
       )}

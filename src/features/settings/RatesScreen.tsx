@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Footnote, Icon, ListGroup, ListRow, Screen } from '@/components/ui';
+import { Button, Footnote, ListGroup, Screen } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
 import { getQuarterStart, getRateOn, sortRates, type IsoDate } from '@/domain';
 import { useCollection, useRates, useToday } from '@/stores';
@@ -10,9 +10,8 @@ import { CurrentRateCard } from './CurrentRateCard';
 import { OfficialRateList } from './OfficialRateList';
 import { listAssumedQuarters } from './quarters';
 import { RateEntrySheet, type RateEntryTarget } from './RateEntrySheet';
+import { RateRow } from './RateRow';
 import { usePeriodFormatter } from './usePeriodFormatter';
-
-const EDIT_ICON = <Icon name="pencil-outline" size={20} color="textSecondary" />;
 
 export function RatesScreen() {
   const { t } = useTranslation();
@@ -45,12 +44,11 @@ export function RatesScreen() {
       {pastAssumedQuarters.length > 0 && (
         <ListGroup title={t('settings.rates.assumedHeading')}>
           {pastAssumedQuarters.map((quarter) => (
-            <ListRow
+            <RateRow
               key={quarter}
               title={formatQuarter(quarter)}
-              value={`${getRateOn(rates, quarter)}%`}
+              ratePercent={getRateOn(rates, quarter)}
               valueColor="warning"
-              trailing={EDIT_ICON}
               onPress={() => setFormTarget({ quarter })}
             />
           ))}
@@ -59,13 +57,11 @@ export function RatesScreen() {
       {entries.length > 0 && (
         <ListGroup title={t('settings.rates.ownHeading')}>
           {entries.map((entry) => (
-            <ListRow
+            <RateRow
               key={entry.id}
               title={formatQuarter(entry.effectiveFrom)}
               subtitle={describeOfficialRate(entry.effectiveFrom)}
-              value={`${entry.ratePercent}%`}
-              valueColor="primary"
-              trailing={EDIT_ICON}
+              ratePercent={entry.ratePercent}
               onPress={() => setFormTarget({ quarter: entry.effectiveFrom, entry })}
             />
           ))}

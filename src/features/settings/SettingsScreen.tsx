@@ -9,6 +9,7 @@ import { useSetting } from '@/stores';
 
 import { AppearanceGroup } from './AppearanceGroup';
 import { DefaultRateSheet } from './DefaultRateSheet';
+import { RateRow } from './RateRow';
 import { useConfirmedThroughText } from './useConfirmedThroughText';
 
 export function SettingsScreen() {
@@ -27,13 +28,12 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')}>
       <ListGroup title={t('settings.ratesHeading')}>
-        <ListRow
+        <RateRow
           icon="percent-outline"
           tone="warning"
           title={t('settings.defaultRate.title')}
           subtitle={t('settings.defaultRate.subtitle')}
-          value={`${defaultRate}%`}
-          valueColor="primary"
+          ratePercent={defaultRate}
           onPress={() => setOverlay('defaultRate')}
         />
         <ListRow

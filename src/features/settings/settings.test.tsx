@@ -101,10 +101,10 @@ describe('rate history', () => {
 
   it('extends the confirmed range after a confirmation', async () => {
     await openRates();
-    expect(screen.getByText('Confirmed through 31 Dec 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Confirmed to 31 Dec 2026')).toBeOnTheScreen();
     await pressButton('Confirm');
 
-    expect(screen.getByText('Confirmed through 31 Mar 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Confirmed to 31 Mar 2027')).toBeOnTheScreen();
   });
 
   it('adds a rate that names the official one it overrides', async () => {

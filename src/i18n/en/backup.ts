@@ -12,8 +12,7 @@ export const backup = {
   },
   empty: {
     title: 'Have a backup?',
-    message:
-      'This phone has no records yet. Import a backup to get your profiles, deposits and plans.',
+    message: 'This phone has no records yet. Import a backup to bring yours here.',
   },
   onThisPhone: 'On this phone',
   restoreHeading: 'Restore',
@@ -73,7 +72,7 @@ export const backup = {
     emptyNote: 'This phone has no records, so only its settings are replaced.',
     unreadableNote:
       'This replaces the records that could not be opened, for good. Share the raw data first to keep a copy.',
-    replaceRecords: 'Replace my records',
+    replaceRecords: 'Replace records',
     restoreRecords: 'Restore records',
     done: 'Records restored',
     undone: 'Your earlier records are back',
@@ -81,7 +80,7 @@ export const backup = {
   erase: {
     title: 'Erase all data?',
     message:
-      'Every profile, entry, plan, reminder and setting is removed from this phone. This cannot be undone. Files that you saved or sent elsewhere stay there.',
+      'All records and settings are removed from this phone, for good. Files you saved elsewhere are kept.',
     confirm: 'Erase everything',
     done: 'All data erased',
   },
@@ -92,11 +91,11 @@ export const backup = {
     stillUnreadable: 'Your records still could not be opened.',
     optionsHeading: 'If that does not work',
     share: 'Share the raw data',
-    shareSubtitle: 'A copy, with names and amounts',
+    shareSubtitle: 'Has names and amounts',
     restore: 'Restore a backup',
     startAfresh: 'Start afresh',
-    startAfreshSubtitle: 'The last resort: erases everything',
-    eraseWarning: 'Share the raw data first to keep a copy of your records.',
+    startAfreshSubtitle: 'Erases all your records',
+    eraseWarning: 'Keep a copy of your records first.',
   },
   problem: {
     readFailed:
@@ -132,13 +131,13 @@ export const backup = {
     settings: 'settings',
   },
   record: {
-    profiles: 'Profile no. {{number}}',
-    deposits: 'Deposit no. {{number}}',
-    withdrawals: 'Withdrawal no. {{number}}',
-    confirmedBalances: 'Passbook balance no. {{number}}',
-    plans: 'Plan no. {{number}}',
-    rateEntries: 'Rate no. {{number}}',
-    reminders: 'Reminder no. {{number}}',
+    profiles: 'Profile no.\u00a0{{number}}',
+    deposits: 'Deposit no.\u00a0{{number}}',
+    withdrawals: 'Withdrawal no.\u00a0{{number}}',
+    confirmedBalances: 'Passbook balance no.\u00a0{{number}}',
+    plans: 'Plan no.\u00a0{{number}}',
+    rateEntries: 'Rate no.\u00a0{{number}}',
+    reminders: 'Reminder no.\u00a0{{number}}',
   },
   field: {
     name: 'name',

@@ -24,17 +24,17 @@ export const settings = {
   },
   rates: {
     title: 'Rate history',
-    confirmedThrough: 'Confirmed through {{date}}',
+    confirmedThrough: 'Confirmed to {{date}}',
     thisQuarter: 'This quarter · {{quarter}}',
-    period: '{{firstMonth}} {{firstYear}} to {{lastMonth}} {{lastYear}}',
-    periodInYear: '{{firstMonth}} to {{lastMonth}} {{lastYear}}',
+    period: '{{firstMonth}}\u00a0{{firstYear}} to {{lastMonth}}\u00a0{{lastYear}}',
+    periodInYear: '{{firstMonth}} to {{lastMonth}}\u00a0{{lastYear}}',
     chart: {
       range: '{{lowest}}% to {{highest}}%',
       description: 'Between {{lowest}}% and {{highest}}% since {{firstYear}}',
     },
     assumed: {
-      title: 'This rate is assumed',
-      message: 'Is it still {{rate}}%? Confirm it, or add the new rate.',
+      title: 'Is it still {{rate}}%?',
+      message: 'Assumed until you confirm it or add the new rate.',
       confirm: 'Confirm',
     },
     assumedHeading: 'Earlier quarters, still assumed',
@@ -52,14 +52,13 @@ export const settings = {
       quarter: 'Quarter',
       duplicateQuarter:
         'You already have a rate for this quarter. Edit that one, or choose another quarter.',
-      override:
-        'The official rate for this quarter is {{rate}}%. Yours replaces it for this quarter only.',
+      override: 'Yours replaces the official {{rate}}% for this quarter.',
     },
   },
   erase: {
     title: 'Erase all data',
     subtitle: 'Removes everything from this phone',
-    noBackupWarning: 'Some records have no backup.',
+    noBackupWarning: 'Your latest records have no backup.',
     backUpFirst: 'Back up first',
   },
 } as const;

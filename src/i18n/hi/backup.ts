@@ -15,7 +15,7 @@ export const backup: Translation<typeof english> = {
   },
   empty: {
     title: 'आपके पास बैकअप है?',
-    message: 'इस फ़ोन में अभी कोई रिकॉर्ड नहीं है। बैकअप फ़ाइल खोलकर अपनी प्रोफ़ाइल, जमा और प्लान वापस पाएँ।',
+    message: 'इस फ़ोन में अभी कोई रिकॉर्ड नहीं है। बैकअप फ़ाइल खोलकर अपने रिकॉर्ड यहाँ लाएँ।',
   },
   onThisPhone: 'इस फ़ोन में',
   restoreHeading: 'रीस्टोर',
@@ -81,8 +81,7 @@ export const backup: Translation<typeof english> = {
   },
   erase: {
     title: 'सारा डेटा मिटा दें?',
-    message:
-      'इस फ़ोन से हर प्रोफ़ाइल, एंट्री, प्लान, रिमाइंडर और सेटिंग हट जाएगी। मिटाने के बाद कुछ वापस नहीं आएगा। जो फ़ाइलें आपने कहीं और सेव की या भेजी हैं, वे वहीं रहेंगी।',
+    message: 'इस फ़ोन से सारे रिकॉर्ड और सेटिंग हमेशा के लिए मिट जाएँगे। कहीं और सेव की गई फ़ाइलें नहीं मिटेंगी।',
     confirm: 'सब मिटाएँ',
     done: 'सारा डेटा मिट गया',
   },
@@ -95,8 +94,8 @@ export const backup: Translation<typeof english> = {
     shareSubtitle: 'इसमें नाम और रकम भी होंगे',
     restore: 'बैकअप रीस्टोर करें',
     startAfresh: 'नए सिरे से शुरू करें',
-    startAfreshSubtitle: 'आखिरी उपाय: सब कुछ मिट जाएगा',
-    eraseWarning: 'अपने रिकॉर्ड बचाकर रखने हों तो पहले डेटा की कॉपी शेयर करें।',
+    startAfreshSubtitle: 'आपके सारे रिकॉर्ड मिट जाएँगे',
+    eraseWarning: 'पहले अपने रिकॉर्ड की कॉपी रख लें।',
   },
   problem: {
     readFailed: 'फ़ाइल पढ़ी नहीं जा सकी। अगर वह किसी क्लाउड ड्राइव में है, तो पहले उसे इस फ़ोन में डाउनलोड करें।',
@@ -130,13 +129,13 @@ export const backup: Translation<typeof english> = {
     settings: 'सेटिंग',
   },
   record: {
-    profiles: 'प्रोफ़ाइल नंबर {{number}}',
-    deposits: 'जमा नंबर {{number}}',
-    withdrawals: 'निकासी नंबर {{number}}',
-    confirmedBalances: 'पासबुक बैलेंस नंबर {{number}}',
-    plans: 'प्लान नंबर {{number}}',
-    rateEntries: 'ब्याज दर नंबर {{number}}',
-    reminders: 'रिमाइंडर नंबर {{number}}',
+    profiles: 'प्रोफ़ाइल नंबर\u00a0{{number}}',
+    deposits: 'जमा नंबर\u00a0{{number}}',
+    withdrawals: 'निकासी नंबर\u00a0{{number}}',
+    confirmedBalances: 'पासबुक बैलेंस नंबर\u00a0{{number}}',
+    plans: 'प्लान नंबर\u00a0{{number}}',
+    rateEntries: 'ब्याज दर नंबर\u00a0{{number}}',
+    reminders: 'रिमाइंडर नंबर\u00a0{{number}}',
   },
   field: {
     name: 'नाम',

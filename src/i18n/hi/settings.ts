@@ -26,17 +26,17 @@ export const settings: Translation<typeof english> = {
   },
   rates: {
     title: 'अब तक की ब्याज दरें',
-    confirmedThrough: '{{date}} तक की दरें पक्की हैं',
+    confirmedThrough: '{{date}} तक दरें पक्की',
     thisQuarter: 'यह तिमाही · {{quarter}}',
-    period: '{{firstMonth}} {{firstYear}} से {{lastMonth}} {{lastYear}}',
-    periodInYear: '{{firstMonth}} से {{lastMonth}} {{lastYear}}',
+    period: '{{firstMonth}}\u00a0{{firstYear}} से {{lastMonth}}\u00a0{{lastYear}}',
+    periodInYear: '{{firstMonth}} से {{lastMonth}}\u00a0{{lastYear}}',
     chart: {
       range: '{{lowest}}% से {{highest}}%',
       description: '{{firstYear}} से अब तक {{lowest}}% और {{highest}}% के बीच',
     },
     assumed: {
-      title: 'यह दर अनुमानित है',
-      message: 'क्या दर अब भी {{rate}}% है? इसे पक्का करें, या नई दर जोड़ें।',
+      title: 'अब भी {{rate}}% है?',
+      message: 'यह दर अनुमानित है। बदली हो तो नई दर जोड़ें।',
       confirm: 'पक्का करें',
     },
     assumedHeading: 'पिछली तिमाहियाँ, जिनकी दर अनुमानित है',
@@ -53,13 +53,13 @@ export const settings: Translation<typeof english> = {
       subtitle: 'यह हर बेटी के बैलेंस पर लागू होगी।',
       quarter: 'तिमाही',
       duplicateQuarter: 'इस तिमाही की आपकी दर पहले से है। उसे बदलें, या दूसरी तिमाही चुनें।',
-      override: 'इस तिमाही की सरकारी दर {{rate}}% है। आपकी दर सिर्फ़ इसी तिमाही में उसकी जगह लेगी।',
+      override: 'इस तिमाही में सरकारी {{rate}}% की जगह आपकी दर लगेगी।',
     },
   },
   erase: {
     title: 'सारा डेटा मिटाएँ',
     subtitle: 'इस फ़ोन से सब कुछ हट जाएगा',
-    noBackupWarning: 'आपके कुछ रिकॉर्ड किसी बैकअप में नहीं हैं।',
+    noBackupWarning: 'आपके नए रिकॉर्ड का बैकअप नहीं है।',
     backUpFirst: 'पहले बैकअप लें',
   },
 };
