@@ -7,7 +7,7 @@ import { AppText, Icon } from '@/components/ui';
 import { DEPOSIT_YEAR_COUNT, formatNumber, formatRupees, type LedgerRow } from '@/domain';
 import { createStylesHook, SPACING } from '@/theme';
 
-import { AMOUNT_KEYS, ROW_PADDING, type TableLayout } from './tableLayout';
+import { AMOUNT_KEYS, ROW_PADDING, type AmountKey, type TableLayout } from './tableLayout';
 
 /** About one screenful. The other rows mount after the screen has started to open. */
 const INITIAL_ROW_COUNT = 14;
@@ -18,26 +18,17 @@ interface RowProps {
   pinnedStyle?: ComponentProps<typeof Animated.View>['style'];
 }
 
-/** Opaque, so that the amounts scroll behind it. */
+function getAmountCellStyle({ amountWidths, contentWidth }: TableLayout, key: AmountKey) {
+  return { width: `${(100 * amountWidths[key]) / contentWidth}%` } as const;
+}
+
+/** Animated only when pinned, since each animated view is costly to mount. */
 function YearCell(props: PropsWithChildren<RowProps & { isHeader?: boolean }>) {
   const { layout, pinnedStyle, isHeader, children } = props;
   const styles = useStyles();
-  const cell = (
-    <AppText
-      variant={isHeader ? 'captionStrong' : 'amountCellStrong'}
-      color={isHeader ? 'textSecondary' : 'text'}
-      style={[
-        styles.yearCell,
-        isHeader && styles.headerYearCell,
-        layout.isScrollable && styles.pinnedEdge,
-        { width: layout.yearWidth },
-      ]}
-    >
-      {children}
-    </AppText>
-  );
-  if (!pinnedStyle) return cell;
-  return <Animated.View style={[styles.pinned, pinnedStyle]}>{cell}</Animated.View>;
+  const style = [isHeader ? styles.headerYearCell : styles.yearCell, { width: layout.yearWidth }];
+  if (!pinnedStyle) return <View style={style}>{children}</View>;
+  return <Animated.View style={[styles.pinnedCell, style, pinnedStyle]}>{children}</Animated.View>;
 }
 
 /** Hidden from screen readers, because each row's label names its columns. */
@@ -47,7 +38,9 @@ export function HeaderRow(props: RowProps) {
   return (
     <View aria-hidden style={styles.row}>
       <YearCell {...props} isHeader>
-        {t('ledger.columns.year')}
+        <AppText variant="captionStrong" color="textSecondary">
+          {t('ledger.columns.year')}
+        </AppText>
       </YearCell>
       {AMOUNT_KEYS.map((key) => (
         <AppText
@@ -55,7 +48,7 @@ export function HeaderRow(props: RowProps) {
           variant="captionStrong"
           color="textSecondary"
           align="right"
-          style={{ width: props.layout.amountWidths[key] }}
+          style={getAmountCellStyle(props.layout, key)}
         >
           {t(`ledger.columns.${key}`)}
         </AppText>
@@ -75,7 +68,7 @@ function YearRow({ row, label, ...props }: RowProps & { row: LedgerRow; label: s
       style={[styles.row, styles.yearRow]}
     >
       <YearCell {...props}>
-        {`${row.year}\n`}
+        <AppText variant="amountCellStrong">{row.year}</AppText>
         <AppText variant="amountCell" color="textSecondary">
           {row.fy}
         </AppText>
@@ -86,7 +79,7 @@ function YearRow({ row, label, ...props }: RowProps & { row: LedgerRow; label: s
           variant={key === 'closing' ? 'amountCellStrong' : 'amountCell'}
           color={key === 'interest' ? 'warning' : 'text'}
           align="right"
-          style={{ width: props.layout.amountWidths[key] }}
+          style={getAmountCellStyle(props.layout, key)}
         >
           {formatNumber(row[key])}
         </AppText>
@@ -135,9 +128,10 @@ function RowGroup({ rows, ...props }: RowListProps) {
 }
 
 export function RowList({ rows, ...props }: RowListProps) {
+  const styles = useStyles();
   const isComplete = useDeferredValue(true, false);
   return (
-    <View role="list" style={{ width: props.layout.contentWidth }}>
+    <View role="list" style={[styles.list, { width: props.layout.contentWidth }]}>
       <RowGroup {...props} rows={rows.slice(0, INITIAL_ROW_COUNT)} />
       {isComplete && <RowGroup {...props} rows={rows.slice(INITIAL_ROW_COUNT)} />}
     </View>
@@ -145,16 +139,22 @@ export function RowList({ rows, ...props }: RowListProps) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  list: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center' },
   yearRow: { borderTopWidth: 1, borderColor: colors.outlineVariant },
-  yearCell: {
+  yearCell: { paddingLeft: ROW_PADDING, paddingVertical: SPACING.xs + 1 },
+  headerYearCell: {
     paddingLeft: ROW_PADDING,
-    paddingVertical: SPACING.xs + 1,
+    paddingVertical: SPACING.sm + 2,
+    backgroundColor: colors.field,
+  },
+  // Opaque, so that the amounts scroll behind it.
+  pinnedCell: {
+    zIndex: 1,
+    borderRightWidth: 1,
+    borderColor: colors.outlineVariant,
     backgroundColor: colors.card,
   },
-  headerYearCell: { paddingVertical: SPACING.sm + 2, backgroundColor: colors.field },
-  pinned: { zIndex: 1 },
-  pinnedEdge: { borderRightWidth: 1, borderColor: colors.outlineVariant },
   marker: {
     flexDirection: 'row',
     alignItems: 'center',

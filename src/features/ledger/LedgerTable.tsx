@@ -75,6 +75,8 @@ function WideTable({ rows, layout, ...frameProps }: LedgerTableProps & { layout:
         horizontal
         bounces={false}
         overScrollMode="never"
+        snapToOffsets={layout.snapOffsets}
+        decelerationRate="fast"
         scrollEventThrottle={1}
         onScroll={handleScroll}
       >

@@ -29,6 +29,13 @@ it('ends its scroll at the edge of a column', () => {
   expect(layout.contentWidth - layout.viewportWidth).toBeCloseTo(layout.amountWidths.opening);
 });
 
+it('snaps to the left edge of each column that it can reach', () => {
+  const { snapOffsets, amountWidths } = computeTableLayout(computeRows(20), 320, FONT_SIZE);
+  const { opening, deposit } = amountWidths;
+
+  expect(snapOffsets).toEqual([0, opening, opening + deposit]);
+});
+
 it('starts with only the gap of the first hidden column in view', () => {
   const layout = computeTableLayout(computeRows(8.2), 320, FONT_SIZE);
   const { opening, deposit, interest } = layout.amountWidths;

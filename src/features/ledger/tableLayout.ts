@@ -26,19 +26,11 @@ export interface TableLayout {
   isScrollable: boolean;
   yearWidth: number;
   amountWidths: Record<AmountKey, number>;
-}
-
-/**
- * Returns the nearest column edge at or after `offset`, else `offset`. Scrolling ends there,
- * because an amount whose first digits are under the pinned column reads as a smaller amount.
- */
-function roundUpToColumnEdge(offset: number, columnWidths: readonly number[]): number {
-  let leftEdge = 0;
-  for (const width of columnWidths) {
-    if (leftEdge >= offset) return leftEdge;
-    leftEdge += width;
-  }
-  return offset;
+  /**
+   * The column edges at which a sideways scroll rests. Between them, an amount whose first digits
+   * are under the pinned column would read as a smaller amount.
+   */
+  snapOffsets: number[];
 }
 
 function sumWidths(widths: readonly number[]): number {
@@ -87,9 +79,17 @@ export function computeTableLayout(
   const edgePadding = isScrollable ? COLUMN_GAP_EM * fontSize : ROW_PADDING;
   const columnWidths = stretchColumns(minColumnWidths, viewportWidth - yearWidth - edgePadding);
   const overflowWidth = yearWidth + sumWidths(columnWidths) + ROW_PADDING - viewportWidth;
-  const scrollDistance = isScrollable ? roundUpToColumnEdge(overflowWidth, columnWidths) : 0;
-  const contentWidth = viewportWidth + scrollDistance;
+  const columnEdges = columnWidths.map((_, index) => sumWidths(columnWidths.slice(0, index)));
+  const endOffset = columnEdges.find((edge) => edge >= overflowWidth) ?? overflowWidth;
+  const scrollDistance = isScrollable ? endOffset : 0;
   const [opening = 0, deposit = 0, interest = 0, closing = 0] = columnWidths;
-  const amountWidths = { opening, deposit, interest, closing };
-  return { sideMargin, viewportWidth, contentWidth, isScrollable, yearWidth, amountWidths };
+  return {
+    sideMargin,
+    viewportWidth,
+    contentWidth: viewportWidth + scrollDistance,
+    isScrollable,
+    yearWidth,
+    amountWidths: { opening, deposit, interest, closing },
+    snapOffsets: columnEdges.filter((edge) => edge <= scrollDistance),
+  };
 }
