@@ -49,17 +49,18 @@ function AmountInput(props: DepositFieldsProps & { error: string | undefined; hi
   );
 }
 
-function GoalAction({ store }: { store: CalculatorStore }) {
+/** A link beside the amount, or a button on its own row. */
+function GoalAction({ store, isInline }: { store: CalculatorStore; isInline?: boolean }) {
   const { t } = useTranslation();
   const rate = useStore(store, (state) => state.rate);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
-        variant="text"
+        variant={isInline ? 'text' : 'tonal'}
         label={t('calculator.goal.title')}
         disabled={rate === null}
-        style={styles.goalButton}
+        style={isInline ? styles.goalLink : styles.goalButton}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && rate !== null && (
@@ -83,7 +84,7 @@ export function DepositFields({ store, focusProps }: DepositFieldsProps) {
       </AppText>
       <View style={styles.amountRow}>
         <AmountInput {...messages} store={store} focusProps={focusProps} />
-        {!isLargeText && <GoalAction store={store} />}
+        {!isLargeText && <GoalAction store={store} isInline />}
       </View>
       <MessageSlot {...messages} />
       <DepositSlider store={store} />
@@ -100,5 +101,6 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.xs,
   },
   amount: { flex: 1 },
-  goalButton: { alignSelf: 'flex-end', marginRight: -SPACING.md },
+  goalLink: { marginRight: -SPACING.md },
+  goalButton: { marginBottom: SPACING.lg },
 });

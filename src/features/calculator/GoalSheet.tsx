@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LargeAmountField } from '@/components/forms';
-import { AppText, Card, Chip, ChipRow, ListRow, Sheet } from '@/components/ui';
+import { AppText, Chip, ChipRow, ListGroup, ListRow, Sheet, useIsLargeText } from '@/components/ui';
 import {
   computeGoalDeposit,
   computePlanMaturity,
@@ -35,6 +35,7 @@ interface GoalOptionProps extends GoalProps {
 /** The smallest deposit that reaches the target, or the mode's maximum when none does. */
 function GoalOption({ mode, targetAmount, rate, onChoose }: GoalOptionProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   if (targetAmount === null) {
     const title = t(`common.amountPerPeriod.${mode}`, { amount: formatResult(undefined) });
     return <ListRow title={title} subtitle={t('calculator.goal.noTarget')} />;
@@ -50,9 +51,11 @@ function GoalOption({ mode, targetAmount, rate, onChoose }: GoalOptionProps) {
         amount: maturity,
       })}
       trailing={
-        <AppText variant="label" color="primary">
-          {t('calculator.goal.use')}
-        </AppText>
+        isLargeText ? undefined : (
+          <AppText variant="label" color="primary">
+            {t('calculator.goal.use')}
+          </AppText>
+        )
       }
       onPress={() => onChoose({ amount, mode })}
     />
@@ -63,6 +66,7 @@ function GoalForm({ rate, onChoose }: GoalProps) {
   const { t } = useTranslation();
   const [targetText, setTargetText] = useState(formatNumber(INITIAL_TARGET));
   const targetAmount = parseRupees(targetText) || null;
+  const isInvalid = targetAmount === null && targetText !== '';
   const amount = getMaximumPlanAmount('yearly');
   const highestMaturity = computePlanMaturity({ amount, mode: 'yearly', rate });
   const warning =
@@ -76,7 +80,7 @@ function GoalForm({ rate, onChoose }: GoalProps) {
         <LargeAmountField
           label={t('calculator.goal.target')}
           value={targetText}
-          error={targetAmount === null ? t('common.amountProblem.notAnAmount') : undefined}
+          error={isInvalid ? t('common.amountProblem.notAnAmount') : undefined}
           warning={warning}
           hint={t('calculator.goal.target')}
           isCentered
@@ -93,10 +97,10 @@ function GoalForm({ rate, onChoose }: GoalProps) {
           ))}
         </ChipRow>
       </View>
-      <Card holdsRows>
+      <ListGroup title={t('calculator.goal.options', { rate })}>
         <GoalOption mode="yearly" targetAmount={targetAmount} rate={rate} onChoose={onChoose} />
         <GoalOption mode="monthly" targetAmount={targetAmount} rate={rate} onChoose={onChoose} />
-      </Card>
+      </ListGroup>
     </>
   );
 }
@@ -104,11 +108,7 @@ function GoalForm({ rate, onChoose }: GoalProps) {
 export function GoalSheet({ rate, onChoose, onClose }: GoalProps & { onClose: () => void }) {
   const { t } = useTranslation();
   return (
-    <Sheet
-      title={t('calculator.goal.title')}
-      subtitle={t('calculator.goal.explanation', { rate })}
-      onClose={onClose}
-    >
+    <Sheet title={t('calculator.goal.title')} onClose={onClose}>
       <GoalForm
         rate={rate}
         onChoose={(deposit) => {

@@ -63,7 +63,7 @@ function Total({ store, kind }: { store: CalculatorStore; kind: 'invested' | 'in
     <Metric
       surface="hero"
       legendColor={kind === 'invested' ? 'heroInvested' : 'heroInterest'}
-      label={isMaturity ? t(`calculator.result.${kind}`) : t(`calculator.result.${kind}SoFar`)}
+      label={isMaturity ? t(`calculator.result.${kind}`) : t(`calculator.result.${kind}ByThen`)}
       value={formatResult(amount)}
     />
   );
@@ -71,9 +71,9 @@ function Total({ store, kind }: { store: CalculatorStore; kind: 'invested' | 'in
 
 /** Shows the totals at maturity, or after the year that is selected in the chart. */
 export function ResultCard({ store }: { store: CalculatorStore }) {
+  const { typography, fontScale } = useTheme();
   // A long amount shrinks to fit; its line keeps one height so that the card does not jump.
-  const balanceHeight =
-    useTheme().typography.amountHero.lineHeight * useWindowDimensions().fontScale;
+  const balanceHeight = typography.amountHero.lineHeight * fontScale;
   return (
     <HeroCard testID="result-card" style={styles.card}>
       <View accessible>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PressableField } from '@/components/forms';
-import { AppText, Chip, Sheet } from '@/components/ui';
+import { AppText, Sheet, Touchable, useIsLargeText } from '@/components/ui';
 import { addFys, getFyOfDate, getFyStartYear, SCHEME_START_DATE, type Fy } from '@/domain';
 import { useToday } from '@/stores';
-import { SPACING } from '@/theme';
+import { createStylesHook, RADIUS, SPACING, TOUCH_TARGET } from '@/theme';
 
 const UPCOMING_FY_COUNT = 6;
 
@@ -15,8 +15,35 @@ interface StartYearProps {
   onChange: (fy: Fy) => void;
 }
 
+interface YearOptionProps {
+  fy: Fy;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** Filled when selected, as in Material's year picker; a check mark would not fit the column. */
+function YearOption({ fy, isSelected, onPress }: YearOptionProps) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.cell, isLargeText && styles.wideCell]}>
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        style={[styles.option, isSelected && styles.selectedOption]}
+        onPress={onPress}
+      >
+        <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} align="center">
+          {fy}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
 function StartYearSheet({ value, onChange, onClose }: StartYearProps & { onClose: () => void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const currentFy = getFyOfDate(useToday());
   const pastFyCount = getFyStartYear(currentFy) - getFyStartYear(getFyOfDate(SCHEME_START_DATE));
   const groups = [
@@ -43,17 +70,15 @@ function StartYearSheet({ value, onChange, onClose }: StartYearProps & { onClose
           </AppText>
           <View role="radiogroup" aria-label={label} style={styles.grid}>
             {fys.map((fy) => (
-              <View key={fy} style={styles.cell}>
-                <Chip
-                  role="radio"
-                  label={fy}
-                  isSelected={fy === value}
-                  onPress={() => {
-                    onClose();
-                    onChange(fy);
-                  }}
-                />
-              </View>
+              <YearOption
+                key={fy}
+                fy={fy}
+                isSelected={fy === value}
+                onPress={() => {
+                  onClose();
+                  onChange(fy);
+                }}
+              />
             ))}
           </View>
         </View>
@@ -81,8 +106,20 @@ export function StartYearField({
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
-  // Over a quarter of the row, so that at most three share it.
-  cell: { flexGrow: 1, minWidth: '26%', paddingHorizontal: SPACING.xs },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACING.xs,
+    marginTop: SPACING.xs,
+  },
+  cell: { width: '33.3%', padding: SPACING.xs },
+  wideCell: { width: '50%' },
+  option: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.field,
+  },
+  selectedOption: { backgroundColor: colors.primary },
+}));

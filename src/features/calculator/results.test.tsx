@@ -71,7 +71,7 @@ describe('chart', () => {
     selectPreviousYear();
 
     expect(screen.getByTestId('result-card')).toHaveTextContent(
-      /^Year 20 balance · April\s2046₹66,37,825Invested so far₹22,50,000Interest so far₹43,87,825/,
+      /^Year 20 balance · April\s2046₹66,37,825Invested by then₹22,50,000Interest by then₹43,87,825/,
     );
   });
 
@@ -124,6 +124,18 @@ describe('goal', () => {
     await enterGoal('7000000');
 
     expect(screen.getByText(/Reaches only/)).toHaveTextContent(/₹69,32,655/);
+  });
+
+  it('shows no error for an empty target', async () => {
+    await enterGoal('');
+
+    expect(screen.queryByText('Enter an amount in whole rupees.')).toBeNull();
+  });
+
+  it('refuses a target with paise', async () => {
+    await enterGoal('500000.50');
+
+    expect(screen.getByText('Enter an amount in whole rupees.')).toBeOnTheScreen();
   });
 
   it('offers nothing without a target', async () => {

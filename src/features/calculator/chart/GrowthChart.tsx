@@ -9,11 +9,11 @@ import { createStylesHook, SPACING } from '@/theme';
 
 import type { CalculatorStore } from '../calculatorStore';
 import { ChartAxis } from './ChartAxis';
-import { CHART_HEIGHT, getBarPitch } from './chartGeometry';
+import { BAR_GAP, CHART_HEIGHT, getBarPitch } from './chartGeometry';
 import { StackedBars } from './StackedBars';
 import { YearSelector } from './YearSelector';
 
-/** Dims the bars beside a selected year, and fades them all while any input is invalid. */
+/** Fades the bars after the selected year, or all of them while any input is invalid. */
 export function GrowthChart({ store }: { store: CalculatorStore }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,7 +22,7 @@ export function GrowthChart({ store }: { store: CalculatorStore }) {
   const selectedYear = useStore(store, (state) => state.selectedYear);
   const [width, setWidth] = useState(0);
   const hasSelection = selectedYear < MATURITY_YEAR_COUNT;
-  const pitch = getBarPitch(width);
+  const scrimOffset = selectedYear * getBarPitch(width) - BAR_GAP / 2;
 
   return (
     <View
@@ -31,12 +31,7 @@ export function GrowthChart({ store }: { store: CalculatorStore }) {
     >
       <View aria-hidden style={[styles.bars, !isValid && styles.faded]}>
         {width > 0 && <StackedBars store={store} width={width} />}
-        {hasSelection && (
-          <>
-            <View style={[styles.scrim, { right: width - (selectedYear - 1) * pitch }]} />
-            <View style={[styles.scrim, { left: selectedYear * pitch - 1 }]} />
-          </>
-        )}
+        {hasSelection && <View style={[styles.scrim, { left: scrimOffset }]} />}
       </View>
       <ChartAxis />
       <YearSelector store={store} width={width} />
@@ -62,7 +57,7 @@ export function GrowthChart({ store }: { store: CalculatorStore }) {
 const useStyles = createStylesHook(({ colors }) => ({
   bars: { height: CHART_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
   faded: { opacity: 0.12 },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.hero, opacity: 0.6 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.hero, opacity: 0.8 },
   resetButton: { position: 'absolute', top: 0, left: -SPACING.md },
   message: { position: 'absolute', top: SPACING.sm, left: 0, right: 0 },
 }));
