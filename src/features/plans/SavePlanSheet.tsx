@@ -2,15 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Footnote, Icon, ListRow, SectionHeader, Sheet } from '@/components/ui';
+import { Button, Card, Footnote, Icon, ListRow, SectionHeader, Sheet } from '@/components/ui';
 import { formatRupees, type PlanInput } from '@/domain';
 import { useCommit } from '@/features/persistence';
 import { useServices } from '@/services';
 import { putRecords, useCollection } from '@/stores';
 import { SPACING } from '@/theme';
 
+import { PlanSummary } from './PlanSummary';
+
 interface ProfileOptionProps {
   title: string;
+  subtitle?: string;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -39,7 +42,6 @@ export function SavePlanSheet({ plan, onClose }: { plan: PlanInput; onClose: () 
   const profiles = useCollection('profiles');
   const [planId] = useState(() => idGenerator.createId());
   const [profile, setProfile] = useState(profiles.at(0));
-  const deposit = t(`common.amountPerPeriod.${plan.mode}`, { amount: formatRupees(plan.amount) });
 
   async function savePlan(): Promise<void> {
     const record = {
@@ -57,13 +59,17 @@ export function SavePlanSheet({ plan, onClose }: { plan: PlanInput; onClose: () 
   return (
     <Sheet
       title={t('plans.save.title')}
-      subtitle={t('plans.save.summary', { deposit, rate: plan.rate, fy: plan.startFy })}
-      holdsRows={profiles.length > 0}
+      holdsRows
       footer={<Button label={t('common.save')} onPress={savePlan} />}
       onClose={onClose}
     >
+      <Card holdsRows style={styles.summary}>
+        <PlanSummary plan={plan} formatAmount={formatRupees} />
+      </Card>
       {profiles.length === 0 ? (
-        <Footnote>{t('plans.save.firstProfileHint')}</Footnote>
+        <View style={styles.inset}>
+          <Footnote>{t('plans.save.firstProfileHint')}</Footnote>
+        </View>
       ) : (
         <View role="radiogroup" aria-label={t('plans.save.question')}>
           <View style={styles.inset}>
@@ -79,14 +85,10 @@ export function SavePlanSheet({ plan, onClose }: { plan: PlanInput; onClose: () 
           ))}
           <ProfileOption
             title={t('plans.noProfile')}
+            subtitle={t('plans.save.noProfileHint')}
             isSelected={profile === undefined}
             onPress={() => setProfile(undefined)}
           />
-          <View style={styles.inset}>
-            <Footnote>
-              {t(profile ? 'plans.save.profileHint' : 'plans.save.noProfileHint')}
-            </Footnote>
-          </View>
         </View>
       )}
     </Sheet>
@@ -94,5 +96,6 @@ export function SavePlanSheet({ plan, onClose }: { plan: PlanInput; onClose: () 
 }
 
 const styles = StyleSheet.create({
+  summary: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   inset: { paddingHorizontal: SPACING.md },
 });

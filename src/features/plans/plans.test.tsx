@@ -49,10 +49,17 @@ describe('saving', () => {
   it('stores no profile when none is chosen', async () => {
     const { readStoredData } = await renderApp({ data: FAMILY });
     await pressButton('Save as plan');
-    await pressControl('radio', 'No profile');
+    await pressControl('radio', /^No profile/);
     await pressButton('Save');
 
     expect((await readStoredData()).plans.map((plan) => plan.profileId)).toEqual([undefined]);
+  });
+
+  it('shows what the plan grows to first', async () => {
+    await renderApp();
+    await pressButton('Save as plan');
+
+    expect(screen.getByText('Grows to ₹71,82,127')).toBeOnTheScreen();
   });
 
   it('works before any profile exists', async () => {

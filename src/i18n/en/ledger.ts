@@ -1,8 +1,8 @@
 export const ledger = {
   title: 'Ledger',
   summary: {
-    monthly: '{{amount}} a month at {{rate}}% · 21 years',
-    yearly: '{{amount}} a year at {{rate}}% · 21 years',
+    monthly: '{{amount}} a month at {{rate}}% · 21\u00a0years',
+    yearly: '{{amount}} a year at {{rate}}% · 21\u00a0years',
   },
   invested: 'Invested',
   interest: 'Interest',

@@ -1,6 +1,6 @@
 export const plans = {
   title: 'Saved plans',
-  terms: '{{rate}}% · from {{fy}}',
+  terms: '{{rate}}% · from\u00a0{{fy}}',
   growsTo: 'Grows to {{amount}}',
   openHint: 'Opens it in the Calculator',
   deletePlan: 'Delete the plan of {{plan}}',
@@ -9,14 +9,12 @@ export const plans = {
   footnote: 'Tap a plan to open it in the Calculator.',
   empty: {
     title: 'No saved plans yet',
-    message: 'Try a deposit in the Calculator, then tap “Save as plan” to keep it here.',
+    message: 'Try a deposit in the Calculator, then tap “Save\u00a0as\u00a0plan” to keep it here.',
   },
   save: {
     title: 'Save as plan',
-    summary: '{{deposit}} at {{rate}}%, from {{fy}}',
     question: 'Who is this plan for?',
-    profileHint: 'It will show on her profile and in her Planner.',
-    noProfileHint: 'It will show only in Saved plans.',
+    noProfileHint: 'Shows only in Saved plans',
     firstProfileHint: 'Add a daughter in Passbook to save plans under her name.',
     saved: 'Plan saved',
     savedFor: 'Plan saved for {{name}}',

@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export const ledger: Translation<typeof english> = {
   title: 'लेजर',
   summary: {
-    monthly: 'हर महीने {{amount}}, {{rate}}% ब्याज पर · 21 साल',
-    yearly: 'हर साल {{amount}}, {{rate}}% ब्याज पर · 21 साल',
+    monthly: 'हर महीने {{amount}}, {{rate}}% ब्याज पर · 21\u00a0साल',
+    yearly: 'हर साल {{amount}}, {{rate}}% ब्याज पर · 21\u00a0साल',
   },
   invested: 'कुल जमा',
   interest: 'ब्याज',
@@ -31,7 +31,7 @@ export const ledger: Translation<typeof english> = {
   export: {
     action: 'एक्सपोर्ट',
     title: 'लेजर एक्सपोर्ट करें',
-    subtitle: 'आपका प्लान, उसका जोड़ और पूरे 21 साल',
+    subtitle: 'आपका प्लान और पूरे 21\u00a0साल का हिसाब',
   },
   invalidPlan: {
     title: 'यह लेजर नहीं खुल सकता',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const plans: Translation<typeof english> = {
   title: 'सेव किए प्लान',
-  terms: '{{rate}}% · {{fy}} से',
+  terms: '{{rate}}% · {{fy}}\u00a0से',
   growsTo: 'मैच्योरिटी पर {{amount}}',
   openHint: 'इसे कैलकुलेटर में खोलता है',
   deletePlan: '{{plan}} वाला प्लान हटाएँ',
@@ -12,14 +12,12 @@ export const plans: Translation<typeof english> = {
   footnote: 'प्लान को कैलकुलेटर में खोलने के लिए उस पर टैप करें।',
   empty: {
     title: 'अभी कोई प्लान सेव नहीं है',
-    message: 'कैलकुलेटर में कोई रकम आज़माएँ, फिर उसे यहाँ रखने के लिए “प्लान सेव करें” दबाएँ।',
+    message: 'कैलकुलेटर में कोई रकम आज़माएँ, फिर उसे यहाँ रखने के लिए “प्लान\u00a0सेव\u00a0करें” दबाएँ।',
   },
   save: {
     title: 'प्लान सेव करें',
-    summary: '{{deposit}}, {{rate}}% पर, {{fy}} से',
     question: 'यह प्लान किसके लिए है?',
-    profileHint: 'यह उसकी प्रोफ़ाइल और प्लानर में दिखेगा।',
-    noProfileHint: 'यह सिर्फ़ सेव किए प्लान में दिखेगा।',
+    noProfileHint: 'सिर्फ़ “सेव किए प्लान” में दिखेगा',
     firstProfileHint: 'बेटी के नाम से प्लान सेव करने के लिए पासबुक में उसकी प्रोफ़ाइल जोड़ें।',
     saved: 'प्लान सेव हो गया',
     savedFor: '{{name}} के लिए प्लान सेव हो गया',
