@@ -57,7 +57,10 @@ export const CALCULATOR_SCENES: Scene[] = [
   },
   {
     name: 'calculator-invalid-inflation',
-    prepare: ({ t, enterText }) => enterText(t('calculator.inflation.label'), '25'),
+    prepare: async ({ page, t, enterText }) => {
+      await enterText(t('calculator.inflation.label'), '25');
+      await page.getByText(t('calculator.assumptions.yearly')).scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'calculator-highest-rate',

@@ -42,7 +42,7 @@ export const calculator: Translation<typeof english> = {
     label: 'बेटी की उम्र',
     placeholder: 'चाहें तो',
     invalid: 'उम्र 0 से {{maximum}} तक, पूरे सालों में लिखें।',
-    tooOld: 'नया खाता 10 साल की उम्र से पहले खुलता है।',
+    tooOld: 'नया खाता 10 साल की उम्र से पहले ही खुलता है।',
   },
   goal: {
     title: 'लक्ष्य तय करें',
