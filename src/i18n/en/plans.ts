@@ -1,6 +1,6 @@
 export const plans = {
   title: 'Saved plans',
-  terms: '{{rate}}% · from\u00a0{{fy}}',
+  terms: '{{rate}}% · from {{fy}}',
   growsTo: 'Grows to {{amount}}',
   openHint: 'Opens it in the Calculator',
   deletePlan: 'Delete the plan of {{plan}}',

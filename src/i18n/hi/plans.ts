@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const plans: Translation<typeof english> = {
   title: 'सेव किए प्लान',
-  terms: '{{rate}}% · {{fy}}\u00a0से',
+  terms: '{{rate}}% · {{fy}} से',
   growsTo: 'मैच्योरिटी पर {{amount}}',
   openHint: 'इसे कैलकुलेटर में खोलता है',
   deletePlan: '{{plan}} वाला प्लान हटाएँ',
