@@ -99,7 +99,7 @@ export const statements = {
     },
     emptyYear: {
       title: 'No deposits recorded in {{fy}}',
-      message: "Choose another year, or add that year's deposits in the Passbook.",
+      message: 'Add them in the Passbook, or choose another year.',
       action: 'Go to Passbook',
     },
   },

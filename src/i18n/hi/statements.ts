@@ -63,10 +63,10 @@ export const statements: Translation<typeof english> = {
     documentTitle: 'सुकन्या समृद्धि जमा, {{fy}}',
     fileName: 'टैक्स स्टेटमेंट',
     share: 'स्टेटमेंट शेयर करें',
-    sheetSubtitle: '{{fy}} की हर जमा और छूट की रकम',
+    sheetSubtitle: '{{fy}} की हर जमा और छूट योग्य रकम',
     deductibleUnder: {
-      section80C: 'धारा 80C में छूट की रकम',
-      section123: 'धारा 123 में छूट की रकम',
+      section80C: 'धारा 80C में छूट योग्य रकम',
+      section123: 'धारा 123 में छूट योग्य रकम',
     },
     section: 'धारा',
     sectionName: {
@@ -74,7 +74,7 @@ export const statements: Translation<typeof english> = {
       section123: '123, आयकर अधिनियम, 2025',
     },
     deposited: 'कुल जमा',
-    deductible: 'छूट की रकम',
+    deductible: 'छूट योग्य रकम',
     limit: 'छूट की सीमा',
     aboveLimit: 'सीमा से ऊपर',
     byDaughter: 'हर बेटी की जमा',
@@ -99,7 +99,7 @@ export const statements: Translation<typeof english> = {
     },
     emptyYear: {
       title: '{{fy}} में कोई जमा दर्ज नहीं है',
-      message: 'दूसरा साल चुनें, या पासबुक में उस साल की जमा जोड़ें।',
+      message: 'पासबुक में जमा जोड़ें, या दूसरा साल चुनें।',
       action: 'पासबुक पर जाएँ',
     },
   },

@@ -82,7 +82,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  cells: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   cell: { flexShrink: 1 },
   excludedAmount: { textDecorationLine: 'line-through' },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
