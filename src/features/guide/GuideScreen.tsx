@@ -42,6 +42,7 @@ function GuideResults({ query }: { query: string }) {
       <View>
         <EmptyState
           icon="text-search"
+          tone="neutral"
           title={t('guide.noResults.title')}
           message={t('guide.noResults.message')}
         />

@@ -1,6 +1,7 @@
 import { normalizeDigits } from '@/domain';
 
 const NUKTA_AND_PUNCTUATION_PATTERN = /[\u093c₹,.।\-()?'‘’"“”]/g;
+const WORD_SEPARATOR_PATTERN = /[\s/]+/g;
 const CHANDRABINDU_PATTERN = /\u0901/g;
 const ANUSVARA = '\u0902';
 
@@ -10,14 +11,17 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFD')
     .toLowerCase()
     .replace(NUKTA_AND_PUNCTUATION_PATTERN, '')
+    .replace(WORD_SEPARATOR_PATTERN, ' ')
     .replace(CHANDRABINDU_PATTERN, ANUSVARA);
 }
 
 /** Also converts digits to ASCII, which the guide uses in every language. */
 export function splitSearchTerms(query: string): string[] {
-  return normalizeSearchText(normalizeDigits(query)).split(/\s+/).filter(Boolean);
+  return normalizeSearchText(normalizeDigits(query)).split(' ').filter(Boolean);
 }
 
+/** A term must start a word, unless it starts with a digit, as `7c` does in `sb7c`. */
 export function includesEveryTerm(normalizedText: string, terms: readonly string[]): boolean {
-  return terms.every((term) => normalizedText.includes(term));
+  const paddedText = ` ${normalizedText}`;
+  return terms.every((term) => paddedText.includes(/^\d/.test(term) ? term : ` ${term}`));
 }

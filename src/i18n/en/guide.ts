@@ -7,7 +7,7 @@ export const guide = {
   clearSearch: 'Clear the search',
   noResults: {
     title: 'Nothing found',
-    message: 'Try one short word, such as tax, twins or penalty.',
+    message: 'Try one word, such as tax or twins.',
   },
   groups: { saving: 'Saving', payout: 'Taking money out', reference: 'Tax, rates and sources' },
   formsHeading: 'Forms',

@@ -47,7 +47,7 @@ export const guideSections = {
     points: {
       minimum: {
         title: 'The yearly minimum',
-        text: '₹250 between 1 April and 31 March. Before 2018-19 it was ₹1,000. A year below the minimum is a default.',
+        text: '₹250 between 1 April and 31 March. Before April 2018 it was ₹1,000. A year below the minimum is a default.',
       },
       maximum: {
         title: 'The yearly limit',
@@ -165,7 +165,7 @@ export const guideSections = {
     points: {
       default: {
         title: 'What a default is',
-        text: 'A financial year that ended with less than the minimum: ₹250, or ₹1,000 before 2018-19.',
+        text: 'A financial year that ended with less than the minimum: ₹250, or ₹1,000 before April 2018.',
       },
       interest: {
         title: 'Interest continues',

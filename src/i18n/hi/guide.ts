@@ -7,7 +7,7 @@ export const guide: Translation<typeof english> = {
   search: 'नियम और फ़ॉर्म खोजें',
   searchExample: 'जुड़वाँ, 80C…',
   clearSearch: 'खोज मिटाएँ',
-  noResults: { title: 'कुछ नहीं मिला', message: 'एक छोटा शब्द लिखकर देखें, जैसे टैक्स, जुड़वाँ या जुर्माना।' },
+  noResults: { title: 'कुछ नहीं मिला', message: 'एक शब्द लिखें, जैसे टैक्स या जुड़वाँ।' },
   groups: { saving: 'खाता और जमा', payout: 'पैसे निकालना', reference: 'टैक्स, दरें और स्रोत' },
   formsHeading: 'फ़ॉर्म',
   pagesHeading: 'सरकारी पेज',
@@ -16,7 +16,7 @@ export const guide: Translation<typeof english> = {
   formsNote: 'फ़ॉर्म पर टैप करने से सरकारी पेज खुलता है। काउंटर पर फ़ॉर्म उसके नंबर से माँगें।',
   formNumbers: '{{schemeNumber}} · डाकघर में {{postOfficeNumber}}',
   postOfficeFormNumber: 'डाकघर में {{postOfficeNumber}}',
-  verifiedOn: 'लिंक {{date}} को जाँचा गया',
+  verifiedOn: 'लिंक की जाँच: {{date}}',
   offline: 'सरकारी पेज खोलने के लिए इंटरनेट से जुड़ें',
   actions: { branches: 'शाखा खोजें', rates: 'दर जोड़ें या पक्की करें', taxStatement: 'टैक्स स्टेटमेंट बनाएँ' },
   forms: {
