@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, CardSegment, ListRow } from '@/components/ui';
+import { AppText, CardSegment, ListRow, useIsLargeText } from '@/components/ui';
 
 import { formatBranchRegion, formatBranchTitle } from './branchLabels';
 import type { Branch } from './types';
@@ -21,12 +21,15 @@ interface BranchRowProps {
 export const BranchRow = memo(function BranchRow(props: BranchRowProps) {
   const { branch, isFirst, isLast, onSelect } = props;
   const { t } = useTranslation();
+  // At large sizes a long place name needs the chevron's width, or it breaks mid-word.
+  const trailing = useIsLargeText() ? null : undefined;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
         {...BADGES[branch.type]}
         title={formatBranchTitle(branch)}
         subtitle={`${t(`branches.type.${branch.type}`)} · ${branch.pin}`}
+        trailing={trailing}
         onPress={() => onSelect(branch)}
       >
         <AppText variant="caption" color="textSecondary">

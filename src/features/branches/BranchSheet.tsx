@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import {
-  AppText,
-  Button,
-  Footnote,
-  Notice,
-  Sheet,
-  showToast,
-  useIsLargeText,
-} from '@/components/ui';
+import { Button, Footnote, Notice, Sheet, showToast } from '@/components/ui';
 import { useServices } from '@/services';
 
 import { formatBranchRegion, formatBranchTitle } from './branchLabels';
@@ -22,8 +14,6 @@ export function BranchSheet({ branch, onClose }: { branch: Branch; onClose: () =
   const { links } = useServices();
   const kindLabel = t(`branches.kind.${branch.officeKind ?? 'bank'}`);
   const details = `${kindLabel} · ${branch.pin}\n${formatBranchRegion(branch)}`;
-  // The sheet's header does not scroll, so large text moves `details` into its content.
-  const isLargeText = useIsLargeText();
 
   async function openDirections(): Promise<void> {
     const url = buildDirectionsUrl(branch, Platform.OS === 'android' ? 'android' : 'ios');
@@ -37,17 +27,12 @@ export function BranchSheet({ branch, onClose }: { branch: Branch; onClose: () =
   return (
     <Sheet
       title={formatBranchTitle(branch)}
-      subtitle={isLargeText ? undefined : details}
+      subtitle={details}
       onClose={onClose}
       footer={
         <Button icon="directions" label={t('branches.directions')} onPress={openDirections} />
       }
     >
-      {isLargeText && (
-        <AppText variant="caption" color="textSecondary">
-          {details}
-        </AppText>
-      )}
       <BranchMap branch={branch} />
       {branch.isApproximate && (
         <Notice

@@ -34,7 +34,7 @@ export const reminders = {
   tip: {
     title: 'Pay early, earn more',
     message:
-      'Pay ₹1.5 lakh each year by 5 April instead of on 31 March, and she gets about ₹5.4 lakh more after 21 years at 8.2%.',
+      'Paying ₹1.5 lakh a year by 5\u00a0April, not on 31\u00a0March, earns about ₹5.4 lakh more over a full 21 years at 8.2%.',
   },
   nextDate: 'Next: {{date}}',
   paused: 'Paused until notifications are on',

@@ -7,11 +7,11 @@ export const branches: Translation<typeof english> = {
   pinPlaceholder: '6 अंक',
   search: 'खोजें',
   invalidPin: '6 अंकों का सही पिन कोड लिखें',
-  prefixNote: 'इस पिन पर कोई शाखा नहीं; पास के ज़िले की शाखाएँ दिखा रहे हैं',
+  prefixNote: 'इस पिन पर कोई शाखा नहीं; ये पास के ज़िले की हैं',
   resultCount_one: '{{count}} शाखा मिली',
   resultCount_other: '{{count}} शाखाएँ मिलीं',
   partialList: 'बैंकों की सूची अधूरी है। जाने से पहले पूछ लें कि वहाँ यह खाता खुलता है या नहीं।',
-  confirmBeforeVisit: 'जाने से पहले पूछ लें कि यहाँ यह खाता खुलता है या नहीं।',
+  confirmBeforeVisit: 'पहले पूछ लें कि यहाँ यह खाता खुलता है या नहीं।',
   filterLabel: 'शाखा का प्रकार',
   type: { all: 'सभी', post_office: 'डाकघर', bank: 'बैंक' },
   kind: {
