@@ -11,7 +11,7 @@ export function decodePinGroups(shard: Shard, pinGroups: readonly PinGroup[]): B
   for (const [pinNumber, rows, medianLat, medianLng] of pinGroups) {
     const pin = String(pinNumber);
     const idPrefix = `${pin}-`;
-    // A filter can decode over 2,000 rows, so this avoids array destructuring and out-of-bounds
+    // A fallback decodes over 2,000 rows, so this avoids array destructuring and out-of-bounds
     // reads, which are slow on Hermes.
     rows.forEach((row, rowIndex) => {
       const area = areas[row[2]];

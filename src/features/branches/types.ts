@@ -24,7 +24,5 @@ export interface Branch {
 
 export interface BranchSearchResult {
   match: 'exact' | 'prefix' | 'none';
-  branchCount: number;
-  /** Decodes the branches that pass `filter`, a whole PIN at a time, until it has `minCount`. */
-  listBranches: (filter: BranchFilter, minCount: number) => Branch[];
+  branches: Branch[];
 }

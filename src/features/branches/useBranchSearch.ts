@@ -16,12 +16,13 @@ export function useBranchSearch() {
   const { t } = useTranslation();
   const [search, setSearch] = useState<Search | null>(null);
   const [filter, setFilter] = useState<BranchFilter>('all');
-  const [minCount, setMinCount] = useState(PAGE_SIZE);
-  const branches = search?.listBranches(filter, minCount) ?? [];
+  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const matches = search?.branches.filter(({ type }) => filter === 'all' || type === filter) ?? [];
+  const branches = matches.slice(0, maxCount);
 
   function changeFilter(nextFilter: BranchFilter): void {
     setFilter(nextFilter);
-    setMinCount(PAGE_SIZE);
+    setMaxCount(PAGE_SIZE);
   }
 
   /** A `pin` of `null` removes the results. */
@@ -31,13 +32,12 @@ export function useBranchSearch() {
     setSearch({ pin, ...result });
     changeFilter('all');
     AccessibilityInfo.announceForAccessibility(
-      t('branches.resultCount', { count: result.branchCount }),
+      t('branches.resultCount', { count: result.branches.length }),
     );
   }
 
   function loadNextPage(): void {
-    const isPageFull = branches.length >= minCount;
-    if (isPageFull) setMinCount(branches.length + PAGE_SIZE);
+    if (matches.length > maxCount) setMaxCount(maxCount + PAGE_SIZE);
   }
 
   return { search, filter, branches, searchPin, changeFilter, loadNextPage };
