@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   largeTitleHeader: { paddingLeft: SPACING.lg },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, marginVertical: SPACING.sm },
   lastTitle: { marginRight: SPACING.md },
 });
