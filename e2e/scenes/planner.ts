@@ -69,8 +69,10 @@ export const PLANNER_SCENES: Scene[] = [
     name: 'planner-what-if-invalid',
     url: ASHA_URL,
     prepare: async (context) => {
-      const { t, enterText, pressButton } = context;
+      const { t, enterText, pressButton, pressControl } = context;
       await openWithdrawalSheet(context);
+      await pressButton(`${t('planner.whatIf.instalments')}, `);
+      await pressControl('radio', t('planner.whatIf.instalmentCount', { count: 3 }));
       await pressButton(t('planner.editor.apply'));
       await openWithdrawalSheet(context);
       await enterText(t('planner.whatIf.amount'), '2000000');

@@ -41,6 +41,8 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
   const strokes = useStrokes();
   const { recordedLine, projectedLine, area, marker } = computeChartGeometry(curve, width);
   const hasProjection = curve.projected.length > 0;
+  // At large text sizes the label would cross the line.
+  const showsTodayLabel = !useIsLargeText() && hasProjection;
   const labelWidth = TODAY_LABEL_WIDTH * fontScale;
   const isLabelAbove = marker.y > CHART_HEIGHT / 3;
   const labelFrame = {
@@ -59,7 +61,7 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
         {hasProjection && <Polyline points={projectedLine} {...strokes.projected} />}
         <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS} fill={colors.onHero} />
       </Svg>
-      {hasProjection && (
+      {showsTodayLabel && (
         <View style={[styles.todayLabel, labelFrame]}>
           <AppText variant="tabLabel" color="onHero" align="center">
             {t('planner.chart.today')}

@@ -40,11 +40,11 @@ export function WithdrawalPlanSheet(props: WithdrawalPlanSheetProps) {
   const option = withdrawalOptions.find(({ fy }) => fy === values.firstFy) ?? firstOption;
   const instalmentCount = Math.min(values.instalmentCount, option.maxInstalmentCount);
   const amount = parseRupees(values.amount) ?? 0;
-  const limitValues = { limit: formatAmount(option.limit), fy: option.fy };
+  const limitText = formatAmount(option.limit);
 
   function describeAmountError(): string | undefined {
     if (amount === 0) return t('common.amountProblem.notAnAmount');
-    return amount > option.limit ? t('planner.whatIf.aboveLimit', limitValues) : undefined;
+    return amount > option.limit ? t('planner.whatIf.aboveLimit', { limit: limitText }) : undefined;
   }
 
   const amountError = describeAmountError();
@@ -90,7 +90,7 @@ export function WithdrawalPlanSheet(props: WithdrawalPlanSheetProps) {
             value={field.value}
             onChangeText={field.onChange}
             error={amountError}
-            hint={t('planner.whatIf.limitHint', limitValues)}
+            hint={t('planner.whatIf.limitHint', { limit: limitText, fy: option.fy })}
           />
         )}
       />

@@ -220,7 +220,7 @@ describe('what if she withdraws', () => {
     await enterText('Total to take out', '1060196');
     await pressButton('Apply');
 
-    expect(screen.getByText('The rules allow at most ₹10,60,195 in 2036-37.')).toBeOnTheScreen();
+    expect(screen.getByText("Enter at most ₹10,60,195, that year's limit.")).toBeOnTheScreen();
   });
 
   it('is lowered when smaller deposits lower the limit', async () => {

@@ -13,12 +13,15 @@ import { usePrivateAmountFormatter } from '@/stores';
 import { createStylesHook, SPACING } from '@/theme';
 
 function QuoteLine({ label, detail, amount }: { label: string; detail?: string; amount: Rupees }) {
+  const styles = useStyles();
   const formatAmount = usePrivateAmountFormatter();
   return (
     <View accessible>
       <SplitRow>
         <AppText variant="bodyStrong">{label}</AppText>
-        <AppText variant="amount">{formatAmount(amount)}</AppText>
+        <AppText variant="amount" style={styles.amount}>
+          {formatAmount(amount)}
+        </AppText>
       </SplitRow>
       {detail !== undefined && (
         <AppText variant="caption" color="textSecondary">
@@ -60,5 +63,6 @@ export function QuoteLines({ quote }: { quote: RevivalQuote }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   lines: { gap: SPACING.md },
+  amount: { marginLeft: 'auto' },
   divider: { height: 1, backgroundColor: colors.outlineVariant },
 }));

@@ -137,7 +137,7 @@ export const planner = {
     title: 'What if she withdraws',
     amount: 'Total to take out',
     limitHint: 'She can take up to {{limit}} in {{fy}}.',
-    aboveLimit: 'The rules allow at most {{limit}} in {{fy}}.',
+    aboveLimit: "Enter at most {{limit}}, that year's limit.",
     useLimit: 'Use the full limit',
     year: 'Year',
     instalments: 'Taken as',
@@ -148,7 +148,7 @@ export const planner = {
       'The cost includes {{interest}} of lost interest. She still gets {{balance}} at maturity.',
     breakdownPrompt:
       'Enter an amount to see the interest she loses and what she still gets at maturity.',
-    remove: 'Remove this withdrawal',
+    remove: 'Remove withdrawal',
   },
   actions: {
     title: 'Withdrawals',

@@ -57,7 +57,7 @@ export const revival: Translation<typeof english> = {
     recordEarlierHint: 'अगर खाता पहले ही चालू करा चुके हैं',
     mark: 'किसी जमा को बकाया मानें',
     markHint: 'अगर भुगतान यहाँ पहले से दर्ज है',
-    guide: 'खाता फिर चालू कराने के नियम',
+    guide: 'फिर चालू कराने के नियम',
     guideHint: 'योजना क्या कहती है',
   },
   payment: {
