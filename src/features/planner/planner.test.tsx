@@ -208,8 +208,8 @@ describe('what if she withdraws', () => {
 
   it('can be split into instalments', async () => {
     await openWhatIf();
-    await pressButton(/^Taken as, /);
-    await pressControl('radio', '3 instalments');
+    await pressButton(/^Instalments, /);
+    await pressControl('radio', '3 yearly');
     await pressButton('Apply');
 
     expect(screen.getByText('₹10,60,195 in 3 yearly instalments from 2036-37')).toBeOnTheScreen();

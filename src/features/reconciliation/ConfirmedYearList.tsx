@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListGroup, ListRow } from '@/components/ui';
 import type { AccountSummary } from '@/domain';
 import { usePrivateAmountFormatter } from '@/stores';
+import { SPACING } from '@/theme';
 
 import { useConfirmations } from './useConfirmations';
 
@@ -32,12 +34,14 @@ export function ConfirmedYearList({ account }: { account: AccountSummary }) {
               amount: formatAmount(Math.abs(adjustment)),
             })}
             trailing={
-              <IconButton
-                icon="trash-can-outline"
-                color="textSecondary"
-                label={t('reconciliation.confirmedYears.remove', { fy })}
-                onPress={() => removeConfirmation(confirmation)}
-              />
+              <View style={styles.removeButton}>
+                <IconButton
+                  icon="trash-can-outline"
+                  color="textSecondary"
+                  label={t('reconciliation.confirmedYears.remove', { fy })}
+                  onPress={() => removeConfirmation(confirmation)}
+                />
+              </View>
             }
           />
         );
@@ -45,3 +49,5 @@ export function ConfirmedYearList({ account }: { account: AccountSummary }) {
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ removeButton: { marginHorizontal: -SPACING.md } });

@@ -140,9 +140,9 @@ export const planner = {
     aboveLimit: "Enter at most {{limit}}, that year's limit.",
     useLimit: 'Use the full limit',
     year: 'Year',
-    instalments: 'Taken as',
+    instalments: 'Instalments',
     instalmentCount_one: 'One sum',
-    instalmentCount_other: '{{count}} instalments',
+    instalmentCount_other: '{{count}} yearly',
     result: 'Cost at maturity',
     breakdown:
       'The cost includes {{interest}} of lost interest. She still gets {{balance}} at maturity.',
