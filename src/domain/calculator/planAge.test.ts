@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { estimateAgeInMonth, exceedsOpeningAge, getMonthIndex, parsePlanAge } from '..';
+import { estimateAgeInMonth, findOpeningAgeProblem, getMonthIndex, parsePlanAge } from '..';
 
 describe('parsePlanAge', () => {
   it.each([
@@ -26,14 +26,18 @@ describe('estimateAgeInMonth', () => {
   });
 });
 
-describe('exceedsOpeningAge', () => {
+describe('findOpeningAgeProblem', () => {
   it.each([
-    [9, '2026-27', false],
-    [10, '2026-27', true],
-    [10, '2018-19', true],
-    [9, '2027-28', false],
-    [9, '2028-29', true],
+    [9, '2026-27', null],
+    [10, '2026-27', 'tooOld'],
+    [10, '2018-19', 'tooOld'],
+    [9, '2027-28', null],
+    [9, '2028-29', 'tooOld'],
+    [0, '2025-26', null],
+    [0, '2024-25', 'notBorn'],
+    [5, '2020-21', null],
+    [5, '2019-20', 'notBorn'],
   ])('for age %i in January 2027 and a start in %s is %s', (age, startFy, expected) => {
-    expect(exceedsOpeningAge(age, startFy, '2027-01-10')).toBe(expected);
+    expect(findOpeningAgeProblem(age, startFy, '2027-01-10')).toBe(expected);
   });
 });

@@ -23,8 +23,17 @@ export function estimateAgeInMonth(age: number, month: MonthIndex, today: IsoDat
   return age + Math.round(countYearsUntil(month, today));
 }
 
-/** Tells whether a girl who is `age` today is 10 or more now, or is sure to be by `startFy`. */
-export function exceedsOpeningAge(age: number, startFy: Fy, today: IsoDate): boolean {
+/**
+ * Returns `tooOld` if a girl who is `age` today is 10 or more now or is sure to be by `startFy`,
+ * and `notBorn` if `startFy` is sure to have ended before her birth.
+ */
+export function findOpeningAgeProblem(
+  age: number,
+  startFy: Fy,
+  today: IsoDate,
+): 'tooOld' | 'notBorn' | null {
   const yearsUntilStart = countYearsUntil(getPlanAnniversaryMonth(startFy, 0), today);
-  return age + Math.max(0, yearsUntilStart) >= OPENING_AGE_LIMIT;
+  if (age + Math.max(0, yearsUntilStart) >= OPENING_AGE_LIMIT) return 'tooOld';
+  const yearsSinceFyEnd = -yearsUntilStart - 1;
+  return yearsSinceFyEnd >= age + 1 ? 'notBorn' : null;
 }

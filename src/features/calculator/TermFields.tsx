@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { FieldMessage, TextField } from '@/components/forms';
 import { useIsLargeText } from '@/components/ui';
-import { exceedsOpeningAge, MAX_PLAN_AGE, MAX_RATE_PERCENT, parsePercent } from '@/domain';
+import { findOpeningAgeProblem, MAX_PLAN_AGE, MAX_RATE_PERCENT, parsePercent } from '@/domain';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -49,8 +49,8 @@ export function TermFields({ store, focusProps }: TermFieldsProps) {
   const ageError = isAgeInvalid
     ? t('calculator.age.invalid', { maximum: MAX_PLAN_AGE })
     : undefined;
-  const isTooOld = age !== null && exceedsOpeningAge(age, startFy, today);
-  const ageWarning = isTooOld ? t('calculator.age.tooOld') : undefined;
+  const ageProblem = age === null ? null : findOpeningAgeProblem(age, startFy, today);
+  const ageWarning = ageProblem ? t(`calculator.age.${ageProblem}`) : undefined;
   const rateHint = t('calculator.rate.hint');
 
   function getFieldStyle(name: keyof typeof FIELD_WIDTHS) {

@@ -43,6 +43,7 @@ export const calculator = {
     placeholder: 'Optional',
     invalid: 'Enter her age in whole years, 0 to {{maximum}}.',
     tooOld: 'A new account must open before age 10.',
+    notBorn: 'She was not yet born in that start year.',
   },
   goal: {
     title: 'Set a goal',

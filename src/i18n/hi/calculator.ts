@@ -43,6 +43,7 @@ export const calculator: Translation<typeof english> = {
     placeholder: 'चाहें तो',
     invalid: 'उम्र 0 से {{maximum}} तक, पूरे सालों में लिखें।',
     tooOld: 'नया खाता 10 साल की उम्र से पहले ही खुलता है।',
+    notBorn: 'शुरुआत के उस साल में बेटी का जन्म नहीं हुआ था।',
   },
   goal: {
     title: 'लक्ष्य तय करें',
