@@ -1,5 +1,6 @@
 export { AmountField, LargeAmountField } from './AmountField';
 export { DateField } from './DateField';
+export { FieldFrame } from './FieldFrame';
 export { FieldMessage } from './FieldMessage';
 export { FieldRow } from './FieldRow';
 export { NoteField } from './NoteField';

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { ASHA, ASHA_DEPOSITS, buildDeposit, MEERA, MEERA_DEPOSITS } from '../../../dev/demoFamily';
 import { buildConfirmation, buildSummary } from '../../../tests/support/accountFixtures';
-import { addDays, compareBalance, getDateInMonth, getMonthIndex } from '..';
+import { addDays, compareBalance, getDateInMonth, getMonthIndex, inferMissingDeposit } from '..';
 
 const FY = '2025-26';
 const PROFILE = { ...ASHA, accountOpenDate: '2025-04-01' };
@@ -160,5 +160,25 @@ describe('a history of 1,000 deposits', () => {
     const { cause } = compareDeposits(ASHA, deposits.slice(1), deposits);
 
     expect(cause?.kind).toBe('missingDeposit');
+  });
+});
+
+describe('inferMissingDeposit', () => {
+  it('returns a deposit that removes the difference', () => {
+    const recordedDeposits = ASHA_DEPOSITS.filter(({ date }) => date !== '2021-11-03');
+    const { date, amount } = inferMissingDeposit(
+      compareDeposits(ASHA, recordedDeposits, ASHA_DEPOSITS),
+    );
+    const completedDeposits = [...recordedDeposits, buildDeposit(ASHA.id, date, amount)];
+
+    expect(compareDeposits(ASHA, completedDeposits, ASHA_DEPOSITS).difference).toBe(0);
+  });
+
+  it('gives no date to a deposit that first earned in April, whose FY is unknown', () => {
+    const recordedDeposits = ASHA_DEPOSITS.filter(({ date }) => date !== '2022-04-03');
+
+    expect(inferMissingDeposit(compareDeposits(ASHA, recordedDeposits, ASHA_DEPOSITS))).toEqual({
+      amount: 5_000,
+    });
   });
 });

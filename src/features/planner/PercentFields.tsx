@@ -1,12 +1,10 @@
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { FieldMessage, FieldRow, TextField } from '@/components/forms';
+import { FieldFrame, FieldRow, TextField } from '@/components/forms';
 import { AppText, useIsLargeText } from '@/components/ui';
 import { getQuarterStart, type AccountSummary } from '@/domain';
 import { useDateFormatter } from '@/i18n';
-import { SPACING } from '@/theme';
 
 import type { ScenarioFormValues } from './scenarioForm';
 
@@ -55,23 +53,16 @@ export function PercentFields({ account, control, increaseError, rateError }: Pe
   const isStacked = useIsLargeText();
   const rateStartDate = getQuarterStart(account.ledgerInput.asOfDate, 1);
   return (
-    <View>
+    <FieldFrame
+      error={isStacked ? undefined : (increaseError ?? rateError)}
+      hint={t('planner.editor.rateHint', { date: formatDate(rateStartDate) })}
+    >
       <FieldRow>
         {account.phase === 'depositing' && (
           <PercentField control={control} name="increase" error={increaseError} />
         )}
         <PercentField control={control} name="rate" error={rateError} />
       </FieldRow>
-      <View style={styles.message}>
-        <FieldMessage
-          error={isStacked ? undefined : (increaseError ?? rateError)}
-          hint={t('planner.editor.rateHint', { date: formatDate(rateStartDate) })}
-        />
-      </View>
-    </View>
+    </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.md },
-});

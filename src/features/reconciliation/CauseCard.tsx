@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Card, ListRow } from '@/components/ui';
-import type { BalanceComparison, Deposit, DifferenceCause } from '@/domain';
+import {
+  getCreditDateRange,
+  inferMissingDeposit,
+  type BalanceComparison,
+  type Deposit,
+  type DifferenceCause,
+} from '@/domain';
 import { getProfileScreenHref } from '@/features/navigation';
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { SPACING } from '@/theme';
-
-import { getCreditDateRange, inferMissingDeposit } from './missingDeposit';
 
 const COLLAPSED_ROW_COUNT = 3;
 

@@ -1,13 +1,8 @@
-import {
-  getCutoffDay,
-  getDateInMonth,
-  getFyEndDate,
-  getFyOfDate,
-  type BalanceComparison,
-  type IsoDate,
-  type MonthIndex,
-  type Rupees,
-} from '@/domain';
+import { getDateInMonth, type IsoDate, type MonthIndex } from '../dates';
+import { getFyEndDate, getFyOfDate } from '../financialYear';
+import type { Rupees } from '../money';
+import { getCutoffDay } from '../scheme';
+import type { BalanceComparison } from './balanceComparison';
 
 /** Returns the range of credit dates whose deposits first earn interest in `monthIndex`. */
 export function getCreditDateRange(monthIndex: MonthIndex) {
