@@ -9,8 +9,8 @@ export interface SharedFile {
 
 const URI_PREFIX = 'file:///cache/';
 
-export function buildPickedFile(name: string, text: string): PickedFile {
-  return { name, sizeBytes: new TextEncoder().encode(text).length, readText: async () => text };
+export function buildPickedFile(text: string): PickedFile {
+  return { sizeBytes: new TextEncoder().encode(text).length, readText: async () => text };
 }
 
 /** The file system, printer and share sheet over one in-memory cache. */

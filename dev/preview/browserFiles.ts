@@ -19,7 +19,7 @@ export function pickBrowserFile(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null);
+      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
     };
     input.click();
   });

@@ -24,11 +24,11 @@ export const fileSystem: FileSystem = {
     const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
     if (!file) return null;
 
-    const { name, size } = file;
+    const { size } = file;
     // iOS returns a temporary copy, which `clearCache` must be able to delete. Android returns
     // the user's own document, which must not be moved.
     if (Platform.OS === 'ios') await moveToCache(file, PICKED_COPY_FILE_NAME);
-    return { name, sizeBytes: size, readText: () => file.text() };
+    return { sizeBytes: size, readText: () => file.text() };
   },
 
   async readAssetBase64(assetModule) {

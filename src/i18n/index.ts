@@ -1,5 +1,4 @@
-export { createI18n } from './createI18n';
-export { createDateFormatter, type DateFormatter } from './dateFormatter';
+export type { DateFormatter } from './dateFormatter';
 export { describeAmountProblem } from './describeAmountProblem';
 export { LanguageProvider, useDateFormatter, useLanguage } from './LanguageProvider';
-export { LANGUAGES, resolveLanguage, type Language } from './languages';
+export { LANGUAGES, resolveLanguage } from './languages';

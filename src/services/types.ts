@@ -33,7 +33,6 @@ export interface BackButton {
 }
 
 export interface PickedFile {
-  name: string;
   sizeBytes: number;
   readText(): Promise<string>;
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { toIsoDate, type IsoDate } from '@/domain';
 import type { Services, Unsubscribe } from '@/services';
 
-export interface TodayState {
+interface TodayState {
   today: IsoDate;
   /** Keeps `today` current at midnight and on each return to the foreground. */
   startTracking(): Unsubscribe;

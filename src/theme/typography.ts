@@ -29,7 +29,7 @@ export function getFontFamily(script: Script, weight: FontWeight): keyof typeof 
   return `${TYPEFACES[script].family}-${weight}`;
 }
 
-export type TextVariantStyle = TextStyle & { fontSize: number; lineHeight: number };
+type TextVariantStyle = TextStyle & { fontSize: number; lineHeight: number };
 
 export function createTypography(script: Script) {
   function createTextStyle(size: number, lineHeight: number, weight: FontWeight): TextVariantStyle {

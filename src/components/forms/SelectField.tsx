@@ -6,7 +6,7 @@ import type { FieldProps } from './FieldFrame';
 import { PressableField } from './PressableField';
 
 /** A sheet of radio rows, open while mounted. It closes after a choice. */
-export function ChoiceSheet<Value>(props: ChoiceProps<Value> & { onClose: () => void }) {
+function ChoiceSheet<Value>(props: ChoiceProps<Value> & { onClose: () => void }) {
   const { label, choices, value, onChange, onClose } = props;
   return (
     <Sheet title={label} onClose={onClose} holdsRows>

@@ -6,7 +6,7 @@ export { FieldRow } from './FieldRow';
 export { NoteField } from './NoteField';
 export { PressableField } from './PressableField';
 export { DepositModeControl, PaymentMethodControl } from './schemeControls';
-export { ChoiceSheet, SelectField } from './SelectField';
+export { SelectField } from './SelectField';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { useDiscardGuard } from './useDiscardGuard';

@@ -1,5 +1,4 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
-export { getAmountWidthEm } from './amountWidth';
 export { AppText } from './AppText';
 export { Button, ButtonRow } from './Button';
 export { Card, CardSegment, HeroCard, TouchableCard } from './Card';
@@ -10,7 +9,6 @@ export { FittedAmount } from './FittedAmount';
 export { FloatingButton } from './FloatingButton';
 export { goBack } from './goBack';
 export { Icon, ICON_FONT_ASSETS, type IconName } from './Icon';
-export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { ListGroup, SectionHeader } from './ListGroup';
 export { ListRow, type ListRowProps } from './ListRow';

@@ -104,7 +104,7 @@ describe('export', () => {
 });
 
 describe('import', () => {
-  async function pickFile(file = buildPickedFile('backup.json', BACKUP_TEXT), data = DEMO_FAMILY) {
+  async function pickFile(file = buildPickedFile(BACKUP_TEXT), data = DEMO_FAMILY) {
     const app = await openBackupScreen(data);
     app.device.files.pickedFile = file;
     await pressButton(/^Import a backup/);
@@ -186,7 +186,7 @@ describe('import', () => {
     [/^Deposit no. 2 \(2 Apr 2026\) repeats/, BACKUP_TEXT.replace('deposit-2', 'deposit-1')],
     [/^Meera's withdrawals in 2026-27/, BACKUP_TEXT.replace('120000', '990000')],
   ])('refuses a bad file with the message %s', async (message, text) => {
-    await pickFile(buildPickedFile('backup.json', text));
+    await pickFile(buildPickedFile(text));
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -199,7 +199,7 @@ describe('recovery', () => {
     const intactItems = await buildStorageItems(DEMO_FAMILY);
     const storageItems = { ...intactItems, [DEPOSITS_KEY]: intactItems[DEPOSITS_KEY].slice(0, 99) };
     const app = await renderApp({ storageItems });
-    app.device.files.pickedFile = buildPickedFile('backup.json', BACKUP_TEXT);
+    app.device.files.pickedFile = buildPickedFile(BACKUP_TEXT);
     return { ...app, intactItems, storageItems };
   }
 

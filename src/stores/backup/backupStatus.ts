@@ -53,7 +53,7 @@ export function computeChecksum(data: AppData): string {
   return LIST_NAMES.map((name) => hashList(data[name]).toString(36)).join('-');
 }
 
-export type BackupStatus = 'noRecords' | 'missing' | 'outdated' | 'current';
+type BackupStatus = 'noRecords' | 'missing' | 'outdated' | 'current';
 
 export function getBackupStatus(data: AppData): BackupStatus {
   const { lastBackup } = data.settings;

@@ -126,7 +126,7 @@ describe('a file that is not a usable backup', () => {
   });
 
   it('is not read when it is over 5 MB', async () => {
-    const file = { name: 'video.mp4', sizeBytes: 5_000_001, readText: vi.fn() };
+    const file = { sizeBytes: 5_000_001, readText: vi.fn() };
 
     expect(await readBackupFile(file)).toEqual({ problem: { kind: 'fileTooLarge' } });
     expect(file.readText).not.toHaveBeenCalled();
@@ -135,7 +135,7 @@ describe('a file that is not a usable backup', () => {
   it('is reported when reading it fails', async () => {
     const readText = () => Promise.reject(new Error('Simulated read failure.'));
 
-    expect(await readBackupFile({ name: 'a.json', sizeBytes: 1, readText })).toEqual({
+    expect(await readBackupFile({ sizeBytes: 1, readText })).toEqual({
       problem: { kind: 'readFailed' },
     });
   });
