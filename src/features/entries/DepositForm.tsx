@@ -129,13 +129,13 @@ export function DepositForm({ account, storedDeposit, prefill }: DepositFormProp
         account={account}
         date={getEarlierDate(date, storedDeposit?.date ?? date)}
       />
+      {storedDeposit && <ArrearsNotice control={control} deposit={storedDeposit} date={date} />}
       <DepositDetailsCard
         control={control}
         profile={profile}
         dateError={showsAllErrors || chosenDate !== null ? checks.dateError : undefined}
       />
       {!checks.dateError && <EarningFootnote date={date} />}
-      {storedDeposit && <ArrearsNotice control={control} deposit={storedDeposit} date={date} />}
       {isLargeText && addAnotherButton}
       {discardDialog}
     </Screen>
