@@ -89,6 +89,7 @@ export const passbookDetail = {
       afterEnd: 'The account had ended',
     },
     assumedRate: '{{rate}} assumed',
+    assumedRateCell: '{{rate}}\nassumed',
     assumedMessage_one:
       "{{count}} month uses the latest known rate. Confirm that quarter's rate once it is announced.",
     assumedMessage_other:

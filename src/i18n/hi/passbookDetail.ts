@@ -88,6 +88,7 @@ export const passbookDetail: Translation<typeof english> = {
       afterEnd: 'खाता पूरा या बंद हो चुका था',
     },
     assumedRate: '{{rate}} अनुमानित',
+    assumedRateCell: '{{rate}}\nअनुमानित',
     assumedMessage_one:
       '{{count}} महीने में पिछली दर ही लगी है। उस तिमाही की दर घोषित होने पर उसे पक्का करें।',
     assumedMessage_other:

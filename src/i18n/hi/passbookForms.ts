@@ -48,7 +48,7 @@ export const passbookForms: Translation<typeof english> = {
     },
   },
   depositForm: {
-    addTitle: '{{name}} की जमा जोड़ें',
+    addTitle: 'जमा जोड़ें · {{name}}',
     editTitle: 'जमा बदलें',
     amount: 'रकम',
     date: 'खाते में आने की तारीख',

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, FittedAmount, HeroCard, Icon, Touchable } from '@/components/ui';
+import { AppText, FittedAmount, HeroCard, Icon, Touchable, useIsLargeText } from '@/components/ui';
 import { getAccountEndDate, getFyOfDate, hasPastFy } from '@/domain';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
 import { useDateFormatter } from '@/i18n';
@@ -35,6 +35,7 @@ export function BalanceCard({ account }: AccountScreenProps) {
   const styles = useStyles();
   const formatAmount = usePrivateAmountFormatter();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { profile, ledger, phase } = account;
   const hasEnded = phase === 'matured' || phase === 'closed';
   const label = t(hasEnded ? `passbook.phase.${phase}.balance` : 'passbook.detail.balance');
@@ -59,7 +60,7 @@ export function BalanceCard({ account }: AccountScreenProps) {
           onPress={() => router.navigate(getProfileScreenHref(profile.id, 'match'))}
           style={styles.matchButton}
         >
-          <Icon name="check-decagram-outline" size={20} color="onHero" />
+          {!isLargeText && <Icon name="check-decagram-outline" size={20} color="onHero" />}
           <AppText variant="label" color="onHero" style={styles.matchLabel}>
             {t('passbook.menu.match')}
           </AppText>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, SplitRow, StatusChip } from '@/components/ui';
+import { AppText, Card, SplitRow, StatusChip, useIsLargeText } from '@/components/ui';
 import { formatRupees, FY_MAXIMUM, getMonthIndex, type FyProgress } from '@/domain';
 import { useDateFormatter } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
@@ -48,12 +48,13 @@ export function ThisYearCard({ progress }: { progress: FyProgress }) {
   const { t } = useTranslation();
   const formatAmount = usePrivateAmountFormatter();
   const advice = useAdvice(progress);
+  const isLargeText = useIsLargeText();
   const total = formatAmount(progress.deposited);
   const ofMaximum = t('passbook.thisYear.ofMaximum', { maximum: formatRupees(FY_MAXIMUM) });
   return (
     <Card>
       <SplitRow>
-        <AppText role="heading" variant="bodyStrong">
+        <AppText role="heading" variant={isLargeText ? 'label' : 'bodyStrong'}>
           {t('passbook.thisYear.title', { fy: progress.fy })}
         </AppText>
         <MinimumChip progress={progress} />

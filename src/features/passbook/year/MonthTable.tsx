@@ -61,7 +61,7 @@ function MonthRow({ month, isAssumed, isStacked }: MonthRowProps) {
             {balance}
           </AppText>
           <AppText variant="caption" color="textSecondary" style={styles.rate}>
-            {rate}
+            {isAssumed ? t('passbook.year.assumedRateCell', { rate: percent }) : percent}
           </AppText>
           <AppText variant="amountCell" color="warning" style={styles.interest}>
             {interest}
