@@ -58,6 +58,7 @@ export function BalanceCard({ account }: AccountScreenProps) {
       {hasPastFy(profile, today) && (
         <Touchable
           onPress={() => router.navigate(getProfileScreenHref(profile.id, 'match'))}
+          contentColor="onHero"
           style={styles.matchButton}
         >
           {!isLargeText && <Icon name="check-decagram-outline" size={20} color="onHero" />}
