@@ -14,6 +14,8 @@ interface BatchListProps<Row> {
   scrollRequest: ScrollRequest | null;
 }
 
+/** About three rows. Every mounted row renders again when one is ticked or added. */
+const DRAW_DISTANCE = 160;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** The virtualised card of a batch's rows. */
@@ -42,6 +44,7 @@ export function BatchList<Row extends { key: number }>(props: BatchListProps<Row
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(row) => String(row.key)}
       renderItem={renderItem}
       ListHeaderComponent={header}
