@@ -18,7 +18,9 @@ it('blocks ₹5,000 with the cap message when ₹1,48,000 is recorded this FY', 
   await pressButton('Save');
 
   expect(
-    screen.getByText('That is over the ₹1,50,000 limit for 2026-27. Up to ₹2,000 still fits.'),
+    screen.getByText(
+      'That takes her total over the ₹1,50,000 limit for 2026-27. Up to ₹2,000 still fits.',
+    ),
   ).toBeOnTheScreen();
   expect((await readStoredData()).deposits).toEqual(deposits);
 });

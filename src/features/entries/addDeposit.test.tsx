@@ -43,7 +43,10 @@ describe('add deposit', () => {
     ['', 'Enter an amount in whole rupees.'],
     ['0', 'Enter at least ₹250.'],
     ['5020', 'Use a multiple of ₹50, such as ₹5,000.'],
-    ['200000', 'That is over the ₹1,50,000 limit for 2026-27. Up to ₹1,50,000 still fits.'],
+    [
+      '200000',
+      'That takes her total over the ₹1,50,000 limit for 2026-27. Up to ₹1,50,000 still fits.',
+    ],
   ])('refuses the amount "%s"', async (amountText, message) => {
     const { readStoredData } = await openAddForm();
     await saveAmount(amountText);

@@ -81,7 +81,8 @@ export const passbookForms = {
       message: 'You can still record a deposit that was made by {{date}}.',
     },
     errors: {
-      aboveCap: 'That is over the {{maximum}} limit for {{fy}}. Up to {{room}} still fits.',
+      aboveCap:
+        'That takes her total over the {{maximum}} limit for {{fy}}. Up to {{room}} still fits.',
       capReached:
         'The {{maximum}} limit for {{fy}} is already used. Nothing more fits in that year.',
       belowMinimum:
