@@ -82,6 +82,13 @@ export const INTERACTIONS: Interaction[] = [
     ...describeKeystroke('Amount of each deposit', '500'),
   },
   {
+    name: 'open repeat preview',
+    url: '/profile/asha/copy-repeat',
+    prepare: ({ enterText }) => enterText('Amount of each deposit', '500'),
+    findTarget: findControl('button', /^Preview/),
+    reset: ({ pressButton }) => pressButton('a month'),
+  },
+  {
     name: 'type the lines key',
     url: '/profile/asha/copy-lines',
     ...describeKeystroke('Date', '0304'),

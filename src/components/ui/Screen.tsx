@@ -16,8 +16,7 @@ import { useToastClearance } from './ToastHost';
 /** Keeps a focused field's message visible above the keyboard. */
 const FIELD_MESSAGE_CLEARANCE = 56;
 
-/** The `contentContainerStyle` of a list that fills a `Screen` with `holdsList`. */
-export const LIST_CONTENT_STYLE: ViewStyle = {
+export const CONTENT_PADDING: ViewStyle = {
   paddingHorizontal: SPACING.lg,
   paddingBottom: SPACING.lg,
 };
@@ -30,7 +29,7 @@ interface ScreenProps {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
-  /** The child scrolls by itself, such as a virtualised list, and gets no padding. */
+  /** The child scrolls by itself, such as a `List`, and gets no padding. */
   holdsList?: boolean;
 }
 
@@ -101,7 +100,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   scrollContent: { flexGrow: 1 },
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.md },
+  content: { ...CONTENT_PADDING, flexGrow: 1, gap: SPACING.md },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.outlineVariant },
   footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
   floatingButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg, maxWidth: '90%' },

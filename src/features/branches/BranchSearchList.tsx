@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceChips, Footnote, LIST_CONTENT_STYLE, Notice, useIsLargeText } from '@/components/ui';
+import { ChoiceChips, Footnote, List, Notice, useIsLargeText } from '@/components/ui';
 import { SPACING } from '@/theme';
 
 import { BranchRow } from './BranchRow';
@@ -12,9 +11,6 @@ import type { Branch } from './types';
 import { useBranchSearch } from './useBranchSearch';
 
 const FILTERS = ['all', 'post_office', 'bank'] as const;
-
-/** About two rows. Every row inside this distance of the viewport renders during a search. */
-const DRAW_DISTANCE = 160;
 
 /** The PIN field and the filter, as the header of the list of their results. */
 export function BranchSearchList({ onSelect }: { onSelect: (branch: Branch) => void }) {
@@ -50,9 +46,8 @@ export function BranchSearchList({ onSelect }: { onSelect: (branch: Branch) => v
   );
 
   return (
-    <FlashList
+    <List
       data={branches}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={(branch) => branch.id}
       renderItem={({ item, index }) => (
         <BranchRow
@@ -67,11 +62,7 @@ export function BranchSearchList({ onSelect }: { onSelect: (branch: Branch) => v
       ListHeaderComponent={header}
       ListFooterComponent={isLargeText ? <View style={styles.footer}>{footnote}</View> : null}
       ListEmptyComponent={renderEmptyState()}
-      // By default the list would scroll to keep a row in view when the filter changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );
 }

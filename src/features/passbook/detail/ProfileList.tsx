@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardSegment, LIST_CONTENT_STYLE, SectionHeader, SegmentedControl } from '@/components/ui';
+import { CardSegment, List, SectionHeader, SegmentedControl } from '@/components/ui';
 import type { AccountScreenProps } from '@/features/navigation';
 import { SavedPlanList } from '@/features/plans';
 import { useCollection, usePrivateAmountFormatter, useToday } from '@/stores';
@@ -15,9 +14,6 @@ import { EntryRow } from './EntryRow';
 import { listProfileItems, type ProfileListItem, type ProfileView } from './listItems';
 import { NoEntriesCard } from './NoEntriesCard';
 import { useEntryDeletion } from './useEntryDeletion';
-
-/** FlashList would otherwise scroll a new first entry out of view. */
-const SCROLL_ANCHORING = { disabled: true };
 
 /** The profile screen's one scrolling list: the overview, then the chosen view's rows. */
 export function ProfileList({ account }: AccountScreenProps) {
@@ -72,13 +68,11 @@ export function ProfileList({ account }: AccountScreenProps) {
 
   return (
     <>
-      <FlashList
+      <List
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <View style={styles.header}>
             <AccountOverview account={account} />

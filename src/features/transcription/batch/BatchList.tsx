@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardSegment, LIST_CONTENT_STYLE, useIsLargeText } from '@/components/ui';
+import { CardSegment, List, useIsLargeText } from '@/components/ui';
 import { SPACING } from '@/theme';
 
 import type { ScrollRequest } from './useScrollRequest';
@@ -13,10 +13,6 @@ interface BatchListProps<Row> {
   header: ReactElement;
   scrollRequest: ScrollRequest | null;
 }
-
-/** About three rows. Every mounted row renders again when one is ticked or added. */
-const DRAW_DISTANCE = 160;
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** The virtualised card of a batch's rows. */
 export function BatchList<Row extends { key: number }>(props: BatchListProps<Row>) {
@@ -41,24 +37,19 @@ export function BatchList<Row extends { key: number }>(props: BatchListProps<Row
   }
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={rows}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={(row) => String(row.key)}
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-
   // Without the segment's overlap, in which the next row would cover the divider.
   dividedSegment: { borderBottomWidth: 1, marginBottom: 0 },
 });
