@@ -27,6 +27,11 @@ const DEVICE_MODULE_PATTERN = {
     '^(expo-(?!router|font|status-bar)|react-native-maps|@react-native-async-storage|@react-native-community/datetimepicker)',
   message: 'Device modules belong in src/adapters; use the interface from @/services.',
 };
+const TRANSLATION_HOOK_PATTERN = {
+  regex: '^react-i18next$',
+  importNames: ['useTranslation'],
+  message: "Use useTranslator from '@/i18n', which is cheaper to mount.",
+};
 const REACT_PATTERN = {
   regex: '^(react|expo|zustand)',
   message: 'src/domain must load under plain Node: no React, React Native or Expo imports.',
@@ -39,7 +44,13 @@ function restrictImports(files, allowedLayers, extraPatterns = [DEVICE_MODULE_PA
     regex: `^(@/|(\\.\\./)+)(${forbiddenLayers.join('|')})(/|$)`,
     message: `${files} may import only these layers: ${allowedLayers.join(', ')}.`,
   };
-  const patterns = [layerPattern, DEV_CODE_PATTERN, FEATURE_INTERNALS_PATTERN, ...extraPatterns];
+  const patterns = [
+    layerPattern,
+    DEV_CODE_PATTERN,
+    FEATURE_INTERNALS_PATTERN,
+    TRANSLATION_HOOK_PATTERN,
+    ...extraPatterns,
+  ];
   return {
     files: [files],
     ignores: TEST_FILES,

@@ -1,9 +1,9 @@
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { TextField } from '@/components/forms';
 import { Button, Sheet } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import type { DatePickerProps } from '@/services';
 
 /** The system's pickers cannot return a date outside their range, and neither can the fakes. */
@@ -16,7 +16,7 @@ export function isDateInRange(
 
 function DateEntry(props: DatePickerProps) {
   const { value, minimumDate, maximumDate, onConfirm } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [text, setText] = useState(value);
   const isValid = z.iso.date().safeParse(text).success && isDateInRange(text, props);
   return (

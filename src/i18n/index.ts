@@ -1,4 +1,4 @@
 export type { DateFormatter } from './dateFormatter';
 export { describeAmountProblem } from './describeAmountProblem';
-export { LanguageProvider, useDateFormatter, useLanguage } from './LanguageProvider';
+export { LanguageProvider, useDateFormatter, useLanguage, useTranslator } from './LanguageProvider';
 export { LANGUAGES, resolveLanguage } from './languages';

@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toIsoDate } from '@/domain';
+import { useTranslator } from '@/i18n';
 import type { DatePickerProps } from '@/services';
 
 import { toPickerDates } from './pickerDates';
@@ -12,7 +12,7 @@ import { toPickerDates } from './pickerDates';
  * the selection, whenever a callback prop changes.
  */
 export function AndroidDatePicker(props: DatePickerProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
 
   const getDialogOptions = useEffectEvent(() => ({
     ...toPickerDates(props),

@@ -1,11 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow, Sheet } from '@/components/ui';
 import { toIsoDate } from '@/domain';
-import { useLanguage } from '@/i18n';
+import { useLanguage, useTranslator } from '@/i18n';
 import type { DatePickerProps } from '@/services';
 import { useTheme } from '@/theme';
 
@@ -20,7 +19,7 @@ export function IosDatePicker({
   onConfirm,
   onCancel,
 }: DatePickerProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { colors, scheme } = useTheme();
   const language = useLanguage();
   const [selectedDate, setSelectedDate] = useState(value);

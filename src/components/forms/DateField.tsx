@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { IsoDate } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useServices, type DatePickerProps } from '@/services';
 
 import type { FieldProps } from './FieldFrame';
@@ -22,7 +21,7 @@ function clampDate(date: IsoDate, minimumDate = date, maximumDate = date): IsoDa
 
 export function DateField(props: DateFieldProps) {
   const { value, today, onChange, minimumDate, maximumDate, startsWithYear, ...fieldProps } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);

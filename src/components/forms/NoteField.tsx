@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { NOTE_MAX_LENGTH } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import { AppText } from '../ui';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** An entry's optional note, with a count against its limit. */
 export function NoteField(props: Omit<TextFieldProps, 'label'> & { value: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <TextField
       {...props}

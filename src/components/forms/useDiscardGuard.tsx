@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslator } from '@/i18n';
 
 import { ConfirmDialog, goBack } from '../ui';
 
@@ -10,7 +11,7 @@ import { ConfirmDialog, goBack } from '../ui';
  * and call `leaveForm` after a save to navigate without the question.
  */
 export function useDiscardGuard(isDirty: boolean) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const isSaved = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslator } from '@/i18n';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -25,7 +25,7 @@ interface ConfirmDialogProps {
 /** A Material dialog that is open while mounted. */
 export function ConfirmDialog(props: PropsWithChildren<ConfirmDialogProps>) {
   const { title, message, confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A long name in the title would otherwise break mid-word at large text sizes.

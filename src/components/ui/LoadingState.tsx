@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { View } from 'react-native';
 
+import { useTranslator } from '@/i18n';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
 /** The outline of a screen, shown while its data loads. It needs no font. */
 export function LoadingState() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>

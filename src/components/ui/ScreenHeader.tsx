@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslator } from '@/i18n';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -23,7 +23,7 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, kind, actions }: ScreenHeaderProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const hasLargeTitle = kind === 'tab' || kind === 'plain';
   const variants = useIsLargeText() ? COMPACT_TITLE_VARIANTS : TITLE_VARIANTS;
   return (

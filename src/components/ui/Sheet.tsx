@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslator } from '@/i18n';
 import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -33,7 +33,7 @@ export interface SheetProps {
 /** A bottom sheet that is open while mounted. Keep a text field's state inside its children. */
 export function Sheet(props: PropsWithChildren<SheetProps>) {
   const { title, subtitle, onClose, footer, holdsRows, children } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // The header does not scroll, so at large text sizes it holds only the title, in smaller type.

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/brand';
 import { AppText, Footnote, ListGroup, ListRow, Notice, Screen } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { useSetting } from '@/stores';
 import { SPACING } from '@/theme';
@@ -48,7 +47,7 @@ const GROUPS = [
 ] as const;
 
 export function AboutScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { host } = useServices();
   const branchDataVersion = useSetting('branchDataVersion');
   const confirmedDate = useDateFormatter().formatDate(OFFICIAL_RATES.confirmedThrough);

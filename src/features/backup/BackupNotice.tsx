@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 
 import { useBackupStatus } from './useBackupStatus';
 
 /** States when the last backup was made, and prompts for one when the records have changed. */
 export function BackupNotice() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { status, isBackupDue, dateText, summary } = useBackupStatus();
   if (status === 'noRecords' && !dateText) return null;
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, EmptyState, Footnote, ListGroup, ListRow, Screen } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { hasRecords, useDataState } from '@/stores';
 
 import { LastBackupCard } from './LastBackupCard';
@@ -10,7 +9,7 @@ import { useBackupExport } from './useBackupExport';
 import { useBackupImport } from './useBackupImport';
 
 export function BackupScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const data = useDataState((state) => state.data);
   const hasPreviousData = useDataState((state) => state.hasPreviousData);
   const { startExport, exportOverlay } = useBackupExport();

@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, showToast } from '@/components/ui';
 import { useWriteReporter } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useStores } from '@/stores';
 
 /** Erases everything once confirmed. `children` warn of what would be lost. */
 export function EraseDialog({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { dataStore } = useStores();
   const reportWrite = useWriteReporter();
 

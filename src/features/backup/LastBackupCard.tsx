@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, HeroCard, Icon, useIsLargeText } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { useBackupStatus } from './useBackupStatus';
 
 export function LastBackupCard() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { status, isBackupDue, dateText } = useBackupStatus();
   const isLargeText = useIsLargeText();
   const icon = isBackupDue ? 'alert-outline' : 'check-circle-outline';

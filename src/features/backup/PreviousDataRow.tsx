@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui';
 import type { AppData } from '@/domain';
 import { useWriteReporter } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useStores } from '@/stores';
 
 import { ReplaceSheet } from './ReplaceSheet';
 
 /** Previews and brings back the records that an import replaced. */
 export function PreviousDataRow() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { readPreviousData, swapWithPrevious } = useStores().dataStore.getState();
   const reportWrite = useWriteReporter();
   const [previousData, setPreviousData] = useState<AppData | null>(null);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorState, ListGroup, ListRow, Notice, Screen, showToast } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { useStores } from '@/stores';
 
 import { EraseDialog } from './EraseDialog';
@@ -10,7 +10,7 @@ import { useJsonShare } from './useJsonShare';
 
 /** Replaces the navigator while the stored data is unreadable. It writes only when confirmed. */
 export function RecoveryScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { dataStore } = useStores();
   const shareJson = useJsonShare();
   const { startImport, importOverlay } = useBackupImport();

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Footnote, Notice, Sheet, showToast } from '@/components/ui';
 import type { AppData } from '@/domain';
 import { useWriteReporter } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { hasRecords, useDataState, useStores } from '@/stores';
 
@@ -23,7 +22,7 @@ interface ReplaceSheetProps {
 /** Shows what comes in and what it replaces, and runs `replaceData` once the user confirms. */
 export function ReplaceSheet(props: ReplaceSheetProps) {
   const { incomingTitle, incomingData, discardsPreviousData, replaceData, ...sheetProps } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { haptics } = useServices();
   const { dataStore } = useStores();
   const reportWrite = useWriteReporter();

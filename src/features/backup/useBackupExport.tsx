@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui';
 import type { Settings } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { changeSettings, computeChecksum, serializeBackup, useStores } from '@/stores';
 
@@ -14,7 +14,7 @@ import { useJsonShare } from './useJsonShare';
  * the backup is recorded only when the user says so in `exportOverlay`.
  */
 export function useBackupExport() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { clock } = useServices();
   const { dataStore } = useStores();
   const commit = useCommit();

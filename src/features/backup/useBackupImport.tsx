@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Footnote } from '@/components/ui';
 import { toIsoDate } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import {
   readBackupFile,
@@ -18,7 +17,7 @@ import { ReplaceSheet } from './ReplaceSheet';
 
 /** `startImport` opens the file picker. Render `importOverlay` for its preview or its problem. */
 export function useBackupImport() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dateFormatter = useDateFormatter();
   const { fileSystem } = useServices();
   const { dataStore } = useStores();

@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { toIsoDate } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { getBackupStatus, useDataState, useSetting } from '@/stores';
 
 /** `dateText` is the local date of the last backup, and `summary` a line that states it. */
 export function useBackupStatus() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const status = useDataState((state) => getBackupStatus(state.data));
   const lastBackup = useSetting('lastBackup');

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { showToast } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { useToday } from '@/stores';
 
@@ -13,7 +12,7 @@ interface JsonShareOptions {
 
 /** Returns a function that writes a file and shares it. It resolves to whether the sheet opened. */
 export function useJsonShare() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { fileSystem, shareSheet } = useServices();
   const today = useToday();
   return async ({ baseName, title, createText }: JsonShareOptions): Promise<boolean> => {

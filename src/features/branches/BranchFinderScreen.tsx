@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 
 import { BranchSearchList } from './BranchSearchList';
 import { BranchSheet } from './BranchSheet';
 import type { Branch } from './types';
 
 export function BranchFinderScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [selectedBranch, setSelectedBranch] = useState<Branch | null>(null);
   return (
     <Screen title={t('branches.title')} holdsList>

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText, Icon, useAnnouncement, type IconName } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { useServices, type MapViewProps } from '@/services';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '@/theme';
 
@@ -20,7 +20,7 @@ const MESSAGE_ICONS = {
 } as const satisfies Record<string, IconName>;
 
 function MapMessage({ reason }: { reason: keyof typeof MESSAGE_ICONS }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const title = t(`branches.map.${reason}.title`);
   useAnnouncement(title);
@@ -38,7 +38,7 @@ function MapMessage({ reason }: { reason: keyof typeof MESSAGE_ICONS }) {
 }
 
 function MapSpinner() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { colors } = useTheme();
   return (
     <View style={useStyles().placeholder}>

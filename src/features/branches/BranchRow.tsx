@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, CardSegment, ListRow, useIsLargeText } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 
 import { formatBranchRegion, formatBranchTitle } from './branchLabels';
 import type { Branch } from './types';
@@ -20,7 +20,7 @@ interface BranchRowProps {
 
 export const BranchRow = memo(function BranchRow(props: BranchRowProps) {
   const { branch, isFirst, isLast, onSelect } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   // At large sizes a long place name needs the chevron's width, or it breaks mid-word.
   const trailing = useIsLargeText() ? null : undefined;
   return (

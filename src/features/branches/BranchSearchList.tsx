@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChips, Footnote, List, Notice, useIsLargeText } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { BranchRow } from './BranchRow';
@@ -14,7 +14,7 @@ const FILTERS = ['all', 'post_office', 'bank'] as const;
 
 /** The PIN field and the filter, as the header of the list of their results. */
 export function BranchSearchList({ onSelect }: { onSelect: (branch: Branch) => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   // At large sizes the footnote follows the results, which it would push off the screen.
   const isLargeText = useIsLargeText();
   const { search, filter, branches, searchPin, changeFilter, loadNextPage } = useBranchSearch();

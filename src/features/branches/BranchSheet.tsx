@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button, Footnote, Notice, Sheet, showToast } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 
 import { formatBranchRegion, formatBranchTitle } from './branchLabels';
@@ -10,7 +10,7 @@ import { buildDirectionsUrl } from './buildDirectionsUrl';
 import type { Branch } from './types';
 
 export function BranchSheet({ branch, onClose }: { branch: Branch; onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { links } = useServices();
   const kindLabel = t(`branches.kind.${branch.officeKind ?? 'bank'}`);
   const details = `${kindLabel} · ${branch.pin}\n${formatBranchRegion(branch)}`;

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/forms';
 import { Button, useIsLargeText } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { parsePin } from './parsePin';
 
 /** Calls `onSearch` with the PIN as six ASCII digits, or with `null` when the input is invalid. */
 export function PinSearchBar({ onSearch }: { onSearch: (pin: string | null) => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, EmptyState } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 
 import type { BranchType } from './types';
 
 export function FirstSearchState() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <EmptyState
       icon="map-marker-outline"
@@ -17,7 +16,7 @@ export function FirstSearchState() {
 }
 
 export function NoMatchState({ pin }: { pin: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <EmptyState
       icon="map-search-outline"
@@ -29,7 +28,7 @@ export function NoMatchState({ pin }: { pin: string }) {
 }
 
 export function EmptyFilterState({ type, onShowAll }: { type: BranchType; onShowAll: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <EmptyState
       icon="filter-off-outline"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+
+import { useTranslator } from '@/i18n';
 
 import { searchBranches } from './searchBranches';
 import type { BranchFilter, BranchSearchResult } from './types';
@@ -13,7 +14,7 @@ interface Search extends BranchSearchResult {
 }
 
 export function useBranchSearch() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [search, setSearch] = useState<Search | null>(null);
   const [filter, setFilter] = useState<BranchFilter>('all');
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);

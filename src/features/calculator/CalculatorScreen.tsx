@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,6 +6,7 @@ import { DepositModeControl } from '@/components/forms';
 import { Card, Footnote, IconButton, Screen } from '@/components/ui';
 import { HREFS } from '@/features/navigation';
 import { useRequestedPlan } from '@/features/plans';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { useCalculatorStore } from './calculatorStore';
@@ -19,7 +19,7 @@ import { TermFields } from './TermFields';
 import { useFieldFocus } from './useFieldFocus';
 
 export function CalculatorScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const store = useCalculatorStore();
   const mode = useStore(store, (state) => state.mode);
   const { isEditing, focusProps } = useFieldFocus();

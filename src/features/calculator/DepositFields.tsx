@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LargeAmountField } from '@/components/forms';
 import { AppText, Button, useIsLargeText } from '@/components/ui';
 import { formatRupees } from '@/domain';
-import { describeAmountProblem } from '@/i18n';
+import { describeAmountProblem, useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { getAmountRange, type CalculatorStore } from './calculatorStore';
@@ -21,7 +20,7 @@ interface DepositFieldsProps {
 }
 
 function useAmountMessages(store: CalculatorStore) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const range = getAmountRange(useStore(store, (state) => state.mode));
   const error = useStore(store, (state) => describeAmountProblem(t, state.amount, range));
   const hint = t('calculator.deposit.range', {
@@ -33,7 +32,7 @@ function useAmountMessages(store: CalculatorStore) {
 
 function AmountInput(props: DepositFieldsProps & { error: string | undefined; hint: string }) {
   const { store, focusProps, error, hint } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const mode = useStore(store, (state) => state.mode);
   const amountText = useStore(store, (state) => state.amountText);
   return (
@@ -51,7 +50,7 @@ function AmountInput(props: DepositFieldsProps & { error: string | undefined; hi
 
 /** A link beside the amount, or a button on its own row. */
 function GoalAction({ store, isInline }: { store: CalculatorStore; isInline?: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const rate = useStore(store, (state) => state.rate);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -72,7 +71,7 @@ function GoalAction({ store, isInline }: { store: CalculatorStore; isInline?: bo
 
 /** The deposit amount, which the user types, slides or derives from a goal. */
 export function DepositFields({ store, focusProps }: DepositFieldsProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const mode = useStore(store, (state) => state.mode);
   const messages = useAmountMessages(store);

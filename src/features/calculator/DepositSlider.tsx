@@ -1,5 +1,4 @@
 import Slider from '@react-native-community/slider';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,6 +9,7 @@ import {
   type DepositMode,
   type Rupees,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { TOUCH_TARGET, useTheme } from '@/theme';
 
 import type { CalculatorStore } from './calculatorStore';
@@ -21,7 +21,7 @@ const SLIDER_STEPS: Record<DepositMode, Rupees> = { monthly: 250, yearly: 2_500 
 export function DepositSlider({ store }: { store: CalculatorStore }) {
   const mode = useStore(store, (state) => state.mode);
   const amount = useStore(store, (state) => state.amount ?? 0);
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { colors } = useTheme();
   const step = SLIDER_STEPS[mode];
   const maximum = getMaximumPlanAmount(mode);

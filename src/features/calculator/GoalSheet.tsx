@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LargeAmountField } from '@/components/forms';
@@ -14,6 +13,7 @@ import {
   type DepositMode,
   type Rupees,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import type { PlanDeposit } from './calculatorStore';
 import { formatResult } from './formatResult';
@@ -34,7 +34,7 @@ interface GoalOptionProps extends GoalProps {
 
 /** The smallest deposit that reaches the target, or the mode's maximum when none does. */
 function GoalOption({ mode, targetAmount, rate, onChoose }: GoalOptionProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   if (targetAmount === null) {
     const title = t(`common.amountPerPeriod.${mode}`, { amount: formatResult(undefined) });
@@ -63,7 +63,7 @@ function GoalOption({ mode, targetAmount, rate, onChoose }: GoalOptionProps) {
 }
 
 function GoalForm({ rate, onChoose }: GoalProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [targetText, setTargetText] = useState(formatNumber(INITIAL_TARGET));
   const targetAmount = parseRupees(targetText) || null;
   const isInvalid = targetAmount === null && targetText !== '';
@@ -106,7 +106,7 @@ function GoalForm({ rate, onChoose }: GoalProps) {
 }
 
 export function GoalSheet({ rate, onChoose, onClose }: GoalProps & { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Sheet title={t('calculator.goal.title')} onClose={onClose}>
       <GoalForm

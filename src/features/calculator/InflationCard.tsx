@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,6 +11,7 @@ import {
   MAX_RATE_PERCENT,
   parseInflationRate,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -47,7 +47,7 @@ interface InflationCardProps {
 
 /** The maturity amount in today's rupees. */
 export function InflationCard({ store, focusProps }: InflationCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const [inflationText, setInflationText] = useState(INITIAL_INFLATION_TEXT);
   const inflationRate = parseInflationRate(inflationText);

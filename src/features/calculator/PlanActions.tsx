@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,11 +7,12 @@ import { Button, ButtonRow } from '@/components/ui';
 import type { PlanInput } from '@/domain';
 import { getLedgerHref } from '@/features/navigation';
 import { SavePlanSheet } from '@/features/plans';
+import { useTranslator } from '@/i18n';
 
 import type { CalculatorStore } from './calculatorStore';
 
 export function PlanActions({ store }: { store: CalculatorStore }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isDisabled = useStore(store, (state) => state.plan === null);
   const [planToSave, setPlanToSave] = useState<PlanInput | null>(null);
 

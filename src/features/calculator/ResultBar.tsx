@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText, Button, FittedAmount, useIsLargeText } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import type { CalculatorStore } from './calculatorStore';
 import { formatResult } from './formatResult';
 
 function MaturityAmount({ store }: { store: CalculatorStore }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const hasRoomForLabel = !useIsLargeText();
   const label = t('calculator.result.maturity');
   const amountText = formatResult(useStore(store, (state) => state.maturity));
@@ -29,7 +29,7 @@ function MaturityAmount({ store }: { store: CalculatorStore }) {
 
 /** Repeats the maturity amount above the keyboard, which can push the result card out of view. */
 export function ResultBar({ store }: { store: CalculatorStore }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View testID="result-bar" style={styles.bar}>
       <MaturityAmount store={store} />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,7 +10,7 @@ import {
   useIsLargeText,
 } from '@/components/ui';
 import { estimateAgeInMonth, getPlanAnniversaryMonth, MATURITY_YEAR_COUNT } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 import { SPACING, useTheme } from '@/theme';
 
@@ -24,7 +23,7 @@ const FULL_CAPTION_MIN_WIDTH = 360;
 
 /** Shortens on a narrow screen, so that entering an age adds no line and moves no field. */
 function Caption({ store }: { store: CalculatorStore }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatMonthYear } = useDateFormatter();
   const { width, fontScale } = useWindowDimensions();
   const separator = useIsLargeText() ? '\n' : ' · ';
@@ -56,7 +55,7 @@ function Balance({ store }: { store: CalculatorStore }) {
 }
 
 function Total({ store, kind }: { store: CalculatorStore; kind: 'invested' | 'interest' }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isMaturity = useStore(store, (state) => state.selectedYear === MATURITY_YEAR_COUNT);
   const amount = useStore(store, (state) => getSelectedTotals(state)?.[kind]);
   return (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PressableField } from '@/components/forms';
 import { AppText, Sheet, Touchable, useIsLargeText } from '@/components/ui';
 import { addFys, getFyOfDate, getFyStartYear, SCHEME_START_DATE, type Fy } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 import { createStylesHook, RADIUS, SPACING, TOUCH_TARGET } from '@/theme';
 
@@ -42,7 +42,7 @@ function YearOption({ fy, isSelected, onPress }: YearOptionProps) {
 }
 
 function StartYearSheet({ value, onChange, onClose }: StartYearProps & { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const currentFy = getFyOfDate(useToday());
   const pastFyCount = getFyStartYear(currentFy) - getFyStartYear(getFyOfDate(SCHEME_START_DATE));
@@ -91,7 +91,7 @@ export function StartYearField({
   style,
   ...props
 }: StartYearProps & { style: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

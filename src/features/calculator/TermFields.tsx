@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { FieldMessage, TextField } from '@/components/forms';
 import { useIsLargeText } from '@/components/ui';
 import { findOpeningAgeProblem, MAX_PLAN_AGE, MAX_RATE_PERCENT, parsePercent } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -34,7 +34,7 @@ interface TermFieldsProps {
 
 /** The start year, the rate and the age. The last two share a row and a message line, or stack. */
 export function TermFields({ store, focusProps }: TermFieldsProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = useIsLargeText();

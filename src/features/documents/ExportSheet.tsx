@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ListRow, Sheet, showToast } from '@/components/ui';
-import { useDateFormatter, useLanguage } from '@/i18n';
+import { useDateFormatter, useLanguage, useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { useTheme } from '@/theme';
 
@@ -25,7 +24,7 @@ interface ExportSheetProps {
 
 /** The XLSX and PDF menu. It stays open while the file is written; closing it cancels the share. */
 export function ExportSheet({ title, subtitle, buildDocument, onClose }: ExportSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { colors } = useTheme();
   const services = useServices();
   const locale = { t, dateFormatter: useDateFormatter(), languageCode: useLanguage().code };

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/ui';
 import { listConfirmationsFromDate, type Account, type IsoDate } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { putRecords, removeRecords } from '@/stores';
 
 interface ConfirmedBalanceNoticeProps {
@@ -13,7 +12,7 @@ interface ConfirmedBalanceNoticeProps {
 
 /** Says that a confirmed balance absorbs a change on `date`. Renders nothing when none does. */
 export function ConfirmedBalanceNotice({ account, date }: ConfirmedBalanceNoticeProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const commit = useCommit();
   const confirmations = listConfirmationsFromDate(account, date);
   const count = confirmations.length;

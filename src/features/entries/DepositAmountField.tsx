@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LargeAmountField } from '@/components/forms';
 import { Button } from '@/components/ui';
 import { getFyOfDate, parseRupees, type Account } from '@/domain';
 import { getProfileScreenHref } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter, useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -27,7 +27,7 @@ interface DepositAmountFieldProps {
 /** The amount, the room that it leaves in its FY, and the quick amounts that fit. */
 export function DepositAmountField(props: DepositAmountFieldProps) {
   const { control, account, checks, autoFocus, hasQuickAmounts, showsAllErrors } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const { field } = useController({ control, name: 'amountText' });
   const { ref, value, onChange } = field;

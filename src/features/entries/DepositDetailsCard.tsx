@@ -1,9 +1,9 @@
 import { Controller, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DateField, NoteField, PaymentMethodControl } from '@/components/forms';
 import { Card } from '@/components/ui';
 import { getEarlierDate, getLastDepositDate, type Profile } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 
 import type { DepositFormValues } from './depositFormValues';
@@ -16,7 +16,7 @@ interface DepositDetailsCardProps {
 
 /** The date, the mode of payment and the note. */
 export function DepositDetailsCard({ control, profile, dateError }: DepositDetailsCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const maximumDate = getEarlierDate(today, getLastDepositDate(profile));
   // After the deposit period the user must choose a date.

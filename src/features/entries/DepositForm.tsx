@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useDiscardGuard } from '@/components/forms';
 import { Button, ButtonRow, IconButton, Screen, useIsLargeText } from '@/components/ui';
 import { getEarlierDate, parseRupees, type AccountSummary, type Deposit } from '@/domain';
 import { useCommit } from '@/features/persistence';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, usePrivateAmountFormatter, useToday } from '@/stores';
 
@@ -27,7 +26,7 @@ interface DepositFormProps {
 }
 
 export function DepositForm({ account, storedDeposit, prefill }: DepositFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { clock, idGenerator } = useServices();

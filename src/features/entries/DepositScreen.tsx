@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AccountScreenProps } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 
 import { DepositForm } from './DepositForm';
 import { parseDepositPrefill } from './depositFormValues';
 import { MissingEntryScreen } from './MissingEntryScreen';
 
 function DepositEditor({ account, depositId }: AccountScreenProps & { depositId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const currentDeposit = account.deposits.find(({ id }) => id === depositId);
   // Keeps the form on screen while it closes after a deletion.
   const [initialDeposit] = useState(currentDeposit);

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, EmptyState, goBack, Screen } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 
 /** Stands in for the edit form of an entry that no longer exists. */
 export function MissingEntryScreen({ title, heading }: { title: string; heading: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Screen kind="form" title={title}>
       <EmptyState icon="file-question-outline" title={heading} message={t('common.missingReason')}>

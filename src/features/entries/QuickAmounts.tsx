@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { findLatestDeposit, formatNumber, formatRupees, type Deposit, type Rupees } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 const ROUND_AMOUNT = 1_000;
@@ -35,7 +35,7 @@ interface QuickAmountsProps {
 
 /** Suggests amounts from `minimum` to `room`. */
 export function QuickAmounts({ deposits, minimum, room, value, onChangeText }: QuickAmountsProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const choices = [
     { label: formatRupees(ROUND_AMOUNT), amount: ROUND_AMOUNT },
     {

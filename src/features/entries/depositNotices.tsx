@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Footnote, Notice } from '@/components/ui';
 import {
@@ -14,12 +13,12 @@ import {
   type IsoDate,
 } from '@/domain';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import type { DepositFormValues } from './depositFormValues';
 
 export function EarningFootnote({ date }: { date: IsoDate }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatMonthName } = useDateFormatter();
   const monthIndex = getMonthIndex(date);
   const earningMonth = getFirstEarningMonth(date);
@@ -30,7 +29,7 @@ export function EarningFootnote({ date }: { date: IsoDate }) {
 
 /** Renders nothing while the account takes deposits. */
 export function DepositsEndedNotice({ account: { profile, phase } }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   if (phase === 'depositing') return null;
   return (
@@ -53,7 +52,7 @@ interface ArrearsNoticeProps {
 
 /** Names the years whose arrears `deposit` pays, or those that its edit would no longer pay. */
 export function ArrearsNotice({ control, deposit, date }: ArrearsNoticeProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const amount = parseRupees(useWatch({ control, name: 'amountText' })) ?? deposit.amount;
   const { revivedFys = [] } = deposit;
   if (revivedFys.length === 0) return null;

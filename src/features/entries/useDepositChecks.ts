@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   DEPOSIT_STEP,
   findDepositDateProblem,
@@ -14,7 +12,7 @@ import {
   type IsoDate,
   type Rupees,
 } from '@/domain';
-import { describeAmountProblem, useDateFormatter } from '@/i18n';
+import { describeAmountProblem, useDateFormatter, useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 
 /** The deposit in the form, apart from its amount. */
@@ -33,7 +31,7 @@ export type DepositChecks = ReturnType<typeof useDepositChecks>;
 
 /** Returns the date error and the amount limits of `draft`, and a function that checks an amount. */
 export function useDepositChecks(account: AccountSummary, { id, date, isEdit }: DepositDraft) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const today = useToday();
   const { profile, deposits } = account;

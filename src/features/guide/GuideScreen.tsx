@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { memo, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TextField } from '@/components/forms';
@@ -14,6 +13,7 @@ import {
   Screen,
 } from '@/components/ui';
 import { getGuideSectionHref } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 
 import type { GuideSection } from './buildGuideSection';
 import { FormList } from './OfficialLinks';
@@ -34,7 +34,7 @@ const SectionRow = memo(function SectionRow(props: { section: GuideSection; exce
 });
 
 function GuideResults({ query }: { query: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { sectionResults, forms } = useGuideSearch(query);
   if (sectionResults.length === 0 && forms.length === 0) {
     return (
@@ -73,7 +73,7 @@ function GuideResults({ query }: { query: string }) {
 
 /** Holds the query, so that a keystroke does not render the `Screen` around it. */
 function GuideSearch() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const isEmpty = query === '';
@@ -101,7 +101,7 @@ function GuideSearch() {
 }
 
 export function GuideScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Screen title={t('guide.title')}>
       <GuideSearch />

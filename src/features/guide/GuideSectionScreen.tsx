@@ -1,5 +1,4 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -15,7 +14,7 @@ import {
 import { FORMS } from '@/data/forms';
 import { HREFS, type GuideSectionId } from '@/features/navigation';
 import { OfficialRateList } from '@/features/settings';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { createStylesHook, SPACING } from '@/theme';
 
 import { buildGuideSection, type GuidePoint } from './buildGuideSection';
@@ -41,7 +40,7 @@ function PointList({ points }: { points: readonly GuidePoint[] }) {
 }
 
 function SectionPage({ sectionId }: { sectionId: GuideSectionId }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const section = buildGuideSection(t, useDateFormatter(), sectionId);

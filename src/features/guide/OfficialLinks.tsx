@@ -1,13 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, Icon, ListGroup, ListRow, showToast, type ListRowProps } from '@/components/ui';
 import { OFFICIAL_PAGES, type FormRef, type OfficialPage, type OfficialPageId } from '@/data/forms';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 
 function OfficialPageRow({ page, children, ...rowProps }: ListRowProps & { page: OfficialPage }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const { network, browser } = useServices();
 
@@ -39,7 +38,7 @@ function OfficialPageRow({ page, children, ...rowProps }: ListRowProps & { page:
 }
 
 const FormRow = memo(function FormRow({ form }: { form: FormRef }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { id, schemeNumber, postOfficeNumber } = form;
   return (
     <OfficialPageRow
@@ -58,7 +57,7 @@ const FormRow = memo(function FormRow({ form }: { form: FormRef }) {
 });
 
 export function FormList({ forms }: { forms: readonly FormRef[] }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (forms.length === 0) return null;
   return (
     <ListGroup title={t('guide.formsHeading')}>
@@ -70,7 +69,7 @@ export function FormList({ forms }: { forms: readonly FormRef[] }) {
 }
 
 export function OfficialPageList({ pageIds }: { pageIds: readonly OfficialPageId[] }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <ListGroup title={t('guide.pagesHeading')}>
       {pageIds.map((id) => (

@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FORMS, type FormRef } from '@/data/forms';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import { buildGuideSection, type GuideSection } from './buildGuideSection';
 import { includesEveryTerm, normalizeSearchText, splitSearchTerms } from './searchText';
@@ -35,7 +34,7 @@ function indexForm(t: TFunction, form: FormRef) {
 
 /** Returns the sections and forms that hold every word of `query`: all of them when it is empty. */
 export function useGuideSearch(query: string) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dateFormatter = useDateFormatter();
   const sectionIndex = useMemo(
     () => SECTION_IDS.map((id) => indexSection(buildGuideSection(t, dateFormatter, id))),

@@ -1,10 +1,10 @@
 import { Fragment, useDeferredValue, type ComponentProps, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText, Icon } from '@/components/ui';
 import { DEPOSIT_YEAR_COUNT, formatNumber, formatRupees, type LedgerRow } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, SPACING } from '@/theme';
 
 import { AMOUNT_KEYS, ROW_PADDING, type AmountKey, type TableLayout } from './tableLayout';
@@ -33,7 +33,7 @@ function YearCell(props: PropsWithChildren<RowProps & { isHeader?: boolean }>) {
 
 /** Hidden from screen readers, because each row's label names its columns. */
 export function HeaderRow(props: RowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.row}>
@@ -89,7 +89,7 @@ function YearRow({ row, label, ...props }: RowProps & { row: LedgerRow; label: s
 }
 
 function DepositsEndRow({ layout, pinnedStyle }: RowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   return (
     <Animated.View
@@ -107,7 +107,7 @@ function DepositsEndRow({ layout, pinnedStyle }: RowProps) {
 type RowListProps = RowProps & { rows: readonly LedgerRow[] };
 
 function RowGroup({ rows, ...props }: RowListProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return rows.map((row) => (
     <Fragment key={row.year}>
       <YearRow

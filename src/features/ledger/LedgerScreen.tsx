@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, ErrorState, Footnote, IconButton, Screen, useIsLargeText } from '@/components/ui';
 import { computePlanLedger, sumPlanLedger, type PlanInput } from '@/domain';
 import { ExportSheet } from '@/features/documents';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { buildLedgerDocument } from './buildLedgerDocument';
@@ -16,7 +16,7 @@ import { parseLedgerParams } from './parseLedgerParams';
 
 /** Holds the menu's state, so that opening it does not render the table again. */
 function ExportAction({ plan }: { plan: PlanInput }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   const buttonProps = {
     icon: 'tray-arrow-up',
@@ -44,7 +44,7 @@ function ExportAction({ plan }: { plan: PlanInput }) {
 
 /** Memoized, because the route's parameters are a new object after each navigation. */
 const PlanLedger = memo(function PlanLedger(plan: PlanInput) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const rows = computePlanLedger(plan);
   return (
     <Screen title={t('ledger.title')} actions={<ExportAction plan={plan} />} holdsList>
@@ -58,7 +58,7 @@ const PlanLedger = memo(function PlanLedger(plan: PlanInput) {
 });
 
 export function LedgerScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const plan = parseLedgerParams(useLocalSearchParams());
   if (plan) return <PlanLedger {...plan} />;
   return (

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Metric, MetricRow } from '@/components/ui';
 import { formatRupees, type PlanInput, type PlanTotals } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 export function LedgerSummary({ plan, totals }: { plan: PlanInput; totals: PlanTotals }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Card style={styles.card}>
       <AppText variant="caption" color="textSecondary">

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -9,6 +8,7 @@ import Animated, {
 
 import { Footnote, useIsLargeText } from '@/components/ui';
 import type { LedgerRow } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING, useTheme } from '@/theme';
 
 import { HeaderRow, RowList } from './LedgerRows';
@@ -31,7 +31,7 @@ interface TableFrameProps extends Omit<LedgerTableProps, 'rows'> {
 /** Scrolls `children` vertically under a sticky `header`. */
 function TableFrame(props: PropsWithChildren<TableFrameProps>) {
   const { layout, summary, header, footer, children } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (

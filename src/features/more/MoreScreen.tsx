@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Screen } from '@/components/ui';
 import { BackupNotice } from '@/features/backup';
 import { HREFS } from '@/features/navigation';
 import { useNextReminderSummary } from '@/features/reminders';
+import { useTranslator } from '@/i18n';
 
 const TOOL_LINKS = [
   { key: 'branches', icon: 'map-marker-outline', tone: 'accent' },
@@ -21,7 +21,7 @@ type Link = (typeof TOOL_LINKS | typeof APP_LINKS)[number];
 
 /** A component of its own, so that a change of permission or hour renders only this row. */
 function RemindersRow() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <ListRow
       icon="bell-outline"
@@ -33,7 +33,7 @@ function RemindersRow() {
 }
 
 export function MoreScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
 
   function renderLink({ key, icon, tone }: Link) {
     return (

@@ -1,9 +1,9 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
 import type { AccountSummary } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useAccount } from '@/stores';
 
 import { HREFS } from './hrefs';
@@ -13,7 +13,7 @@ export interface AccountScreenProps {
 }
 
 function MissingProfileScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   // A screen that slides away after its profile's deletion stays blank.
   if (!useIsFocused()) return <Screen />;
   return (

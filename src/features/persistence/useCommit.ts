@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { DataError, useStores, type DataUpdate } from '@/stores';
 
@@ -17,7 +16,7 @@ interface CommitOptions {
 
 /** Returns a function that awaits a store operation, shows why it failed, and tells if it worked. */
 export function useWriteReporter() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dateFormatter = useDateFormatter();
   return useCallback(
     async (write: Promise<void>): Promise<boolean> => {
@@ -36,7 +35,7 @@ export function useWriteReporter() {
 
 /** Returns the function through which screens change data. It resolves to whether it was stored. */
 export function useCommit() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { dataStore } = useStores();
   const { haptics } = useServices();
   const reportWrite = useWriteReporter();

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Footnote, Notice } from '@/components/ui';
 import { getAccountEndDate, type AccountSummary, type Plan } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import { AmountPromptCard } from './AmountPromptCard';
 import { ChangeRows } from './ChangeRows';
@@ -25,7 +24,7 @@ interface ActiveAccountPlannerProps {
 
 export function ActiveAccountPlanner(props: ActiveAccountPlannerProps) {
   const { account, newestPlan, changes, onChange } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const [activeSheet, setActiveSheet] = useState<'scenario' | 'withdrawal' | null>(null);
   const result = usePlannerResult(account, newestPlan, changes);

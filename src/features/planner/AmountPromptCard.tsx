@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText, HeroCard } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 
 import { HeroButton } from './HeroButton';
 
@@ -10,7 +9,7 @@ interface AmountPromptCardProps {
 }
 
 export function AmountPromptCard({ endDateText, onPress }: AmountPromptCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <HeroCard>
       <AppText role="heading" variant="title" color="onHero">

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
@@ -12,7 +11,7 @@ import {
   type AccountSummary,
   type BalanceCurve,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { SPACING, useTheme } from '@/theme';
 
@@ -36,7 +35,7 @@ function useStrokes() {
 }
 
 function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { colors, fontScale } = useTheme();
   const strokes = useStrokes();
   const { recordedLine, projectedLine, area, marker } = computeChartGeometry(curve, width);
@@ -73,7 +72,7 @@ function Plot({ curve, width }: { curve: BalanceCurve; width: number }) {
 }
 
 function LegendItem({ series }: { series: keyof BalanceCurve }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const strokes = useStrokes();
   return (
     <View style={styles.legendItem}>
@@ -102,7 +101,7 @@ interface BalanceChartProps {
 
 /** The balance from opening to the account's end: solid where recorded, dotted where projected. */
 export function BalanceChart({ account, finalLedger }: BalanceChartProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const [width, setWidth] = useState(0);

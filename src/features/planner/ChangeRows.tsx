@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText, ListGroup, ListRow } from '@/components/ui';
 import type { AccountSummary, WithdrawalPlan } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import type { PlannerResult } from './usePlannerResult';
@@ -24,7 +23,7 @@ function RowNote({ children }: { children: string }) {
 }
 
 function ScenarioRow({ account, result, onEditScenario }: ChangeRowsProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const scenarioValues = useScenarioValues(result.scenario);
   const acceptsDeposits = account.phase === 'depositing';
   const detailKey = scenarioValues.percent > 0 ? 'increasingDetail' : 'scenarioDetail';
@@ -41,7 +40,7 @@ function ScenarioRow({ account, result, onEditScenario }: ChangeRowsProps) {
 }
 
 function WithdrawalPlanRow({ result, withdrawalPlan, onEditWithdrawal }: ChangeRowsProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const { outcome, withdrawalOptions } = result;
   const rowProps = { icon: 'school-outline', title: t('planner.whatIf.title') } as const;
@@ -76,7 +75,7 @@ function WithdrawalPlanRow({ result, withdrawalPlan, onEditWithdrawal }: ChangeR
 }
 
 export function ChangeRows(props: ChangeRowsProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <ListGroup title={t('planner.changes.title')}>
       <ScenarioRow {...props} />

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Button, Card, SplitRow, StatusChip } from '@/components/ui';
 import type { AccountSummary, Rupees } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { createStylesHook, SPACING } from '@/theme';
 
 import type { PlannerResult } from './usePlannerResult';
 
 function DifferenceChip({ difference }: { difference: Rupees }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const amount = usePrivateAmountFormatter()(Math.abs(difference));
   if (difference === 0) return <StatusChip tone="neutral" label={t('planner.summary.same')} />;
   return difference > 0 ? (
@@ -42,7 +42,7 @@ interface ChangeSummaryCardProps {
 
 /** Accounts for the difference between the starting maturity amount and the one after changes. */
 export function ChangeSummaryCard({ account, result, onReset }: ChangeSummaryCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const formatAmount = usePrivateAmountFormatter();
   const { baselineBalance, projection, outcome, finalLedger } = result;

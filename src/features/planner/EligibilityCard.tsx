@@ -1,4 +1,4 @@
-import { Trans, useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 
 import { AppText, Card, Metric, MetricRow, SplitRow, StatusChip } from '@/components/ui';
 import {
@@ -10,11 +10,11 @@ import {
   isEligibleToWithdraw,
   type AccountSummary,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 export function EligibilityCard({ account }: { account: AccountSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { profile, ledgerInput } = account;

@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/ui';
 import { getAccountEndDate, type AccountSummary } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import { BalanceHeroCard } from './BalanceHeroCard';
 import { Timeline } from './Timeline';
@@ -14,7 +12,7 @@ const NOTICE_APPEARANCES = {
 } as const;
 
 export function EndedAccountSummary({ account }: { account: AccountSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const phase = account.phase === 'closed' ? 'closed' : 'matured';
   const date = formatDate(getAccountEndDate(account.profile));

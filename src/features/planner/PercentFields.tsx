@@ -1,10 +1,9 @@
 import { Controller, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FieldFrame, FieldRow, TextField } from '@/components/forms';
 import { AppText, useIsLargeText } from '@/components/ui';
 import { getQuarterStart, type AccountSummary } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import type { ScenarioFormValues } from './scenarioForm';
 
@@ -16,7 +15,7 @@ interface PercentFieldProps {
 
 /** Shows its own error only when stacked. Side by side, the fields share one message line. */
 function PercentField({ control, name, error }: PercentFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isStacked = useIsLargeText();
   return (
     <Controller
@@ -48,7 +47,7 @@ interface PercentFieldsProps {
 
 /** A scenario's future rate, and its yearly increase while the account accepts deposits. */
 export function PercentFields({ account, control, increaseError, rateError }: PercentFieldsProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const isStacked = useIsLargeText();
   const rateStartDate = getQuarterStart(account.ledgerInput.asOfDate, 1);

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceChips, EmptyState, Screen } from '@/components/ui';
 import { findNewestPlan } from '@/domain';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useAccounts, useCollection } from '@/stores';
 
 import { ActiveAccountPlanner } from './ActiveAccountPlanner';
@@ -15,7 +15,7 @@ import { useSelectedProfileId } from './useSelectedProfileId';
 const NO_CHANGES: PlannerChanges = {};
 
 export function PlannerScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   // The tab stays mounted. Deferring keeps its projection out of the frame of another screen's save.
   const accounts = useDeferredValue(useAccounts());
   const plans = useDeferredValue(useCollection('plans'));

@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@/components/ui';
 import { getAccountEndDate, getRateOn, type AccountSummary } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import { BalanceHeroCard } from './BalanceHeroCard';
@@ -22,7 +20,7 @@ function getCaptionKey({ scenario, projection, isFromDeposits }: PlannerResult) 
 }
 
 export function ProjectionCard({ account, result, onEdit }: ProjectionCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { scenario, outcome } = result;

@@ -1,5 +1,4 @@
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AmountField, DepositModeControl } from '@/components/forms';
 import { Sheet } from '@/components/ui';
@@ -15,6 +14,7 @@ import {
   type Scenario,
   type WithdrawalPlan,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import { PercentFields } from './PercentFields';
 import { parseScenarioForm, toScenarioFormValues } from './scenarioForm';
@@ -31,7 +31,7 @@ interface ScenarioSheetProps {
 
 export function ScenarioSheet(props: ScenarioSheetProps) {
   const { account, scenario, withdrawalPlan, onApply, onClose } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const defaultValues = toScenarioFormValues(scenario);
   const { control, setValue, handleSubmit, formState } = useForm({ defaultValues });
   const values = { ...defaultValues, ...useWatch({ control }) };

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -9,6 +8,7 @@ import {
   useIsLargeText,
 } from '@/components/ui';
 import type { Rupees } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
@@ -26,7 +26,7 @@ interface SheetResultProps {
  * Apply is an icon, so that the footer leaves room for the fields.
  */
 export function SheetResult({ label, amount, onApply }: SheetResultProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const formatAmount = usePrivateAmountFormatter();
   const isLargeText = useIsLargeText();

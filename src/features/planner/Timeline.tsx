@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { AppText, ListGroup, ListRow, type ListRowProps } from '@/components/ui';
@@ -11,7 +10,7 @@ import {
   type MilestoneKind,
 } from '@/domain';
 import { getGuideSectionHref } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import type { PlannerResult } from './usePlannerResult';
@@ -42,7 +41,7 @@ function computeProjectedLimit({ projection, outcome }: PlannerResult, { date }:
 }
 
 function MilestoneRow({ account, result, milestone }: TimelineProps & { milestone: Milestone }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { width, fontScale } = useWindowDimensions();

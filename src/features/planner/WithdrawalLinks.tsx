@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui';
 import { compareByDate, isEligibleToWithdraw, type AccountSummary } from '@/domain';
 import { getGuideSectionHref, getProfileScreenHref } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 function GuidanceRows() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       <ListRow
@@ -31,7 +30,7 @@ function GuidanceRows() {
 
 /** The recorded withdrawals, newest first, and links to record one and to read the rules. */
 export function WithdrawalLinks({ account }: { account: AccountSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { profile, ledgerInput, hasEnded } = account;

@@ -1,5 +1,4 @@
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AmountField, FieldRow, SelectField } from '@/components/forms';
 import { Button, Chip, ChipRow, Footnote, Sheet } from '@/components/ui';
@@ -10,6 +9,7 @@ import {
   type WithdrawalOption,
   type WithdrawalPlan,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import { SheetResult } from './SheetResult';
@@ -26,7 +26,7 @@ interface WithdrawalPlanSheetProps {
 
 export function WithdrawalPlanSheet(props: WithdrawalPlanSheetProps) {
   const { result, firstOption, onApply, onClose } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const { projection, withdrawalOptions, outcome: appliedOutcome } = result;
   const defaultValues = {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import type { Plan, Rupees } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, removeRecords } from '@/stores';
 import { SPACING } from '@/theme';
@@ -17,7 +17,7 @@ export interface PlanRowProps {
 }
 
 export function PlanRow({ plan, formatAmount }: PlanRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { idGenerator } = useServices();
   const commit = useCommit();
   const deposit = t(`common.amountPerPeriod.${plan.mode}`, { amount: formatAmount(plan.amount) });

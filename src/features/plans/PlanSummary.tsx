@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText, ListRow, type ListRowProps } from '@/components/ui';
 import { computePlanMaturity, type PlanInput, type Rupees } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 interface PlanSummaryProps extends Pick<ListRowProps, 'accessibilityHint' | 'onPress'> {
   plan: PlanInput;
@@ -10,7 +9,7 @@ interface PlanSummaryProps extends Pick<ListRowProps, 'accessibilityHint' | 'onP
 
 /** A row with a plan's deposit, terms and maturity amount. */
 export function PlanSummary({ plan, formatAmount, ...rowProps }: PlanSummaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <ListRow
       {...rowProps}

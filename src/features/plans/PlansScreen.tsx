@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Footnote, Screen } from '@/components/ui';
 import { formatRupees } from '@/domain';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useCollection } from '@/stores';
 
 import { PlanGroup } from './PlanGroup';
 
 export function PlansScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const profiles = useCollection('profiles');
   const hasPlans = useCollection('plans').length > 0;
 

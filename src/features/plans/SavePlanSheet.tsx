@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Footnote, Icon, ListRow, SectionHeader, Sheet } from '@/components/ui';
 import { formatRupees, type PlanInput } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, useCollection } from '@/stores';
 import { SPACING } from '@/theme';
@@ -36,7 +36,7 @@ function ProfileOption({ isSelected, ...rowProps }: ProfileOptionProps) {
 
 /** Asks whose plan this is, and stores it. It stays open when the write fails. */
 export function SavePlanSheet({ plan, onClose }: { plan: PlanInput; onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { clock, idGenerator } = useServices();
   const commit = useCommit();
   const profiles = useCollection('profiles');

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog } from '@/components/ui';
 import type { Profile } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { removeProfile } from '@/stores';
 
 interface DeleteProfileButtonProps {
@@ -15,7 +15,7 @@ export function DeleteProfileButton({
   profile: { id, name },
   onDeleted,
 }: DeleteProfileButtonProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const commit = useCommit();
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDiscardGuard } from '@/components/forms';
@@ -10,6 +9,7 @@ import { Button, Card, Footnote, Screen } from '@/components/ui';
 import { EARLIEST_DATE, SCHEME_START_DATE, type Account } from '@/domain';
 import { getProfileHref, getProfileScreenHref, HREFS } from '@/features/navigation';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, useToday } from '@/stores';
 import { SPACING } from '@/theme';
@@ -31,7 +31,7 @@ function openCopyScreen(profileId: string): void {
 
 /** Edits the profile of `account`, or creates a profile when `account` is absent. */
 export function ProfileForm({ account }: { account?: Account }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { clock, idGenerator } = useServices();
   const today = useToday();
   const commit = useCommit();

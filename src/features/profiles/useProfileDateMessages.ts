@@ -1,14 +1,13 @@
 import { useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { findAccountDatesProblem, findOpeningWarning, type Account } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import type { ProfileFormValues } from './profileFormValues';
 
 /** Returns the messages of the rules that span the form's dates and the account's records. */
 export function useProfileDateMessages(control: Control<ProfileFormValues>, account?: Account) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const [dob, accountOpenDate, isClosed, closeDate] = useWatch({
     control,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Card, Notice, type PressHandler } from '@/components/ui';
@@ -9,6 +8,7 @@ import {
   type BalanceComparison,
 } from '@/domain';
 import { ConfirmedBalanceNotice } from '@/features/entries';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 interface AcceptanceCardProps {
@@ -19,7 +19,7 @@ interface AcceptanceCardProps {
 
 /** Offers to store a printed balance that differs, and says what that would change. */
 export function AcceptanceCard({ account, comparison, onAccept }: AcceptanceCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { fy, printedBalance } = comparison;
   const clearedFys = listDefaultsClearedBy(account, { fy, amount: printedBalance });
   return (

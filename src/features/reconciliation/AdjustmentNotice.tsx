@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/ui';
 import type { AccountSummary, ConfirmedBalance } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import { useConfirmations } from './useConfirmations';
 
@@ -11,7 +10,7 @@ interface AdjustmentNoticeProps {
 }
 
 export function AdjustmentNotice({ account, confirmation }: AdjustmentNoticeProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { removeConfirmation } = useConfirmations(account);
   return (
     <Notice

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -11,12 +10,13 @@ import {
   StatusChip,
   useAnnouncement,
 } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 
 import { useHeroContent, type HeroSource } from './useHeroContent';
 
 /** The computed closing balance of an FY, or its comparison with a printed balance. */
 export function BalanceHero({ isConfirmed, ...source }: HeroSource & { isConfirmed: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { caption, amountText, explanation, leftMetric, rightMetric } = useHeroContent(source);
   useAnnouncement(isConfirmed ? undefined : explanation);
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Card, ListRow } from '@/components/ui';
@@ -12,14 +11,14 @@ import {
   type DifferenceCause,
 } from '@/domain';
 import { getProfileScreenHref } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { SPACING } from '@/theme';
 
 const COLLAPSED_ROW_COUNT = 3;
 
 function SuspectRows({ deposits }: { deposits: readonly Deposit[] }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -49,7 +48,7 @@ function SuspectRows({ deposits }: { deposits: readonly Deposit[] }) {
 }
 
 function useAdvice(cause: DifferenceCause | null): string {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   if (cause === null) return t('reconciliation.advice.unknown');
@@ -72,7 +71,7 @@ interface CauseCardProps {
 
 /** Says what to look for in the paper passbook, and links to the entries that may need a fix. */
 export function CauseCard({ profileId, comparison }: CauseCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { fy, cause } = comparison;
   const advice = useAdvice(cause);
   const missingDeposit = inferMissingDeposit(comparison);

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListGroup, ListRow } from '@/components/ui';
 import type { AccountSummary } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { SPACING } from '@/theme';
 
 import { useConfirmations } from './useConfirmations';
 
 export function ConfirmedYearList({ account }: { account: AccountSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const { removeConfirmation } = useConfirmations(account);
   if (account.confirmedBalances.length === 0) return null;

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { SelectField, useDiscardGuard } from '@/components/forms';
 import { Button, Card, Footnote, goBack, Screen } from '@/components/ui';
@@ -9,6 +8,7 @@ import {
   type AccountRow,
   type AccountSummary,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import { AcceptanceCard } from './AcceptanceCard';
 import { AdjustmentNotice } from './AdjustmentNotice';
@@ -19,7 +19,7 @@ import { PrintedBalanceField } from './PrintedBalanceField';
 import { useMatchForm, type MatchFormState } from './useMatchForm';
 
 function FooterButton({ form }: { form: MatchFormState }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { confirmation, comparison } = form;
   if (confirmation) return <Button label={t('common.done')} onPress={goBack} />;
   return comparison ? (
@@ -34,7 +34,7 @@ function FooterButton({ form }: { form: MatchFormState }) {
 
 /** `row` is the ledger row of the FY to match. */
 export function MatchForm({ account, row }: { account: AccountSummary; row: AccountRow }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { fy } = row;
   const form = useMatchForm(account, row);
   const { discardDialog } = useDiscardGuard(form.isDirty);

@@ -1,15 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, goBack, Screen } from '@/components/ui';
 import { getFyOfDate, getNextFyStartDate, listMatchableFys } from '@/domain';
 import type { AccountScreenProps } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import { MatchForm } from './MatchForm';
 
 function NoPastYearScreen({ account: { profile } }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const firstMatchDate = getNextFyStartDate(getFyOfDate(profile.accountOpenDate));
   return (

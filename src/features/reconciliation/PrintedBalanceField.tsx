@@ -1,9 +1,8 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/forms';
 import { parseRupees, type IsoDate } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import type { MatchFormState } from './useMatchForm';
 
@@ -15,7 +14,7 @@ interface PrintedBalanceFieldProps {
 
 /** Subscribes to the text and its error, so that a keystroke renders only this field. */
 export function PrintedBalanceField({ form, closingDate, autoFocus }: PrintedBalanceFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const {
     field: { ref, value, onChange },

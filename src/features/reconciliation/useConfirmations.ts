@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Account, ConfirmedBalance, Fy, Rupees } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, removeRecords, type DataUpdate } from '@/stores';
 
@@ -17,7 +16,7 @@ function replaceConfirmation(record: ConfirmedBalance): DataUpdate {
 
 /** Returns the operations on an account's confirmed balances. Each offers Undo. */
 export function useConfirmations({ profile, confirmedBalances }: Account) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { idGenerator } = useServices();
   const commit = useCommit();
 

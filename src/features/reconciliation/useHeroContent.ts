@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   getClosingBalanceDate,
   getComputedClosing,
@@ -7,7 +5,7 @@ import {
   type BalanceComparison,
   type Profile,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import type { ColorName } from '@/theme';
 
@@ -38,7 +36,7 @@ function getDifferenceKind({ difference, cause }: BalanceComparison) {
 }
 
 export function useHeroContent({ profile, row, comparison }: HeroSource): HeroContent {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
 

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import {
@@ -12,6 +11,7 @@ import {
   type Fy,
   type Rupees,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import { useConfirmations } from './useConfirmations';
 
@@ -20,7 +20,7 @@ import { useConfirmations } from './useConfirmations';
  * edited while this screen stays in the stack.
  */
 export function useMatchForm(account: AccountSummary, row: AccountRow) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { fy } = row;
   const { saveConfirmation } = useConfirmations(account);
   const { control, formState, handleSubmit, reset } = useForm({

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 
 import type { MissingPermission } from './useMissingPermission';
 import { usePermissionActions } from './usePermissionActions';
 
 /** `undetermined` with enabled reminders follows a backup's import on another phone. */
 export function PermissionNotice({ permission }: { permission: MissingPermission }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { openSettings, requestPermission } = usePermissionActions();
   const action =
     permission === 'denied'

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Button, ButtonRow, ListRow, Sheet } from '@/components/ui';
 import type { Profile, Reminder } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, RADIUS } from '@/theme';
 
 import { buildNotificationRequest } from './buildNotificationRequest';
@@ -16,7 +16,7 @@ interface PermissionSheetProps {
 
 /** Previews the notification before the system's prompt, which iOS shows only once. */
 export function PermissionSheet({ reminder, profile, onContinue, onClose }: PermissionSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { title, body } = buildNotificationRequest(t, reminder, profile);
   return (

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui';
 import { getAccountPhase, toIsoDate } from '@/domain';
 import { getProfileHref, getProfileScreenHref } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { useStores, useToday } from '@/stores';
 
@@ -25,7 +25,7 @@ function describeSyncProblem(t: TFunction, problem: SyncProblem): string {
 
 /** Syncs at launch, in the foreground, and when reminders, profiles, date or language change. */
 function useReminderSync(): void {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const services = useServices();
   const { dataStore } = useStores();
   const today = useToday();

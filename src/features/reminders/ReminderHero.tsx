@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, HeroCard, Icon, useIsLargeText } from '@/components/ui';
@@ -10,7 +9,7 @@ import {
   type IsoDate,
   type UpcomingReminder,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
@@ -22,7 +21,7 @@ interface ReminderHeroProps {
 
 /** Shows the date of `next`, or without one the last day to pay in this FY. */
 export function ReminderHero({ next, lastDepositDate }: ReminderHeroProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const styles = useStyles();
   const isLargeText = useIsLargeText();

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, SegmentedControl, type ChoiceProps } from '@/components/ui';
 import { REMINDER_DAYS_OF_MONTH, REMINDER_LEAD_DAYS, type Reminder } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, SPACING } from '@/theme';
 
 interface ReminderOptionsProps {
@@ -23,7 +23,7 @@ function LabelledControl<Value>(props: ChoiceProps<Value>) {
 
 /** The choices of an enabled reminder. The 1 April reminder has none. */
 export function ReminderOptions({ reminder, onChange }: ReminderOptionsProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   switch (reminder.kind) {
     case 'annual':
       return (

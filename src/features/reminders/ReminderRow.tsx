@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/forms';
 import { getLastDepositDate, getNextReminderDate, type Profile, type Reminder } from '@/domain';
 import { useCommit } from '@/features/persistence';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { putRecords } from '@/stores';
 
 import { PermissionSheet } from './PermissionSheet';
@@ -28,7 +27,7 @@ interface ReminderRowProps {
 
 /** Only stores the reminder; `ReminderCoordinator` schedules it. */
 export function ReminderRow({ profile, kind, now, isPaused }: ReminderRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const commit = useCommit();
   const { checkPermission, requestPermission } = usePermissionActions();

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Footnote, ListGroup, ListRow, Notice, Screen } from '@/components/ui';
 import {
@@ -13,6 +12,7 @@ import {
   type Profile,
 } from '@/domain';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useCollection } from '@/stores';
 
 import { PermissionNotice } from './PermissionNotice';
@@ -22,7 +22,7 @@ import { useMissingPermission } from './useMissingPermission';
 import { useNow } from './useNow';
 
 function NoProfileState() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <EmptyState
       icon="bell-outline"
@@ -39,7 +39,7 @@ function NoProfileState() {
 }
 
 function ProfileReminders(props: { profile: Profile; now: Date; isPaused: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const phase = getAccountPhase(props.profile, toIsoDate(props.now));
   return (
     <ListGroup title={props.profile.name}>
@@ -59,7 +59,7 @@ function ProfileReminders(props: { profile: Profile; now: Date; isPaused: boolea
 
 /** `profiles` is not empty. */
 function ReminderList({ profiles }: { profiles: Profile[] }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const reminders = useCollection('reminders');
   const missingPermission = useMissingPermission();
   const now = useNow();
@@ -93,7 +93,7 @@ function ReminderList({ profiles }: { profiles: Profile[] }) {
 }
 
 export function RemindersScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const profiles = useCollection('profiles');
   return (
     <Screen title={t('reminders.title')}>

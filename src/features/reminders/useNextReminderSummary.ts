@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getDayOfMonth, getMonthIndex, listUpcomingReminders } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useCollection } from '@/stores';
 
 import { useMissingPermission } from './useMissingPermission';
@@ -9,7 +7,7 @@ import { useNow } from './useNow';
 
 /** Returns one line about the reminder that fires next. */
 export function useNextReminderSummary(): string {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatMonthName } = useDateFormatter();
   const reminders = useCollection('reminders');
   const profiles = useCollection('profiles');

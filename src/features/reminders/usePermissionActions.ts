@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { showToast } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { useServices, type NotificationPermission } from '@/services';
 
 export function usePermissionActions() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { notifications, links } = useServices();
 
   async function openSettings(): Promise<void> {

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, ListRow, Sheet } from '@/components/ui';
 import type { ArrearsCandidate } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import { useArrearsMarks } from './useArrearsMarks';
@@ -16,7 +15,7 @@ interface MarkArrearsSheetProps {
 }
 
 export function MarkArrearsSheet({ candidates, onClose }: MarkArrearsSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { markArrears } = useArrearsMarks();

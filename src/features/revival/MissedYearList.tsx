@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Footnote, ListGroup, ListRow } from '@/components/ui';
 import { formatRupees, type AccountSummary } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 export function MissedYearList({ account }: { account: AccountSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const defaults = account.standings.filter(({ status }) => status === 'defaulted');
   if (defaults.length === 0) return null;

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, EmptyState, Footnote, Notice } from '@/components/ui';
 import {
   getAccountEndDate,
@@ -7,14 +5,14 @@ import {
   type AccountSummary,
   type RevivalOutlook,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import { QuoteHero } from './QuoteHero';
 import { QuoteLines } from './QuoteLines';
 import { useNoRoomMessage } from './useNoRoomMessage';
 
 function NotDefaultedState({ account: { profile, deposits } }: { account: AccountSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const state = deposits.some(({ revivedFys }) => revivedFys?.length) ? 'revived' : 'notDefaulted';
   return (
     <EmptyState
@@ -27,7 +25,7 @@ function NotDefaultedState({ account: { profile, deposits } }: { account: Accoun
 }
 
 function ExpiredState({ account: { profile, phase } }: { account: AccountSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const state = phase === 'depositsEnded' ? 'expired' : 'ended';
   return (
@@ -51,7 +49,7 @@ interface OutlookSummaryProps {
 
 /** The screen's answer: the amount for the counter, or why there is none. */
 export function OutlookSummary({ account, outlook }: OutlookSummaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const noRoomMessage = useNoRoomMessage(
     account,
     'todayQuote' in outlook ? outlook.todayQuote : null,

@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ListGroup, ListRow } from '@/components/ui';
 import { compareByDate, type Account } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { SPACING } from '@/theme';
 
 import { useArrearsMarks } from './useArrearsMarks';
 
 export function PaidArrearsList({ account }: { account: Account }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { unmarkArrears } = useArrearsMarks();

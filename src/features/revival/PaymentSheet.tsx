@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DateField, PaymentMethodControl } from '@/components/forms';
 import { Button, Card, Sheet } from '@/components/ui';
@@ -12,6 +11,7 @@ import {
 } from '@/domain';
 import { ConfirmedBalanceNotice } from '@/features/entries';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, removeRecords, usePrivateAmountFormatter, useToday } from '@/stores';
 
@@ -25,7 +25,7 @@ interface PaymentSheetProps {
 }
 
 export function PaymentSheet({ account, dateRange, onClose }: PaymentSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { clock, idGenerator } = useServices();
   const commit = useCommit();
   const formatAmount = usePrivateAmountFormatter();

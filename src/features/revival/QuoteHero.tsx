@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, FittedAmount, HeroCard, Icon } from '@/components/ui';
 import { getLastDepositDate, type Profile, type RevivalQuote } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter, useToday } from '@/stores';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
 export function QuoteHero({ profile, quote }: { profile: Profile; quote: RevivalQuote }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, SplitRow } from '@/components/ui';
@@ -9,6 +8,7 @@ import {
   type RevivalQuote,
   type Rupees,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { createStylesHook, SPACING } from '@/theme';
 
@@ -34,7 +34,7 @@ function QuoteLine({ label, detail, amount }: { label: string; detail?: string; 
 
 /** The parts of `quote` and their total, laid out as a receipt. */
 export function QuoteLines({ quote }: { quote: RevivalQuote }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   return (
     <View style={styles.lines}>

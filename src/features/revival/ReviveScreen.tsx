@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Footnote, goBack, ListGroup, ListRow, Screen } from '@/components/ui';
 import { findRevivalDateRange, getRevivalOutlook, listArrearsCandidates } from '@/domain';
 import { getGuideSectionHref, type AccountScreenProps } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 
 import { MarkArrearsSheet } from './MarkArrearsSheet';
 import { MissedYearList } from './MissedYearList';
@@ -13,7 +13,7 @@ import { PaidArrearsList } from './PaidArrearsList';
 import { PaymentSheet } from './PaymentSheet';
 
 export function ReviveScreen({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [activeSheet, setActiveSheet] = useState<'payment' | 'markArrears' | null>(null);
   const outlook = useMemo(() => getRevivalOutlook(account), [account]);
   const candidates = useMemo(() => listArrearsCandidates(account), [account]);

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ArrearsCandidate, Deposit, Fy } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import type { DataUpdate } from '@/stores';
 
 /** Changes only `revivedFys`, so that Undo keeps any edit or deletion made since. */
@@ -18,7 +17,7 @@ function setRevivedFys(depositId: string, fys: Fy[] | undefined): DataUpdate {
 
 /** Returns the operations that mark a recorded deposit as arrears and unmark it. Each offers Undo. */
 export function useArrearsMarks() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const commit = useCommit();
 
   function markArrears({ deposit, fys }: ArrearsCandidate): Promise<boolean> {

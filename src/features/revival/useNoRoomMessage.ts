@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   findNextRevivalDate,
   getFyOfDate,
@@ -7,7 +5,7 @@ import {
   type AccountSummary,
   type RevivalQuote,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 /** Returns why `quote` exceeds its FY's maximum and when it can be paid, or `undefined` if it fits. */
@@ -15,7 +13,7 @@ export function useNoRoomMessage(
   account: AccountSummary,
   quote: RevivalQuote | null,
 ): string | undefined {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   if (quote === null || quote.fitsFyRoom) return undefined;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -11,7 +10,7 @@ import {
 } from '@/components/ui';
 import { THEME_SETTINGS } from '@/domain';
 import { useCommit } from '@/features/persistence';
-import { LANGUAGES } from '@/i18n';
+import { LANGUAGES, useTranslator } from '@/i18n';
 import { changeSettings, useSetting } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -28,7 +27,7 @@ function ChoiceRow<Value>(props: ChoiceProps<Value> & { icon: IconName }) {
 }
 
 export function AppearanceGroup() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const commit = useCommit();
   const theme = useSetting('theme');
   const languageCode = useSetting('language');

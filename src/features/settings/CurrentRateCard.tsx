@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, HeroCard, Notice } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
 import { getQuarterStart, getRateOn, isRateAssumed } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { useCollection, useRates, useToday } from '@/stores';
 
@@ -15,7 +15,7 @@ import { useRateActions } from './useRateActions';
 
 /** This quarter's rate. While it is assumed, one tap confirms it. */
 export function CurrentRateCard() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { idGenerator } = useServices();
   const { formatQuarter } = usePeriodFormatter();
   const confirmedThroughText = useConfirmedThroughText();

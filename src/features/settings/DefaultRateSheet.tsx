@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { Button, Footnote, Sheet } from '@/components/ui';
 import { getRateOn } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { changeSettings, useRates, useSetting, useToday } from '@/stores';
 
 import { RateField } from './RateField';
@@ -14,7 +14,7 @@ import { rateTextSchema } from './rateTextSchema';
 const formSchema = z.object({ defaultRate: rateTextSchema });
 
 export function DefaultRateSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const commit = useCommit();
   const currentRate = getRateOn(useRates(), useToday());
   const { control, handleSubmit } = useForm({

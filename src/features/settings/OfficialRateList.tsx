@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListGroup, ListRow } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
+import { useTranslator } from '@/i18n';
 
 import { listRatePeriods } from './ratePeriods';
 import { usePeriodFormatter } from './usePeriodFormatter';
@@ -10,7 +9,7 @@ const { rates, confirmedThrough } = OFFICIAL_RATES;
 const OFFICIAL_PERIODS = listRatePeriods(rates, confirmedThrough).reverse();
 
 export function OfficialRateList() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatPeriod } = usePeriodFormatter();
   return (
     <ListGroup title={t('settings.rates.officialHeading')}>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, useIsLargeText } from '@/components/ui';
 import { countDaysBetween, getYear, SCHEME_START_DATE, type IsoDate } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useRates } from '@/stores';
 import { createStylesHook, SPACING } from '@/theme';
 
@@ -14,7 +14,7 @@ const BASELINE_MARGIN = 1;
 
 /** The rate as a step line, from the scheme's start to `lastDate`. */
 export function RateChart({ lastDate }: { lastDate: IsoDate }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const periods = listRatePeriods(useRates(), lastDate);

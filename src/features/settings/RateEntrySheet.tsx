@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { SelectField } from '@/components/forms';
 import { Button, ButtonRow, Sheet } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
 import { getRateOn, type IsoDate, type RateEntry } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { useCollection, useRates, useToday } from '@/stores';
 
@@ -28,7 +28,7 @@ export function RateEntrySheet({
   entry,
   onClose,
 }: RateEntryTarget & { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { idGenerator } = useServices();
   const { formatQuarter } = usePeriodFormatter();
   const { saveRate, deleteRate } = useRateActions();

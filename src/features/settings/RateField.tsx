@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { TextField } from '@/components/forms';
 import { AppText } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 
 interface RateFieldProps {
   value: string;
@@ -12,7 +11,7 @@ interface RateFieldProps {
 }
 
 export function RateField({ value, hasError, hint, onChange, onSubmit }: RateFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <TextField
       label={t('settings.rateLabel')}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Footnote, ListGroup, Screen } from '@/components/ui';
 import { OFFICIAL_RATES } from '@/data/rates';
 import { getQuarterStart, getRateOn, sortRates, type IsoDate } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useCollection, useRates, useToday } from '@/stores';
 
 import { CurrentRateCard } from './CurrentRateCard';
@@ -14,7 +14,7 @@ import { RateRow } from './RateRow';
 import { usePeriodFormatter } from './usePeriodFormatter';
 
 export function RatesScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatQuarter } = usePeriodFormatter();
   const today = useToday();
   const rates = useRates();

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Notice, Screen } from '@/components/ui';
 import { EraseDialog, useBackupStatus } from '@/features/backup';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useSetting } from '@/stores';
 
 import { AppearanceGroup } from './AppearanceGroup';
@@ -13,7 +13,7 @@ import { RateRow } from './RateRow';
 import { useConfirmedThroughText } from './useConfirmedThroughText';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const defaultRate = useSetting('defaultRate');
   const confirmedThroughText = useConfirmedThroughText();
   const { isBackupDue, summary } = useBackupStatus();

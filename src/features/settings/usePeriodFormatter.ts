@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { getMonthIndex, getYear, type IsoDate } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import { getQuarterEnd } from './quarters';
 
 export function usePeriodFormatter() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatShortMonthName } = useDateFormatter();
 
   /** `Apr to Sep 2016`, or `Apr 2015 to Mar 2016` across years. */

@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import type { RateEntry } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { putRecords, removeRecords } from '@/stores';
 
 import { usePeriodFormatter } from './usePeriodFormatter';
 
 /** Each action offers Undo, and resolves to whether it was stored. */
 export function useRateActions() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const commit = useCommit();
   const { formatQuarter } = usePeriodFormatter();
 

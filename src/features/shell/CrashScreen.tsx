@@ -1,16 +1,16 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { Button, ErrorState, Screen } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 
 import { AppearanceProvider } from './AppearanceProvider';
 
 /** The error boundary's view. It reports the error nowhere. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Screen>
       <ErrorState title={t('shell.crash.title')} message={t('shell.crash.message')}>

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/brand';
 import { AppText, Button, ListGroup, ListRow, Screen, SegmentedControl } from '@/components/ui';
 import { useCommit } from '@/features/persistence';
-import { LANGUAGES, useLanguage } from '@/i18n';
+import { LANGUAGES, useLanguage, useTranslator } from '@/i18n';
 import { changeSettings } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -21,7 +20,7 @@ const LANGUAGE_CHOICES = LANGUAGES.map(({ code, nativeName, script }) => ({
 }));
 
 export function DisclaimerScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const commit = useCommit();
   const language = useLanguage();
   return (

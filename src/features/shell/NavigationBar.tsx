@@ -1,9 +1,9 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
 export const TABS = [
@@ -25,7 +25,7 @@ interface NavigationTabProps extends Pick<BottomTabBarProps, 'navigation'> {
 }
 
 function NavigationTab({ tab, isSelected, navigation }: NavigationTabProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   return (
     <Touchable

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 
 export function NotFoundScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Screen>
       <EmptyState

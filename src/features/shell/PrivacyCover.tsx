@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/brand';
 import { AppText } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { createStylesHook, SPACING } from '@/theme';
 
 /** Hides names and balances from the app switcher. */
 export function PrivacyCover() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { lifecycle } = useServices();
   const styles = useStyles();
   const [isForeground, setIsForeground] = useState(true);

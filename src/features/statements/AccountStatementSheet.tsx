@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { AccountSummary } from '@/domain';
 import { ExportSheet } from '@/features/documents';
+import { useTranslator } from '@/i18n';
 import { useCollection } from '@/stores';
 
 import { buildAccountStatement } from './buildAccountStatement';
@@ -12,7 +11,7 @@ interface AccountStatementSheetProps {
 }
 
 export function AccountStatementSheet({ account, onClose }: AccountStatementSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const rateEntries = useCollection('rateEntries');
   return (
     <ExportSheet

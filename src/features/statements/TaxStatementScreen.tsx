@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { computeTaxSummary, getDefaultTaxFy, listTaxFys, type Fy, type TaxSummary } from '@/domain';
 import { ExportSheet } from '@/features/documents';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useAccounts, useToday } from '@/stores';
 
 import { buildTaxStatement } from './buildTaxStatement';
 import { TaxSummaryView } from './TaxSummaryView';
 
 function ShareAction({ summary }: { summary: TaxSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -36,7 +36,7 @@ function ShareAction({ summary }: { summary: TaxSummary }) {
 }
 
 function NoProfilesState() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <EmptyState
       icon="receipt-text-outline"
@@ -53,7 +53,7 @@ function NoProfilesState() {
 }
 
 function EmptyYearState({ fy }: { fy: Fy }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <EmptyState
       icon="calendar-blank-outline"
@@ -70,7 +70,7 @@ function EmptyYearState({ fy }: { fy: Fy }) {
 }
 
 export function TaxStatementScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const accounts = useAccounts();
   const [chosenFy, setChosenFy] = useState<Fy>();
   const fy = chosenFy ?? getDefaultTaxFy(accounts);

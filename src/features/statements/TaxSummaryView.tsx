@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -13,12 +12,13 @@ import {
   Notice,
 } from '@/components/ui';
 import { formatRupees, TAX_DEDUCTION_LIMIT, type AccountDeposits, type TaxSummary } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import { listLimitNotes } from './buildTaxStatement';
 
 function DeductionCard({ summary }: { summary: TaxSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const { deposited, deductible, section } = summary;
   const excess = deposited - deductible;
@@ -48,7 +48,7 @@ function DeductionCard({ summary }: { summary: TaxSummary }) {
 }
 
 function DaughterRow({ profile, entries, total }: AccountDeposits) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const rowProps = { accessible: true, title: profile.name } as const;
   if (total === null) {
@@ -61,7 +61,7 @@ function DaughterRow({ profile, entries, total }: AccountDeposits) {
 }
 
 export function TaxSummaryView({ summary }: { summary: TaxSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       <DeductionCard summary={summary} />

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Footnote, ListGroup, ListRow, Notice, Screen } from '@/components/ui';
 import { getFyEndDate, getFyOfDate, getFyStartDate, getStartingBalanceFy } from '@/domain';
@@ -8,13 +7,13 @@ import {
   getProfileScreenHref,
   type AccountScreenProps,
 } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter, useToday } from '@/stores';
 
 import { RecordedBalanceCard } from './RecordedBalanceCard';
 
 export function CopyOverviewScreen({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const today = useToday();

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, FittedAmount, HeroCard, Metric, MetricRow } from '@/components/ui';
 import { sumAmounts, sumColumn, type AccountSummary } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 interface RecordedBalanceCardProps {
@@ -11,7 +11,7 @@ interface RecordedBalanceCardProps {
 }
 
 export function RecordedBalanceCard({ account, hasRecords }: RecordedBalanceCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const { profile, deposits, ledger } = account;
   const interest = sumColumn(ledger.rows, 'interest');

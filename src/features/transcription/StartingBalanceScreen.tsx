@@ -1,7 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '@/components/forms';
 import { Button, Footnote, ListGroup, ListRow, Screen } from '@/components/ui';
@@ -19,7 +18,7 @@ import {
 } from '@/domain';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
 import { useConfirmations } from '@/features/reconciliation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter, useRates, useToday } from '@/stores';
 
 import { MainAmountField } from './MainAmountField';
@@ -37,7 +36,7 @@ interface BalanceFieldProps {
 }
 
 function BalanceField({ control, label, highestBalance }: BalanceFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { field, fieldState } = useController({
     control,
     name: 'amountText',
@@ -66,7 +65,7 @@ function BalanceField({ control, label, highestBalance }: BalanceFieldProps) {
 }
 
 function StartingBalanceForm({ account, fy }: AccountScreenProps & { fy: Fy }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { saveConfirmation } = useConfirmations(account);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DateField, LargeAmountField, NoteField, useDiscardGuard } from '@/components/forms';
 import { Button, Card, Chip, ChipRow, Footnote, IconButton, Notice, Screen } from '@/components/ui';
@@ -14,7 +13,7 @@ import {
 } from '@/domain';
 import { ConfirmedBalanceNotice, useDeleteEntry } from '@/features/entries';
 import { useCommit } from '@/features/persistence';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, usePrivateAmountFormatter, useToday } from '@/stores';
 
@@ -27,7 +26,7 @@ interface WithdrawalFormProps {
 }
 
 export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const { idGenerator } = useServices();
   const formatAmount = usePrivateAmountFormatter();

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MissingEntryScreen } from '@/features/entries';
 import type { AccountScreenProps } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 
 import { WithdrawalForm } from './WithdrawalForm';
 
@@ -11,7 +11,7 @@ function SavedWithdrawalForm({
   account,
   withdrawalId,
 }: AccountScreenProps & { withdrawalId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   // Read once, so that the form stays on screen while it slides away after a deletion.
   const [withdrawal] = useState(() => account.withdrawals.find(({ id }) => id === withdrawalId));
   if (!withdrawal) {

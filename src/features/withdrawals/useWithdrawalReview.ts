@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   computeDraftAllowance,
@@ -12,7 +11,7 @@ import {
   type Rupees,
   type WithdrawalDraft,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 interface WithdrawalReview {
@@ -29,7 +28,7 @@ export function useWithdrawalReview(
   account: AccountSummary,
   { id, date, amount }: WithdrawalDraft,
 ): WithdrawalReview {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
 

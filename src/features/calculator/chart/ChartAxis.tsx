@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, useIsLargeText } from '@/components/ui';
 import { DEPOSIT_YEAR_COUNT, MATURITY_YEAR_COUNT } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, SPACING } from '@/theme';
 
 const LAST_DEPOSIT_BAR_CENTER = (DEPOSIT_YEAR_COUNT - 0.5) / MATURITY_YEAR_COUNT;
 
 /** The labels under the bars. At large text sizes only the first and the last year fit. */
 export function ChartAxis() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText, Button, useIsLargeText } from '@/components/ui';
 import { MATURITY_YEAR_COUNT } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, SPACING } from '@/theme';
 
 import type { CalculatorStore } from '../calculatorStore';
@@ -15,7 +15,7 @@ import { YearSelector } from './YearSelector';
 
 /** Fades the bars after the selected year, or all of them while any input is invalid. */
 export function GrowthChart({ store }: { store: CalculatorStore }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const isValid = useStore(store, (state) => state.plan !== null);

@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { formatRupees, MATURITY_YEAR_COUNT } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { getSelectedTotals, type CalculatorStore } from '../calculatorStore';
@@ -14,7 +14,7 @@ const ADJUSTABLE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The chart's text alternative, which a screen reader steps through year by year. */
 function AdjustableYear({ store, children }: PropsWithChildren<{ store: CalculatorStore }>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const selectedYear = useStore(store, (state) => state.selectedYear);
   const totals = useStore(store, getSelectedTotals);
   return (

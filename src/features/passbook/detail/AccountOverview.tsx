@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Notice } from '@/components/ui';
 import { countMissedYears, getAccountEndDate, getFyProgress, getLastDepositDate } from '@/domain';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 
 import { PHASE_APPEARANCES } from '../phaseAppearances';
@@ -13,7 +12,7 @@ import { ThisYearCard } from './ThisYearCard';
 
 /** The cards above the entries: the balance, then this FY or the account's finished state. */
 export function AccountOverview({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const progress = getFyProgress(account, useToday());
   const { profile, phase } = account;

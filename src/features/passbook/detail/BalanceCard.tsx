@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import { Trans, useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, FittedAmount, HeroCard, Icon, Touchable, useIsLargeText } from '@/components/ui';
 import { getAccountEndDate, getFyOfDate, hasPastFy } from '@/domain';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter, useToday } from '@/stores';
 import { createStylesHook, RADIUS, SPACING, TOUCH_TARGET } from '@/theme';
 
 function AccruedInterest({ account: { profile, ledger } }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatMonthName } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const row = ledger.rows.at(-1);
@@ -19,7 +19,6 @@ function AccruedInterest({ account: { profile, ledger } }: AccountScreenProps) {
   const isLastFy = row.fy === getFyOfDate(getAccountEndDate(profile));
   return (
     <Trans
-      t={t}
       i18nKey={isLastFy ? 'passbook.detail.accruedUntilMaturity' : 'passbook.detail.accrued'}
       values={{
         amount: formatAmount(ledger.accruedInterest),
@@ -31,7 +30,7 @@ function AccruedInterest({ account: { profile, ledger } }: AccountScreenProps) {
 }
 
 export function BalanceCard({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const formatAmount = usePrivateAmountFormatter();
   const today = useToday();

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
 import { ListRow } from '@/components/ui';
 import { getFyOfDate, type PassbookEntry, type RecordedEntry } from '@/domain';
 import { getProfileScreenHref } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import { SwipeableRow } from './SwipeableRow';
@@ -58,7 +57,7 @@ function arePropsEqual(previous: EntryRowProps, next: EntryRowProps): boolean {
 }
 
 export const EntryRow = memo(function EntryRow({ profileId, entry, onDelete }: EntryRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const title = formatDate(entry.date);

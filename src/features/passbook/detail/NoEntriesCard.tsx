@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Card } from '@/components/ui';
 import { getProfileScreenHref } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 
 export function NoEntriesCard({ profileId }: { profileId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Card>
       <AppText role="heading" variant="bodyStrong" align="center">

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment, List, SectionHeader, SegmentedControl } from '@/components/ui';
 import type { AccountScreenProps } from '@/features/navigation';
 import { SavedPlanList } from '@/features/plans';
+import { useTranslator } from '@/i18n';
 import { useCollection, usePrivateAmountFormatter, useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -17,7 +17,7 @@ import { useEntryDeletion } from './useEntryDeletion';
 
 /** The profile screen's one scrolling list: the overview, then the chosen view's rows. */
 export function ProfileList({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const formatAmount = usePrivateAmountFormatter();
   const { requestDeletion, deletionDialog } = useEntryDeletion(account);

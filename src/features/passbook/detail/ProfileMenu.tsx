@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui';
 import { hasPastFy } from '@/domain';
@@ -9,6 +8,7 @@ import {
   HREFS,
   type AccountScreenProps,
 } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 
 interface ProfileMenuProps extends AccountScreenProps {
@@ -17,7 +17,7 @@ interface ProfileMenuProps extends AccountScreenProps {
 }
 
 export function ProfileMenu({ account, onStatement, onClose }: ProfileMenuProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const { profile, phase } = account;
   const isDepositing = phase === 'depositing';

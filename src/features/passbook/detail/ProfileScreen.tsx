@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, Screen } from '@/components/ui';
 import { getProfileScreenHref, type AccountScreenProps } from '@/features/navigation';
 import { AccountStatementSheet } from '@/features/statements';
+import { useTranslator } from '@/i18n';
 
 import { ProfileList } from './ProfileList';
 import { ProfileMenu } from './ProfileMenu';
 
 function MainAction({ account, onStatement }: AccountScreenProps & { onStatement: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { id } = account.profile;
   switch (account.phase) {
     case 'depositing':
@@ -43,7 +43,7 @@ function MainAction({ account, onStatement }: AccountScreenProps & { onStatement
 }
 
 export function ProfileScreen({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [openSheet, setOpenSheet] = useState<'menu' | 'statement' | null>(null);
   const { id, name } = account.profile;
   const openStatement = () => setOpenSheet('statement');

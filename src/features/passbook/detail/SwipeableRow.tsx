@@ -1,6 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -20,6 +19,7 @@ import {
   type ListRowProps,
   type PressHandler,
 } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, TONES, useTheme } from '@/theme';
 
 const ACTION_WIDTH = 76;
@@ -34,7 +34,7 @@ const ACTION_APPEARANCES = {
 } as const;
 
 function SwipeAction({ name, onPress }: { name: 'edit' | 'delete'; onPress: PressHandler }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { container, content, icon } = ACTION_APPEARANCES[name];
   const backgroundColor = useTheme().colors[container];
   const label = t(`common.${name}`);
@@ -66,7 +66,7 @@ interface SwipeableRowProps extends Omit<ListRowProps, 'onPress'> {
  * not use ReanimatedSwipeable, which mounts two gestures and six animated views for every row.
  */
 export function SwipeableRow({ recordId, onEdit, onDelete, ...rowProps }: SwipeableRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useRecyclingState(false, [recordId]);
   const offset = useSharedValue(0);

@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, SplitRow, StatusChip, useIsLargeText } from '@/components/ui';
 import { formatRupees, FY_MAXIMUM, getMonthIndex, type FyProgress } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { SPACING } from '@/theme';
 
 import { FyProgressBar } from '../FyProgressBar';
 
 function MinimumChip({ progress: { status, minimum } }: { progress: FyProgress }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const values = { amount: formatRupees(minimum) };
   if (status === 'paid') {
     return <StatusChip tone="success" icon="check" label={t('passbook.thisYear.paid', values)} />;
@@ -23,7 +22,7 @@ function MinimumChip({ progress: { status, minimum } }: { progress: FyProgress }
 }
 
 function useAdvice(progress: FyProgress): string {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDayMonth, formatMonthName } = useDateFormatter();
   const { room, amountDue, lastDate, remainingDayCount: count, nextCutoffDate } = progress;
   if (room === 0) return t('passbook.thisYear.advice.limitReached');
@@ -45,7 +44,7 @@ function useAdvice(progress: FyProgress): string {
 }
 
 export function ThisYearCard({ progress }: { progress: FyProgress }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const advice = useAdvice(progress);
   const isLargeText = useIsLargeText();

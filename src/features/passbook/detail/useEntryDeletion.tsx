@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui';
 import { listConfirmationsFromDate, type Account, type RecordedEntry } from '@/domain';
 import { ConfirmedBalanceNotice, useDeleteEntry } from '@/features/entries';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useCollection, usePrivateAmountFormatter } from '@/stores';
 
 /** Deletes an entry at once, or asks first when a confirmed balance would absorb the deletion. */
 export function useEntryDeletion(account: Account) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const deleteEntry = useDeleteEntry();

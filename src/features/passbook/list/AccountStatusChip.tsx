@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { StatusChip } from '@/components/ui';
 import { countMissedYears, hasAccountRecords, type AccountSummary } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import { PHASE_APPEARANCES } from '../phaseAppearances';
 
 /** Shows the one fact about `account` that matters most today. */
 export function AccountStatusChip({ account }: { account: AccountSummary }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { phase, standings } = account;
   if (phase !== 'depositing') {
     return <StatusChip {...PHASE_APPEARANCES[phase]} label={t(`passbook.phase.${phase}.chip`)} />;

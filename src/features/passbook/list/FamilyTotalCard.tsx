@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, FittedAmount, HeroCard } from '@/components/ui';
 import { sumFamilyTotals, type AccountSummary } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import { HeroMetrics } from '../HeroMetrics';
 
 /** Renders nothing when every account is closed. */
 export function FamilyTotalCard({ accounts }: { accounts: readonly AccountSummary[] }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const totals = sumFamilyTotals(accounts);
   if (totals.accountCount === 0) return null;

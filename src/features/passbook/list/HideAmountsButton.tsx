@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@/components/ui';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { changeSettings, useSetting } from '@/stores';
 
 export function HideAmountsButton() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const commit = useCommit();
   const amountsHidden = useSetting('amountsHidden');
   return (

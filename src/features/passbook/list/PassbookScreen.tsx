@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { PassbookIllustration } from '@/components/brand';
 import { Button, EmptyState, FloatingButton, Screen } from '@/components/ui';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useAccounts } from '@/stores';
 
 import { FamilyTotalCard } from './FamilyTotalCard';
@@ -11,7 +11,7 @@ import { HideAmountsButton } from './HideAmountsButton';
 import { ProfileCard } from './ProfileCard';
 
 export function PassbookScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const accounts = useAccounts();
   const hasProfiles = accounts.length > 0;
 

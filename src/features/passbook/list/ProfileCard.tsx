@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -19,7 +18,7 @@ import {
   type FyProgress,
 } from '@/domain';
 import { getProfileHref } from '@/features/navigation';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter, useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -28,7 +27,7 @@ import { AccountStatusChip } from './AccountStatusChip';
 import { Avatar } from './Avatar';
 
 function ProgressSummary({ progress }: { progress: FyProgress }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDayMonth } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const { deposited, room, amountDue, lastDate } = progress;
@@ -58,7 +57,7 @@ function ProgressSummary({ progress }: { progress: FyProgress }) {
 }
 
 export function ProfileCard({ account, index }: { account: AccountSummary; index: number }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
   const today = useToday();

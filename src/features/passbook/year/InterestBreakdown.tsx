@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Footnote, Notice, SectionHeader } from '@/components/ui';
@@ -19,13 +18,14 @@ import {
   type Profile,
 } from '@/domain';
 import { HREFS } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useCollection, useSetting } from '@/stores';
 
 import { MonthTable } from './MonthTable';
 
 /** Shows how the months of `year` add up to its interest. */
 export function InterestBreakdown({ profile, year }: { profile: Profile; year: PassbookYear }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const rateEntries = useCollection('rateEntries');
   const amountsHidden = useSetting('amountsHidden');
   const months = listPassbookMonths(year, profile);

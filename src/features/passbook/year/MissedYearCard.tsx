@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { SwitchRow } from '@/components/forms';
 import { Card } from '@/components/ui';
 import { setFyMissed, type PassbookYear, type Profile } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords } from '@/stores';
 
 /** Marks a year without recorded deposits as missed, or removes the mark. */
 export function MissedYearCard({ profile, year }: { profile: Profile; year: PassbookYear }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { clock } = useServices();
   const commit = useCommit();
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Card } from '@/components/ui';
 import { formatPaise, getMonthInterestPaise, type MonthIndex, type PassbookMonth } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter, useSetting } from '@/stores';
 import { createStylesHook, SPACING } from '@/theme';
 
@@ -19,7 +18,7 @@ interface MonthRowProps {
 }
 
 function MonthRow({ month, isAssumed, isStacked }: MonthRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { formatMonthYear, formatShortMonthName } = useDateFormatter();
   const formatAmount = usePrivateAmountFormatter();
@@ -79,7 +78,7 @@ interface MonthTableProps {
 
 /** A table of an FY's months. When its columns do not fit, each month is a sentence instead. */
 export function MonthTable({ months, assumedMonths }: MonthTableProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width < TABLE_MIN_WIDTH * fontScale;

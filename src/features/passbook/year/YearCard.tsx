@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Card, Icon, Touchable } from '@/components/ui';
 import type { PassbookYear } from '@/domain';
 import { getProfileScreenHref } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 import { createStylesHook, SPACING } from '@/theme';
 
@@ -18,7 +18,7 @@ interface YearCardProps {
 }
 
 export const YearCard = memo(function YearCard({ profileId, year }: YearCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const formatAmount = usePrivateAmountFormatter();
   const yearHref = getProfileScreenHref(profileId, 'year', { fy: year.fy });

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { StatusChip } from '@/components/ui';
 import type { PassbookYear } from '@/domain';
 import { getProfileScreenHref } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 
 /** The states of `year` that need no action, as children of the parent's row. */
 export function YearChips({ year: { status, isConfirmed, isCredited } }: { year: PassbookYear }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       {!isCredited && <StatusChip tone="primary" label={t('passbook.year.current')} />}
@@ -30,7 +30,7 @@ export function YearChips({ year: { status, isConfirmed, isCredited } }: { year:
 }
 
 export function DefaultedChip({ profileId, style }: { profileId: string; style?: ViewStyle }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={[styles.row, style]}>
       <StatusChip

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, EmptyState, ListRow, Screen } from '@/components/ui';
 import { listPassbookYears } from '@/domain';
@@ -8,6 +7,7 @@ import {
   getProfileScreenHref,
   type AccountScreenProps,
 } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 
 import { InterestBreakdown } from './InterestBreakdown';
@@ -16,7 +16,7 @@ import { YearSummaryCard } from './YearSummaryCard';
 
 /** The FY that the `fy` parameter names, with the calculation of its interest. */
 export function YearScreen({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { fy } = useLocalSearchParams<{ fy?: string }>();
   const { profile } = account;
   const year = listPassbookYears(account, useToday()).find((candidate) => candidate.fy === fy);

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, FittedAmount, HeroCard, SplitRow } from '@/components/ui';
 import type { PassbookYear, Profile } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 import { HeroMetrics } from '../HeroMetrics';
@@ -11,7 +11,7 @@ import { DefaultedChip, YearChips } from './YearChips';
 
 /** The balance at the end of `year`, when it is known, and the figures that add up to it. */
 export function YearSummaryCard({ profile, year }: { profile: Profile; year: PassbookYear }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const figures = listYearFigures(t, year);
   const balance = figures.find(({ isBalance }) => isBalance);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Icon, Touchable, useIsLargeText } from '@/components/ui';
+import { useTranslator } from '@/i18n';
 import { createStylesHook, SPACING, TONES, TOUCH_TARGET } from '@/theme';
 
 import type { LineMessage } from './useLineDescriber';
@@ -23,7 +23,7 @@ interface BatchRowProps {
 /** One unsaved deposit. Pressing it edits it. */
 export function BatchRow(props: BatchRowProps) {
   const { leading, dateText, amountText, message, isExcluded, isSelected, onPress } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const color = isExcluded ? 'textSecondary' : 'text';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { SectionHeader } from '@/components/ui';
 import { formatRupees, type AccountSummary, type BatchLine, type IsoDate } from '@/domain';
 import { ConfirmedBalanceNotice } from '@/features/entries';
+import { useTranslator } from '@/i18n';
 
 interface BatchSummaryProps {
   account: AccountSummary;
@@ -15,7 +14,7 @@ function findEarliestDate(lines: readonly BatchLine[]): IsoDate | undefined {
 
 /** The heading of a batch's rows, under a notice when a confirmed balance overrides any of them. */
 export function BatchSummary({ account, lines }: BatchSummaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const earliestDate = findEarliestDate(lines);
   const total = lines.reduce((sum, { amount }) => sum + (amount ?? 0), 0);
   return (

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText, Button, Sheet } from '@/components/ui';
 import { listCheckedEntries, type DatedAmount, type LineCheck } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 interface DuplicatesSheetProps {
   checks: readonly LineCheck[];
@@ -10,7 +9,7 @@ interface DuplicatesSheetProps {
 }
 
 export function DuplicatesSheet({ checks, onSave, onClose }: DuplicatesSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const uniqueEntries = listCheckedEntries(checks.filter(({ status }) => status === 'valid'));
   const title = t('transcription.duplicate.title', { count: checks.length - uniqueEntries.length });
   return (

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   getFyOfDate,
@@ -11,6 +10,7 @@ import {
   type PaymentMethod,
 } from '@/domain';
 import { useCommit } from '@/features/persistence';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { putRecords, removeRecords } from '@/stores';
 
@@ -26,7 +26,7 @@ interface BatchOptions {
 
 /** Saves checked lines as deposits in one commit. Render `duplicatesSheet` in the screen. */
 export function useBatch({ account, method, scrollToRow, onSaved }: BatchOptions) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { clock, idGenerator } = useServices();
   const commit = useCommit();
   const { profile } = account;

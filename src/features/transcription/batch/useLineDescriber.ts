@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   COPIED_AMOUNT_RANGE,
   formatRupees,
@@ -9,7 +7,7 @@ import {
   type LineProblem,
   type Profile,
 } from '@/domain';
-import { describeAmountProblem, useDateFormatter } from '@/i18n';
+import { describeAmountProblem, useDateFormatter, useTranslator } from '@/i18n';
 
 export interface LineMessage {
   text: string;
@@ -18,7 +16,7 @@ export interface LineMessage {
 
 /** Returns the functions that word a line's check. `dateText` is the line's date as typed. */
 export function useLineDescriber(profile: Profile) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
 
   function describeProblem(problem: LineProblem, dateText = ''): string {

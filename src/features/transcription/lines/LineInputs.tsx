@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { AmountField, FieldMessage, FieldRow, TextField } from '@/components/forms';
 import { checkLine, hasAllDateDigits, parseLine, type Profile } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -41,7 +41,7 @@ function useDraftErrors(profile: Profile, { draft, isDraftRejected }: LineEditor
  */
 export function LineInputs({ profile, editor, batchError }: LineInputsProps) {
   const { store, dateRef, amountRef, changeDate, changeAmount, submitInput } = editor;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const state = useStore(store);
   const { dateError, amountError } = useDraftErrors(profile, state);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));

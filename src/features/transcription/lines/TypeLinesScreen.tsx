@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useDiscardGuard } from '@/components/forms';
 import { Button, ButtonRow, dismissToast, Screen } from '@/components/ui';
 import { checkBatch, isBlankLine, parseLine, type PaymentMethod } from '@/domain';
 import type { AccountScreenProps } from '@/features/navigation';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 
 import { useBatch } from '../batch/useBatch';
@@ -16,7 +16,7 @@ import { TypedLineList } from './TypedLineList';
 import { useLineEditor } from './useLineEditor';
 
 export function TypeLinesScreen({ account }: AccountScreenProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const { profile } = account;
   const [method, setMethod] = useState<PaymentMethod>('cash');

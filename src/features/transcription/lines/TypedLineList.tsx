@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PaymentMethodControl } from '@/components/forms';
 import { Footnote, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { parseLine, type AccountSummary, type LineCheck, type PaymentMethod } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import { BatchList } from '../batch/BatchList';
 import { BatchSummary } from '../batch/BatchSummary';
@@ -24,7 +24,7 @@ interface TypedLineListProps {
 }
 
 function Instructions() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       <ListGroup>
@@ -43,7 +43,7 @@ function Instructions() {
 export function TypedLineList(props: TypedLineListProps) {
   const { account, lines, checks, editedKey, method, scrollRequest, onChangeMethod, onEdit } =
     props;
-  const { t } = useTranslation();
+  const t = useTranslator();
 
   function renderRow(line: TypedLine, index: number) {
     return (

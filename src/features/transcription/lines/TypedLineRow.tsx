@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui';
 import { formatRupees, parseLine, type LineCheck, type Profile } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 import { BatchRow } from '../batch/BatchRow';
 import { useLineDescriber } from '../batch/useLineDescriber';
@@ -20,7 +18,7 @@ interface TypedLineRowProps {
 /** A date or an amount that cannot be read is shown as typed. */
 export function TypedLineRow(props: TypedLineRowProps) {
   const { profile, line, lineNumber, check, isEdited, onEdit } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const { describeCheck } = useLineDescriber(profile);
   const { dateText, amountText } = line;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountField, DateField } from '@/components/forms';
 import { Button, Sheet } from '@/components/ui';
@@ -11,6 +10,7 @@ import {
   type ScheduleOverride,
   type SchedulePreviewRow,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 
 import { useAmountFieldProps, useAmountForm, type AmountFormValues } from './useAmountForm';
@@ -23,7 +23,7 @@ interface EditRowFormProps {
 }
 
 function EditRowForm({ profile, row, onConfirm }: EditRowFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const [date, setDate] = useState(row.date);
   const { control, handleSubmit } = useAmountForm(formatNumber(row.amount));
@@ -60,7 +60,7 @@ export function EditRowSheet({
   onClose,
   ...formProps
 }: EditRowFormProps & { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Sheet title={t('transcription.repeat.editTitle')} onClose={onClose}>
       <EditRowForm {...formProps} />

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText, SplitRow } from '@/components/ui';
 import {
   computeAccountLedger,
@@ -7,6 +5,7 @@ import {
   type AccountSummary,
   type LineCheck,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { usePrivateAmountFormatter } from '@/stores';
 
 interface NewBalanceRowProps {
@@ -16,7 +15,7 @@ interface NewBalanceRowProps {
 
 /** The balance that saving would give. It renders nothing while the batch cannot be saved. */
 export function NewBalanceRow({ account, checks }: NewBalanceRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const formatAmount = usePrivateAmountFormatter();
   const entries = listCheckedEntries(checks);
   if (entries.length === 0 || entries.length < checks.length) return null;

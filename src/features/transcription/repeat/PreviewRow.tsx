@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Touchable } from '@/components/ui';
@@ -9,7 +8,7 @@ import {
   type ScheduleOverride,
   type SchedulePreviewRow,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { RADIUS, TOUCH_TARGET } from '@/theme';
 
 import { BatchRow } from '../batch/BatchRow';
@@ -29,7 +28,7 @@ interface RowCheckboxProps extends Pick<PreviewRowProps, 'onOverride'> {
 }
 
 function RowCheckbox({ rowKey, dateText, isIncluded, onOverride }: RowCheckboxProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Touchable
       role="checkbox"
@@ -47,7 +46,7 @@ function RowCheckbox({ rowKey, dateText, isIncluded, onOverride }: RowCheckboxPr
 }
 
 export function PreviewRow({ profile, row, onOverride, onEdit }: PreviewRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   const { describeCheck, describeDuplicate } = useLineDescriber(profile);
   const { key, isIncluded, isChanged, recordedDate } = row;

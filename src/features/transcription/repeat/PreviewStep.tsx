@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldMessage } from '@/components/forms';
 import { Button, Footnote, Screen, useAnnouncement } from '@/components/ui';
@@ -11,6 +10,7 @@ import {
   type ScheduleOverride,
   type SchedulePreviewInput,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 import { useServices } from '@/services';
 import { useToday } from '@/stores';
 
@@ -34,7 +34,7 @@ interface PreviewStepProps extends SchedulePreviewInput {
 
 export function PreviewStep(props: PreviewStepProps) {
   const { account, amount, schedule, method, overrides, onOverride, onBack, onSaved } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const { backButton } = useServices();
   const [scrollRequest, scrollToRow] = useScrollRequest();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -18,7 +17,7 @@ import {
   type PaymentMethod,
   type Profile,
 } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 import { useToday } from '@/stores';
 import { SPACING } from '@/theme';
 
@@ -38,7 +37,7 @@ interface ScheduleCardProps {
 
 export function ScheduleCard(props: ScheduleCardProps) {
   const { profile, schedule, method, error, onChange, onChangeMethod } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatMonthName } = useDateFormatter();
   const today = useToday();
   const monthChoices = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => ({

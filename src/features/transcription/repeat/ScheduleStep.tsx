@@ -1,5 +1,4 @@
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Screen } from '@/components/ui';
 import {
@@ -8,6 +7,7 @@ import {
   type PaymentMethod,
   type Profile,
 } from '@/domain';
+import { useTranslator } from '@/i18n';
 
 import { MainAmountField } from '../MainAmountField';
 import { ScheduleCard } from './ScheduleCard';
@@ -24,7 +24,7 @@ interface ScheduleStepProps {
 }
 
 function RepeatAmountField({ control }: { control: Control<AmountFormValues> }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const fieldProps = useAmountFieldProps(control);
   return (
     <MainAmountField
@@ -38,7 +38,7 @@ function RepeatAmountField({ control }: { control: Control<AmountFormValues> }) 
 export function ScheduleStep(props: ScheduleStepProps) {
   const { profile, amountControl, schedule, method } = props;
   const { onChangeSchedule, onChangeMethod, onSubmit } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const count = listScheduleDates(schedule).length;
   const errorKey = schedule.endDate < schedule.startDate ? 'endBeforeStart' : 'noDates';
 

@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Icon, ListGroup, ListRow } from '@/components/ui';
 import { formatRupees, type DepositSchedule, type Rupees } from '@/domain';
-import { useDateFormatter } from '@/i18n';
+import { useDateFormatter, useTranslator } from '@/i18n';
 
 interface ScheduleSummaryProps {
   amount: Rupees;
@@ -11,7 +9,7 @@ interface ScheduleSummaryProps {
 }
 
 export function ScheduleSummary({ amount, schedule, onEdit }: ScheduleSummaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { formatDate } = useDateFormatter();
   return (
     <ListGroup>

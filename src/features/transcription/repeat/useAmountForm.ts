@@ -1,8 +1,7 @@
 import { useController, useForm, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { COPIED_AMOUNT_RANGE, parseRupees } from '@/domain';
-import { describeAmountProblem } from '@/i18n';
+import { describeAmountProblem, useTranslator } from '@/i18n';
 
 export interface AmountFormValues {
   amountText: string;
@@ -18,7 +17,7 @@ export function useAmountForm(defaultText: string) {
 
 /** Returns the props that bind an amount field to the `control` of `useAmountForm`. */
 export function useAmountFieldProps(control: Control<AmountFormValues>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { field, fieldState } = useController({
     control,
     name: 'amountText',
