@@ -5,7 +5,6 @@ import { sumOwnTime } from './ownTime';
 /** The page has settled once it runs less than `IDLE_SCRIPT_MS` of script in one such interval. */
 const IDLE_INTERVAL_MS = 150;
 const IDLE_SCRIPT_MS = 1;
-const SAMPLING_INTERVAL_US = 250;
 
 async function readScriptTime(session: CDPSession) {
   const { metrics } = await session.send('Performance.getMetrics');
@@ -29,7 +28,6 @@ async function readSettledScriptTime(page: Page, session: CDPSession) {
  */
 export async function measureScript(page: Page, session: CDPSession, action: () => Promise<void>) {
   await session.send('Profiler.enable');
-  await session.send('Profiler.setSamplingInterval', { interval: SAMPLING_INTERVAL_US });
   const startMs = await readSettledScriptTime(page, session);
   await session.send('Profiler.start');
   await action();
