@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import {
   act,
   ASHA,
@@ -5,6 +7,7 @@ import {
   buildDeposit,
   chooseDate,
   enterText,
+  flushUpdates,
   pressButton,
   pressControl,
   renderApp,
@@ -27,6 +30,12 @@ async function openScreen(screenName: string, collections = {}, today?: string) 
   return { ...app, readDeposits };
 }
 
+/** Opens the preview, and waits for longer than a double tap. */
+async function pressPreview(depositCount: number) {
+  await pressButton(`Preview ${depositCount} deposits`);
+  await flushUpdates(1_000);
+}
+
 describe('start from a balance', () => {
   it('is not offered in the FY of opening', async () => {
     await openScreen('copy', {}, '2019-03-31');
@@ -41,7 +50,7 @@ describe('start from a balance', () => {
     await pressButton('Save balance');
     await pressButton(/Repeat a deposit/);
     await enterText(REPEAT_AMOUNT_LABEL, '5000');
-    await pressButton('Preview 10 deposits');
+    await pressPreview(10);
     await pressButton('Save 10 deposits');
 
     expect(screen.getByText('₹6,78,699')).toBeOnTheScreen();
@@ -89,7 +98,7 @@ describe('repeat a deposit', () => {
   async function openPreview(collections = {}, amountText = '5000') {
     const app = await openScreen('copy-repeat', collections, TODAY);
     await enterText(REPEAT_AMOUNT_LABEL, amountText);
-    await pressButton('Preview 3 deposits');
+    await pressPreview(3);
     return app;
   }
 
@@ -146,7 +155,7 @@ describe('repeat a deposit', () => {
     await pressControl('checkbox', 'Deposit of 3 Sep 2018');
     await pressButton(/₹5,000 a month/);
     await enterText(REPEAT_AMOUNT_LABEL, '1000');
-    await pressButton('Preview 3 deposits');
+    await pressPreview(3);
     await pressButton('Save 2 deposits');
 
     expect(await readDeposits()).toEqual([
@@ -162,11 +171,29 @@ describe('repeat a deposit', () => {
     expect(screen.getByLabelText(REPEAT_AMOUNT_LABEL)).toHaveDisplayValue('₹5,000');
   });
 
+  it('leaves the back button to a screen that opens above the preview', async () => {
+    const { device } = await openPreview();
+    act(() => router.navigate('/about'));
+    act(() => device.pressBackButton());
+    act(() => router.back());
+
+    expect(screen.getByRole('heading', { name: 'Check the deposits' })).toBeOnTheScreen();
+  });
+
+  it('saves nothing on a double tap of Preview', async () => {
+    const { readDeposits } = await openScreen('copy-repeat', {}, TODAY);
+    await enterText(REPEAT_AMOUNT_LABEL, '5000');
+    await pressButton('Preview 3 deposits');
+    await pressButton('Save 3 deposits');
+
+    expect(await readDeposits()).toEqual([]);
+  });
+
   it('asks before closing the preview', async () => {
     await openScreen('copy', {}, TODAY);
     await pressButton(/Repeat a deposit/);
     await enterText(REPEAT_AMOUNT_LABEL, '5000');
-    await pressButton('Preview 3 deposits');
+    await pressPreview(3);
     await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

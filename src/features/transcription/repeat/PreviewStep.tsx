@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 
 import { FieldMessage } from '@/components/forms';
 import { Button, Footnote, Screen, useAnnouncement } from '@/components/ui';
@@ -23,6 +24,19 @@ import { NewBalanceRow } from './NewBalanceRow';
 import { PreviewRow } from './PreviewRow';
 import { ScheduleSummary } from './ScheduleSummary';
 
+/** Save appears where Preview was, so it waits this long for the end of a double tap. */
+const DOUBLE_TAP_MS = 400;
+
+/** Tells whether `delayMs` has passed since the component mounted. */
+function useHasElapsed(delayMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [delayMs]);
+  return hasElapsed;
+}
+
 interface PreviewStepProps extends SchedulePreviewInput {
   account: AccountSummary;
   method: PaymentMethod;
@@ -42,9 +56,8 @@ export function PreviewStep(props: PreviewStepProps) {
   const [editedKey, setEditedKey] = useState<MonthIndex | null>(null);
   const title = t('transcription.repeat.previewTitle');
   useAnnouncement(title);
-
-  const handleBackButton = useEffectEvent(onBack);
-  useEffect(() => backButton.subscribe(() => handleBackButton()), [backButton]);
+  const isSaveEnabled = useHasElapsed(DOUBLE_TAP_MS);
+  useFocusEffect(useCallback(() => backButton.subscribe(onBack), [backButton, onBack]));
 
   const rows = buildSchedulePreview(batch.baseAccount, { schedule, amount, overrides }, today);
   const includedRows = rows.filter((row) => row.isIncluded);
@@ -65,7 +78,7 @@ export function PreviewStep(props: PreviewStepProps) {
       <NewBalanceRow account={batch.baseAccount} checks={checks} />
       <Button
         label={t('transcription.repeat.save', { count: includedRows.length })}
-        disabled={includedRows.length === 0}
+        disabled={!isSaveEnabled || includedRows.length === 0}
         onPress={() => batch.submitBatch(rows.map((row) => row.check))}
       />
     </>
