@@ -16,21 +16,21 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Speaks the notice when it appears or changes, for one that responds to the user's input. */
+  isAnnounced?: boolean;
 }
 
-/**
- * A tinted banner. A short action stands beside the text, and a long one under it. A warning is
- * announced when it appears.
- */
+/** A tinted banner. A short action stands beside the text, and a long one under it. */
 export function Notice({
   message,
   title,
   tone = 'warning',
   icon = 'alert-outline',
   action,
+  isAnnounced,
 }: NoticeProps) {
   const { container, content } = TONES[tone];
-  useAnnouncement(tone === 'warning' ? message : undefined);
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   const isLargeText = useIsLargeText();
   const isActionInline = !isLargeText && (action?.label.length ?? 0) <= INLINE_ACTION_MAX_LENGTH;
   const buttonStyle = isActionInline ? styles.inlineAction : styles.stackedAction;

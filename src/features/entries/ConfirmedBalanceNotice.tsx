@@ -28,6 +28,7 @@ export function ConfirmedBalanceNotice({ account, date }: ConfirmedBalanceNotice
 
   return (
     <Notice
+      isAnnounced
       tone="primary"
       icon="check-decagram-outline"
       title={t('passbook.confirmation.title')}

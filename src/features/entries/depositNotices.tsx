@@ -59,10 +59,16 @@ export function ArrearsNotice({ control, deposit, date }: ArrearsNoticeProps) {
   const keptFys = keepValidRevivedFys(revivedFys, { amount, date });
   const lostFys = revivedFys.filter((fy) => !keptFys.includes(fy));
   if (lostFys.length > 0) {
-    return <Notice message={t('passbook.depositForm.arrears.lost', { fys: lostFys.join(', ') })} />;
+    return (
+      <Notice
+        isAnnounced
+        message={t('passbook.depositForm.arrears.lost', { fys: lostFys.join(', ') })}
+      />
+    );
   }
   return (
     <Notice
+      isAnnounced
       tone="primary"
       icon="history"
       message={t('passbook.depositForm.arrears.kept', { fys: keptFys.join(', ') })}

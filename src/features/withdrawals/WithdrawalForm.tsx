@@ -114,7 +114,7 @@ export function WithdrawalForm({ account, savedWithdrawal }: WithdrawalFormProps
         </ChipRow>
       )}
       {warnings.length > 0 && (
-        <Notice title={t('withdrawals.warningTitle')} message={warnings.join(' ')} />
+        <Notice isAnnounced title={t('withdrawals.warningTitle')} message={warnings.join(' ')} />
       )}
       <ConfirmedBalanceNotice account={account} date={earliestDate} />
       <Card>
