@@ -28,6 +28,8 @@ function enterRepeatAmount({ t, enterText }: SceneContext, amountText = '5000') 
 async function openPreview(context: SceneContext, count: number, amountText?: string) {
   await enterRepeatAmount(context, amountText);
   await context.pressButton(context.t('transcription.repeat.preview', { count }));
+  // Save is disabled for the length of a double tap.
+  await context.page.waitForTimeout(500);
 }
 
 function enterDate({ t, enterText }: SceneContext, text: string) {
