@@ -28,8 +28,9 @@ function enterRepeatAmount({ t, enterText }: SceneContext, amountText = '5000') 
 async function openPreview(context: SceneContext, count: number, amountText?: string) {
   await enterRepeatAmount(context, amountText);
   await context.pressButton(context.t('transcription.repeat.preview', { count }));
-  // Save is disabled for the length of a double tap.
-  await context.page.waitForTimeout(500);
+  await context.page.getByRole('checkbox').first().waitFor();
+  // Save is disabled for the length of a double tap. A timer in the page fires after the app's.
+  await context.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 500)));
 }
 
 function enterDate({ t, enterText }: SceneContext, text: string) {
