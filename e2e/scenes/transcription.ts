@@ -25,9 +25,13 @@ function enterRepeatAmount({ t, enterText }: SceneContext, amountText = '5000') 
   return enterText(t('transcription.repeat.amount'), amountText);
 }
 
-async function openPreview(context: SceneContext, count: number, amountText?: string) {
+async function pressPreview(context: SceneContext, count: number, amountText?: string) {
   await enterRepeatAmount(context, amountText);
   await context.pressButton(context.t('transcription.repeat.preview', { count }));
+}
+
+async function openPreview(context: SceneContext, count: number, amountText?: string) {
+  await pressPreview(context, count, amountText);
   await context.page.getByRole('checkbox').first().waitFor();
   // Save is disabled for the length of a double tap. A timer in the page fires after the app's.
   await context.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 500)));
@@ -75,7 +79,7 @@ const REPEAT_SCENES: Scene[] = [
     name: 'transcription-repeat-invalid',
     url: REPEAT_URL,
     data: WITHOUT_RECORDS,
-    prepare: (context) => openPreview(context, 102, '275'),
+    prepare: (context) => pressPreview(context, 102, '275'),
   },
   {
     name: 'transcription-repeat-yearly',
