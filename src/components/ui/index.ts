@@ -28,4 +28,5 @@ export { ToastHost } from './ToastHost';
 export { Touchable, type PressHandler } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useFittedAmountStyle } from './useFittedAmountStyle';
+export { useHasElapsed } from './useHasElapsed';
 export { useIsLargeText } from './useIsLargeText';

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { AppText, Icon, useAnnouncement, type IconName } from '@/components/ui';
+import { AppText, Icon, useAnnouncement, useHasElapsed, type IconName } from '@/components/ui';
 import { useTranslator } from '@/i18n';
 import { useServices, type MapViewProps } from '@/services';
 import { createStylesHook, RADIUS, SPACING, useTheme } from '@/theme';
@@ -55,13 +55,7 @@ interface TimedMapProps extends Omit<MapViewProps, 'onLoaded'> {
 function TimedMap({ MapView, ...mapProps }: TimedMapProps) {
   const styles = useStyles();
   const [isLoaded, setIsLoaded] = useState(false);
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-
-  useEffect(() => {
-    if (isLoaded) return;
-    const timer = setTimeout(() => setHasTimedOut(true), MAP_LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isLoaded]);
+  const hasTimedOut = useHasElapsed(MAP_LOAD_TIMEOUT_MS);
 
   return (
     <>

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { FieldMessage } from '@/components/forms';
-import { Button, Footnote, Screen, useAnnouncement } from '@/components/ui';
+import { Button, Footnote, Screen, useAnnouncement, useHasElapsed } from '@/components/ui';
 import {
   buildSchedulePreview,
   type AccountSummary,
@@ -26,16 +26,6 @@ import { ScheduleSummary } from './ScheduleSummary';
 
 /** Save appears where Preview was, so it waits this long for the end of a double tap. */
 const DOUBLE_TAP_MS = 400;
-
-/** Tells whether `delayMs` has passed since the component mounted. */
-function useHasElapsed(delayMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timeoutId);
-  }, [delayMs]);
-  return hasElapsed;
-}
 
 interface PreviewStepProps extends SchedulePreviewInput {
   account: AccountSummary;
